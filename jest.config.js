@@ -1,0 +1,37 @@
+const [moduleResolverPlugin] = require('./babel.config').plugins;
+
+const NODE_TRANSFORM = [
+  'babel-jest',
+  {
+    configFile: false,
+    presets: [['@babel/preset-env', {targets: {node: 'current'}}]],
+    plugins: [moduleResolverPlugin, 'transform-import-meta'],
+  },
+];
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: [
+        '<rootDir>/__tests__/{domain,functions,pages,rules,web}/**/*.test.js',
+      ],
+      transform: {'\\.js$': NODE_TRANSFORM},
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/{acceptance,app}/**/*.test.js'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
+      transformIgnorePatterns: [
+        'node_modules/(?!(?:@react-native[^/]*|react-native[^/]*|@react-navigation|@shopify/flash-list|@notifee|gifted-charts-core|standard-navigation)/)',
+      ],
+    },
+  ],
+};
