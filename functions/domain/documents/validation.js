@@ -1,0 +1,55 @@
+import {
+  KB,
+  MAX_AMOUNT,
+  MAX_DOCUMENT_BYTES,
+  MAX_LINE_ITEM_COUNT,
+} from '../limits.js';
+import {formatMoney} from '../money/format.js';
+import {calculateDocumentTotals} from './pricing.js';
+
+// An issue is `{field, message}`, with `message` in the user's words.
+
+function measureContentBytes({lineItems, notes}) {
+  return new TextEncoder().encode(JSON.stringify({lineItems, notes})).length;
+}
+
+/** Returns the issue that prevents saving `document`, or null. */
+export function findLimitIssue(document, business) {
+  if (document.lineItems.length > MAX_LINE_ITEM_COUNT) {
+    return {
+      field: 'lineItems',
+      message: `Use at most ${MAX_LINE_ITEM_COUNT} lines`,
+    };
+  }
+  if (measureContentBytes(document) > MAX_DOCUMENT_BYTES) {
+    return {
+      field: 'lineItems',
+      message: `The lines and notes can hold ${MAX_DOCUMENT_BYTES / KB} KB of text. Shorten them or split the job in two.`,
+    };
+  }
+  const amounts = Object.values(calculateDocumentTotals(document, business));
+  if (amounts.some(amount => Math.abs(amount) > MAX_AMOUNT)) {
+    return {
+      field: 'lineItems',
+      message: `The total can be at most ${formatMoney(MAX_AMOUNT, business)}`,
+    };
+  }
+  return null;
+}
+
+/** Returns the issue that prevents sending `document`, or null. */
+export function findSendIssue(document, business) {
+  if (!document.clientId) {
+    return {field: 'clientId', message: 'Choose a client'};
+  }
+  if (document.lineItems.length === 0) {
+    return {field: 'lineItems', message: 'Add at least one line'};
+  }
+  if (calculateDocumentTotals(document, business).total < 0) {
+    return {
+      field: 'lineItems',
+      message: 'The total is below zero. Lower the discount.',
+    };
+  }
+  return findLimitIssue(document, business);
+}
