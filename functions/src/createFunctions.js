@@ -1,0 +1,32 @@
+import {initializeApp} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+import {onInit} from 'firebase-functions/core';
+import {onCall} from 'firebase-functions/https';
+import {onSchedule} from 'firebase-functions/scheduler';
+import {handleOperationRequest} from './operations/handleOperationRequest.js';
+import {runScheduledJobs} from './scheduled/runScheduledJobs.js';
+
+/**
+ * Returns the Cloud Functions. `createAdapters` runs when an instance starts,
+ * because `secrets` have no values while the Firebase CLI loads this module.
+ */
+export function createFunctions({createAdapters, secrets = []}) {
+  let context;
+  onInit(() => {
+    const app = initializeApp();
+    context = {db: getFirestore(app), auth: getAuth(app), ...createAdapters()};
+  });
+
+  const options = {secrets, memory: '512MiB'};
+
+  return {
+    runOperation: onCall(options, request =>
+      handleOperationRequest(context, request),
+    ),
+    runScheduledJobs: onSchedule(
+      {...options, schedule: '0 * * * *', timeoutSeconds: 540},
+      () => runScheduledJobs(context),
+    ),
+  };
+}

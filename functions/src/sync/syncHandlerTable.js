@@ -1,0 +1,10 @@
+import {applyClientOp} from '../clients/applyClientOp.js';
+
+/**
+ * Table name → `{access, handler}`. `handler(context, syncOp)` is idempotent,
+ * throws an OperationError to reject the op, and returns the references of the
+ * changed records that the caller may read.
+ */
+export const SYNC_HANDLERS = {
+  clients: {access: 'owner', handler: applyClientOp},
+};
