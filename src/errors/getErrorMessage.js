@@ -1,0 +1,13 @@
+import {COMMON_ERROR_MESSAGES} from './messages/common';
+
+const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
+
+/** Error code → the user's text, or a function of the error's `details`. */
+const ERROR_MESSAGES = {
+  ...COMMON_ERROR_MESSAGES,
+};
+
+export function getErrorMessage({code, details}) {
+  const message = ERROR_MESSAGES[code] ?? DEFAULT_MESSAGE;
+  return typeof message === 'function' ? message(details) : message;
+}

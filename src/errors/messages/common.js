@@ -1,0 +1,13 @@
+export const NEEDS_CONNECTION_MESSAGE = 'Needs connection';
+
+export const COMMON_ERROR_MESSAGES = {
+  'invalid-input': ({message}) => message,
+  'needs-connection': NEEDS_CONNECTION_MESSAGE,
+  'not-a-member': 'You no longer have access to this business.',
+  'not-found': 'This was deleted, or you no longer have access to it.',
+  'owner-only': 'Only an owner can do this.',
+  'read-only': 'This can’t be changed.',
+  'stale-write': 'A newer change was made on another device.',
+  'subscription-inactive': 'Your plan isn’t active. Renew it to continue.',
+  unauthenticated: 'Your sign-in has expired. Try again.',
+};
