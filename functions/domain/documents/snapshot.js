@@ -18,10 +18,22 @@ const PRINTED_BUSINESS_FIELDS = [
 ];
 const PRINTED_CLIENT_FIELDS = ['name', 'email', 'phone', 'address'];
 
+const BUSINESS_DEFAULTS = {
+  taxLabel: 'Tax',
+  locale: 'en-US',
+  timeZone: 'UTC',
+  country: 'US',
+};
+
 /** Stored at first send, so that later edits never change an issued document. */
 export function createDocumentSnapshot({business, client}) {
   return {
     business: pickFields(business, PRINTED_BUSINESS_FIELDS),
     client: pickFields(client, PRINTED_CLIENT_FIELDS),
   };
+}
+
+/** Returns `business` with the details that `document` was issued with. */
+export function getPrintedBusiness(document, business) {
+  return {...BUSINESS_DEFAULTS, ...business, ...document.snapshot?.business};
 }
