@@ -11,6 +11,8 @@ const NODE_TRANSFORM = [
 
 module.exports = {
   testTimeout: 60000,
+  // The emulators and Chromium need the other half of the cores.
+  maxWorkers: '50%',
   projects: [
     {
       displayName: 'node',
