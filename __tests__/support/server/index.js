@@ -1,0 +1,5 @@
+export * from './context';
+export * from './factories';
+export * from './http';
+export * from './operations';
+export * from './records';

@@ -1,0 +1,23 @@
+import express from 'express';
+import {downloadMedia} from './downloadMedia.js';
+
+// The web app has its own origin. Allowing every origin is safe, because the
+// credential is a header that a browser never adds by itself.
+function allowCrossOrigin(request, response, next) {
+  response.set({
+    'Access-Control-Allow-Origin': '*',
+    'Access-Control-Allow-Methods': 'GET, PUT',
+    'Access-Control-Allow-Headers': 'Authorization, Content-Type, Range',
+    'Access-Control-Expose-Headers': 'Content-Disposition, Content-Range',
+  });
+  next();
+}
+
+export function createMediaRouter(context) {
+  const router = express.Router();
+  router.use(allowCrossOrigin);
+  router.get('/:fileId', (request, response) =>
+    downloadMedia(context, request, response),
+  );
+  return router;
+}

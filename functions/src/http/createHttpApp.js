@@ -1,0 +1,14 @@
+import express from 'express';
+import {createMediaRouter} from '../files/createMediaRouter.js';
+import {MEDIA_PATH} from '../files/mediaUrls.js';
+import {handleHttpError} from './handleHttpError.js';
+import {SECURITY_MIDDLEWARE} from './securityHeaders.js';
+
+/** Returns the Express app behind the `handleHttpRequest` function. */
+export function createHttpApp(context) {
+  const app = express();
+  app.use(SECURITY_MIDDLEWARE);
+  app.use(MEDIA_PATH, createMediaRouter(context));
+  app.use(handleHttpError);
+  return app;
+}
