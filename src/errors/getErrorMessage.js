@@ -1,10 +1,14 @@
 import {COMMON_ERROR_MESSAGES} from './messages/common';
+import {MEDIA_ERROR_MESSAGES} from './messages/media';
+import {SUBSCRIPTION_ERROR_MESSAGES} from './messages/subscription';
 
 const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
 
 /** Error code → the user's text, or a function of the error's `details`. */
 const ERROR_MESSAGES = {
   ...COMMON_ERROR_MESSAGES,
+  ...MEDIA_ERROR_MESSAGES,
+  ...SUBSCRIPTION_ERROR_MESSAGES,
 };
 
 export function getErrorMessage({code, details}) {

@@ -1,6 +1,7 @@
+import {checkDuePurchases} from '../subscriptions/checkDuePurchases.js';
 import {runIsolated} from './runIsolated.js';
 
-const SCHEDULED_JOBS = [];
+const SCHEDULED_JOBS = [checkDuePurchases];
 
 export async function runScheduledJobs(context) {
   for (const runJob of SCHEDULED_JOBS) {
