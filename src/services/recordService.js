@@ -1,0 +1,65 @@
+import {doc, runTransaction, serverTimestamp} from 'firebase/firestore';
+import {AppError} from '~errors/AppError';
+import {buildQuery, convertSnapshotToRecord} from './recordQuery';
+import {subscribeWithRetry} from './subscribeWithRetry';
+import {rejectOnTimeout} from './timeout';
+
+function throwFirestoreError(error) {
+  const code =
+    error.code === 'unavailable' ? 'needs-connection' : 'request-refused';
+  throw new AppError(code, error.message);
+}
+
+export function createRecordService({db}) {
+  return {
+    /** Calls `onChange` with the server's member record, or null. */
+    subscribeToMember(uid, onChange) {
+      return subscribeWithRetry(doc(db, 'members', uid), snapshot => {
+        if (!snapshot.metadata.fromCache) {
+          onChange(
+            snapshot.exists() ? convertSnapshotToRecord(snapshot) : null,
+          );
+        }
+      });
+    },
+
+    /**
+     * Calls `onChange({records, removedIds, isCurrent})` with what changed since
+     * the last call. `isCurrent` is false while the result may be incomplete.
+     */
+    subscribeToRecords(recordQuery, onChange) {
+      return subscribeWithRetry(buildQuery(db, recordQuery), snapshot => {
+        const changes = snapshot.docChanges();
+        onChange({
+          records: changes
+            .filter(change => change.type !== 'removed')
+            .map(change => convertSnapshotToRecord(change.doc)),
+          removedIds: changes
+            .filter(change => change.type === 'removed')
+            .map(change => change.doc.id),
+          isCurrent: !snapshot.metadata.fromCache,
+        });
+      });
+    },
+
+    /**
+     * Commits `writes` (`{table, recordId, changes}`) atomically. Offline, a
+     * transaction rejects, whereas a batch would wait in the SDK's own queue.
+     */
+    writeRecords(writes) {
+      const commit = runTransaction(
+        db,
+        async transaction => {
+          for (const {table, recordId, changes} of writes) {
+            const fields = {...changes, syncedAt: serverTimestamp()};
+            transaction.set(doc(db, table, recordId), fields, {
+              mergeFields: Object.keys(fields),
+            });
+          }
+        },
+        {maxAttempts: 1},
+      );
+      return rejectOnTimeout(commit.catch(throwFirestoreError));
+    },
+  };
+}
