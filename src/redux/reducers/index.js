@@ -1,0 +1,7 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import cursors from './cursorsSlice';
+import device from './deviceSlice';
+import outbox from './outboxSlice';
+import records from './recordsSlice';
+
+export default combineReducers({cursors, device, outbox, records});

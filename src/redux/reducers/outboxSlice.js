@@ -1,0 +1,50 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {canMergeOps} from '../sync/tables';
+
+function removeOp(syncOps, opId) {
+  const index = syncOps.findIndex(syncOp => syncOp.id === opId);
+  return index === -1 ? null : syncOps.splice(index, 1)[0];
+}
+
+/** The user's changes that the server does not have. */
+const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: {syncQueue: [], rejectedOps: []},
+  reducers: {
+    opEnqueued({syncQueue}, {payload: syncOp}) {
+      const lastOp = syncQueue.at(-1);
+      if (lastOp && canMergeOps(lastOp, syncOp)) {
+        Object.assign(lastOp.payload, syncOp.payload);
+      } else {
+        syncQueue.push(syncOp);
+      }
+    },
+    opsSent({syncQueue}, {payload: {opCount}}) {
+      for (const syncOp of syncQueue.slice(0, opCount)) {
+        syncOp.isSent = true;
+      }
+    },
+    opsApplied({syncQueue}, {payload: {opIds}}) {
+      opIds.forEach(opId => removeOp(syncQueue, opId));
+    },
+    opAttemptFailed({syncQueue}, {payload: {opId}}) {
+      syncQueue.find(syncOp => syncOp.id === opId).attempts += 1;
+    },
+    opRejected({syncQueue, rejectedOps}, {payload: {opId, error}}) {
+      rejectedOps.push({...removeOp(syncQueue, opId), error});
+    },
+    rejectedOpRemoved({rejectedOps}, {payload: {opId}}) {
+      removeOp(rejectedOps, opId);
+    },
+  },
+});
+
+export const {
+  opAttemptFailed,
+  opEnqueued,
+  opRejected,
+  opsApplied,
+  opsSent,
+  rejectedOpRemoved,
+} = outboxSlice.actions;
+export default outboxSlice.reducer;
