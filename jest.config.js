@@ -20,6 +20,8 @@ module.exports = {
         '<rootDir>/__tests__/{domain,functions,pages,rules,web}/**/*.test.js',
       ],
       transform: {'\\.js$': NODE_TRANSFORM},
+      // jose is published only as ES modules.
+      transformIgnorePatterns: ['node_modules/(?!jose/)'],
     },
     {
       displayName: 'phone',

@@ -3,6 +3,9 @@ export const PROJECT_ID = 'demo-crewslip';
 
 export const DEFAULT_BASE_PORT = 9100;
 
+/** Debug builds of the phone app request their bundle from this port. */
+const DEFAULT_METRO_PORT = 8081;
+
 const SERVICE_NAMES = [
   'web',
   'inbox',
@@ -16,6 +19,7 @@ const SERVICE_NAMES = [
   'logging',
   'eventarc',
   'tasks',
+  'metro',
 ];
 
 /** Returns the local services' addresses: consecutive ports from `basePort`. */
@@ -26,6 +30,9 @@ export function getDevAddresses({
   const ports = Object.fromEntries(
     SERVICE_NAMES.map((name, index) => [name, Number(basePort) + index]),
   );
+  if (Number(basePort) === DEFAULT_BASE_PORT) {
+    ports.metro = DEFAULT_METRO_PORT;
+  }
   return {
     host,
     ports,

@@ -1,9 +1,5 @@
-import {createFunctions} from '../../functions/src/createFunctions.js';
-import {getDevAddresses} from '../addresses.js';
-import {createDevServerAdapters} from './createDevServerAdapters.js';
+// CommonJS, because it can export every function without listing their names.
+const {createFunctions} = require('../../functions/src/createFunctions.js');
+const {createDevServerAdapters} = require('../serverContext.js');
 
-const addresses = getDevAddresses({basePort: process.env.CREWSLIP_BASE_PORT});
-
-export const {runOperation, runScheduledJobs} = createFunctions({
-  createAdapters: () => createDevServerAdapters(addresses),
-});
+module.exports = createFunctions({createAdapters: createDevServerAdapters});

@@ -1,5 +1,6 @@
 import {EventEmitter, once} from 'node:events';
 import {mkdir} from 'node:fs/promises';
+import {devNull} from 'node:os';
 import {DEFAULT_BASE_PORT, getDevAddresses, PROJECT_ID} from '../addresses.js';
 import {resolveProjectPath} from './paths.js';
 import {assertPortsFree, assertPrerequisites} from './prerequisites.js';
@@ -19,7 +20,9 @@ function setEnvironment({basePort, addresses: {host, ports}}) {
     GCLOUD_PROJECT: PROJECT_ID,
     FIRESTORE_EMULATOR_HOST: `${host}:${ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${host}:${ports.auth}`,
-    // Google's client libraries otherwise probe the cloud metadata address.
+    // Google's client libraries otherwise load the developer's credentials
+    // and probe the cloud metadata address.
+    GOOGLE_APPLICATION_CREDENTIALS: devNull,
     METADATA_SERVER_DETECTION: 'none',
   });
 }

@@ -22,8 +22,9 @@ const CLI_ENVIRONMENT = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   // Discovery through a file: its default port can collide between sessions.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
-  // No real credentials and no version checks, so no request leaves the host.
-  GOOGLE_APPLICATION_CREDENTIALS: os.devNull,
+  // Each concurrent invocation is a Node process.
+  FUNCTIONS_EMULATOR_PARALLEL: '6',
+  // The CLI's version checks would wait for the npm registry.
   NO_UPDATE_NOTIFIER: '1',
   npm_config_offline: 'true',
 };

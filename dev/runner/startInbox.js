@@ -8,6 +8,7 @@ export async function startInbox({addresses, events, addCleanup}) {
     smtp: ports.smtp,
     webIp: host,
     web: ports.inbox,
+    hideExtensions: ['STARTTLS'],
     silent: true,
   });
   const {smtp} = await inbox.start();

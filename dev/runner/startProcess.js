@@ -6,8 +6,8 @@ import {createInterface} from 'node:readline';
 import {StartupError} from './StartupError.js';
 
 /**
- * Starts a process that lives as long as `session`, and writes its output to
- * `<name>.log`. Resolves when a line of the output contains `readyText`.
+ * Starts a process that stops with `session`. Each line that it prints goes to
+ * `<name>.log` and to an `output` event. Resolves when one contains `readyText`.
  */
 export async function startProcess(
   session,
@@ -40,6 +40,7 @@ export async function startProcess(
     for (const input of [child.stdout, child.stderr]) {
       createInterface({input}).on('line', line => {
         appendFileSync(logPath, `${line}\n`);
+        session.events.emit('output', {name, line});
         if (line.includes(readyText)) {
           resolve();
         }
