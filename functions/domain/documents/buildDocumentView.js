@@ -14,15 +14,19 @@ const FIELD_BUILDERS = {quote: buildQuoteFields, invoice: buildInvoiceFields};
 
 const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'CL', 'CO', 'PH', 'PR'];
 
+function createBadge(label, tone) {
+  return {label, tone, colors: BADGE_COLORS[tone]};
+}
+
 // `sent`, `viewed` and `partial` tell the client nothing that the totals do not.
 const STATUS_BADGES = {
-  paid: {label: 'Paid in full', colors: BADGE_COLORS.green},
-  overdue: {label: 'Overdue', colors: BADGE_COLORS.red},
-  void: {label: 'Void', colors: BADGE_COLORS.grey},
-  approved: {label: 'Approved', colors: BADGE_COLORS.green},
-  converted: {label: 'Approved', colors: BADGE_COLORS.green},
-  declined: {label: 'Declined', colors: BADGE_COLORS.red},
-  expired: {label: 'Expired', colors: BADGE_COLORS.grey},
+  paid: createBadge('Paid in full', 'green'),
+  overdue: createBadge('Overdue', 'red'),
+  void: createBadge('Void', 'grey'),
+  approved: createBadge('Approved', 'green'),
+  converted: createBadge('Approved', 'green'),
+  declined: createBadge('Declined', 'red'),
+  expired: createBadge('Expired', 'grey'),
 };
 
 function buildParty({name, address, phone, email}) {

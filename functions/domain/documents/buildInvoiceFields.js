@@ -1,6 +1,7 @@
 import {sumBy} from '../collections.js';
 import {countDaysBetween} from '../dates/calendar.js';
 import {formatDate} from '../dates/format.js';
+import {isPaymentActive} from '../invoices/payments.js';
 import {getBalanceDue} from '../invoices/status.js';
 import {formatMoney} from '../money/format.js';
 import {calculateClientFee, CLIENT_FEE_PCT} from '../money/totals.js';
@@ -110,7 +111,7 @@ export function buildInvoiceFields({
   publicUrl,
 }) {
   const activePayments = payments
-    .filter(payment => !payment.reversedAt)
+    .filter(isPaymentActive)
     .sort((first, second) => first.paidAt - second.paidAt);
   const balanceDue = invoice.status === 'void' ? 0 : getBalanceDue(invoice);
   const dueDate = formatDate(invoice.dueDate, business);
