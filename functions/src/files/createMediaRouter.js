@@ -1,5 +1,6 @@
 import express from 'express';
 import {downloadMedia} from './downloadMedia.js';
+import {uploadMedia} from './uploadMedia.js';
 
 // The web app has its own origin. Allowing every origin is safe, because the
 // credential is a header that a browser never adds by itself.
@@ -18,6 +19,9 @@ export function createMediaRouter(context) {
   router.use(allowCrossOrigin);
   router.get('/:fileId', (request, response) =>
     downloadMedia(context, request, response),
+  );
+  router.put('/:fileId', (request, response) =>
+    uploadMedia(context, request, response),
   );
   return router;
 }

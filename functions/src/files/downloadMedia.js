@@ -5,6 +5,7 @@ import {OperationError} from '../operations/OperationError.js';
 import {parseInput} from '../operations/parseInput.js';
 import {canReadFile} from './canReadFile.js';
 import {getFile} from './fileStorage.js';
+import {isUnclaimedLogo} from './logos.js';
 import {sendFile} from './sendFile.js';
 
 /** A file that the caller may not read is reported as not found. */
@@ -14,9 +15,7 @@ export async function downloadMedia(context, request, response) {
   const fileId = parseInput(idSchema, request.params.fileId);
   const file = await getFile(db, fileId);
 
-  const isOwnUnclaimedUpload =
-    file?.businessId === null && file.uploaderId === user.uid;
-  if (!isOwnUnclaimedUpload) {
+  if (!isUnclaimedLogo(file, user.uid)) {
     const {member} = await authorizeCaller(context, user, {
       access: 'member',
       requiresSubscription: false,

@@ -8,7 +8,7 @@ import {KB} from '../../domain/limits.js';
 
 export const CHUNK_BYTES = 900 * KB;
 
-function getFileRef(db, fileId) {
+export function getFileRef(db, fileId) {
   return db.collection('files').doc(fileId);
 }
 

@@ -8,7 +8,7 @@ const STATUS_BY_CODE = {
   'owner-only': 403,
   'subscription-inactive': 403,
   'not-found': 404,
-  'image-too-large': 413,
+  'file-too-large': 413,
   'invalid-image': 415,
   'invalid-range': 416,
 };
