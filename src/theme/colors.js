@@ -15,6 +15,7 @@ const SHARED_COLORS = {
   header: NAVY,
   onHeader: WHITE,
   onHeaderSecondary: '#C5D5E6',
+  headerOutline: '#587390',
   accent: ORANGE,
   onAccent: NAVY,
   inputOutline: '#7C8BA1',
@@ -23,6 +24,7 @@ const SHARED_COLORS = {
   onPaper: NAVY,
   backdrop: 'rgba(2, 6, 23, 0.55)',
   shadow: 'rgba(15, 23, 42, 0.07)',
+  countFill: 'rgba(148, 163, 184, 0.28)',
 };
 
 export const LIGHT_COLORS = {
@@ -40,6 +42,8 @@ export const LIGHT_COLORS = {
   tabIndicator: '#F97316',
   band: '#ECF6FF',
   onBandSecondary: '#475569',
+  muted: '#EBEFF4',
+  onMuted: '#475569',
 };
 
 export const DARK_COLORS = {
@@ -57,4 +61,6 @@ export const DARK_COLORS = {
   tabIndicator: ORANGE,
   band: '#334155',
   onBandSecondary: '#CBD5E1',
+  muted: '#293548',
+  onMuted: '#CBD5E1',
 };

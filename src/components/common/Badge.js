@@ -1,0 +1,24 @@
+import {StyleSheet} from 'react-native';
+import {RADII, TONES} from '~theme';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
+
+/** A word on a pill. `tone` is a key of TONES. */
+const Badge = ({label, tone = 'grey', icon}) => {
+  const {text: color, fill} = TONES[tone];
+  return (
+    <Row gap="xs" style={[styles.badge, {backgroundColor: fill}]}>
+      {icon && <Icon icon={icon} size={12} color={color} />}
+      <Text variant="smallStrong" color={color}>
+        {label}
+      </Text>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADII.pill},
+});
+
+export default Badge;

@@ -1,0 +1,58 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Lock from 'lucide-react-native/icons/lock';
+import {Keyboard, StyleSheet} from 'react-native';
+import {useScrollOnFocus} from '~hooks/useScrollOnFocus';
+import FieldFrame from './FieldFrame';
+import Icon from './Icon';
+import InputBox from './InputBox';
+import Pressable from './Pressable';
+import Text from './Text';
+
+/** Looks like an input, shows `text`, and opens a picker through `onPress`. */
+const PickerInput = ({
+  label,
+  text,
+  placeholder = 'Choose',
+  hint,
+  error,
+  icon,
+  trailingIcon = ChevronDown,
+  isDisabled,
+  onPress,
+  ref,
+}) => (
+  <FieldFrame
+    ref={useScrollOnFocus(ref)}
+    label={label}
+    hint={hint}
+    error={error}>
+    <Pressable
+      aria-label={[label, text || placeholder].filter(Boolean).join(', ')}
+      disabled={isDisabled}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}>
+      <InputBox icon={icon} hasError={Boolean(error)} isDisabled={isDisabled}>
+        <Text
+          variant="large"
+          color={text ? 'text' : 'textSecondary'}
+          numberOfLines={2}
+          style={styles.text}>
+          {text || placeholder}
+        </Text>
+        <Icon
+          icon={isDisabled ? Lock : trailingIcon}
+          size={18}
+          color="textSecondary"
+        />
+      </InputBox>
+    </Pressable>
+  </FieldFrame>
+);
+
+const styles = StyleSheet.create({
+  text: {flex: 1},
+});
+
+export default PickerInput;

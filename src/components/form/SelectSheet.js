@@ -1,0 +1,105 @@
+import Search from 'lucide-react-native/icons/search';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {
+  BottomSheet,
+  Divider,
+  EmptyListPrompt,
+  List,
+  ListRow,
+  SearchInput,
+  SelectionMark,
+} from '~components/common';
+
+const MAX_UNSEARCHABLE_OPTION_COUNT = 8;
+
+const OptionRow = ({option, isSelected, onSelect}) => (
+  <ListRow
+    role="radio"
+    aria-label={option.label}
+    aria-checked={isSelected}
+    accessibilityHint={option.description}
+    title={option.label}
+    subtitle={option.description}
+    trailing={<SelectionMark isRound isSelected={isSelected} />}
+    onPress={() => onSelect(option.value)}
+  />
+);
+
+const SearchableOptions = ({options, value, header, onSelect}) => {
+  const [query, setQuery] = useState('');
+  const searchText = query.trim().toLowerCase();
+  const matchingOptions = options.filter(({label, description = ''}) =>
+    `${label} ${description}`.toLowerCase().includes(searchText),
+  );
+  return (
+    <List
+      toolbar={
+        <>
+          <SearchInput
+            placeholder="Search"
+            value={query}
+            onChangeText={setQuery}
+          />
+          {header}
+        </>
+      }
+      data={matchingOptions}
+      keyExtractor={option => String(option.value)}
+      renderItem={({item}) => (
+        <OptionRow
+          option={item}
+          isSelected={item.value === value}
+          onSelect={onSelect}
+        />
+      )}
+      ItemSeparatorComponent={Divider}
+      ListEmptyComponent={
+        <EmptyListPrompt
+          icon={Search}
+          title="No matches"
+          message="Check the spelling or try fewer letters."
+        />
+      }
+    />
+  );
+};
+
+/**
+ * Picks one of `options`, which are `{value, label, description}`. A long list
+ * is searchable. `header` is shown above the options.
+ */
+const SelectSheet = ({options, value, header, onChange, onClose, ...props}) => {
+  const isSearchable = options.length > MAX_UNSEARCHABLE_OPTION_COUNT;
+  const selectValue = selectedValue => {
+    onChange(selectedValue);
+    onClose();
+  };
+
+  return (
+    <BottomSheet isScrollable={!isSearchable} onClose={onClose} {...props}>
+      {isSearchable ? (
+        <SearchableOptions
+          options={options}
+          value={value}
+          header={header}
+          onSelect={selectValue}
+        />
+      ) : (
+        <View>
+          {header}
+          {options.map(option => (
+            <OptionRow
+              key={option.value}
+              option={option}
+              isSelected={option.value === value}
+              onSelect={selectValue}
+            />
+          ))}
+        </View>
+      )}
+    </BottomSheet>
+  );
+};
+
+export default SelectSheet;

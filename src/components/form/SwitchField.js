@@ -1,0 +1,9 @@
+import {useController} from 'react-hook-form';
+import {SwitchRow} from '~components/common';
+
+const SwitchField = ({control, name, ...props}) => {
+  const {field} = useController({control, name});
+  return <SwitchRow value={field.value} onChange={field.onChange} {...props} />;
+};
+
+export default SwitchField;

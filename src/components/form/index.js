@@ -1,0 +1,11 @@
+export {default as AmountField} from './AmountField';
+export {default as DateField} from './DateField';
+export {default as NumberField} from './NumberField';
+export {default as ReminderDaysField} from './ReminderDaysField';
+export {default as SelectField} from './SelectField';
+export {default as SelectSheet} from './SelectSheet';
+export {default as SwitchField} from './SwitchField';
+export {default as TextField} from './TextField';
+export {default as TimeField} from './TimeField';
+export {useConfirmDiscard, useDiscardGuard} from './useDiscardGuard';
+export {useSchemaForm} from './useSchemaForm';

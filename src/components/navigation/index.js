@@ -1,0 +1,2 @@
+export {default as AppTabBar} from './AppTabBar';
+export {default as MoreDrawer} from './MoreDrawer';

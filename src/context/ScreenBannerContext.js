@@ -1,0 +1,4 @@
+import {createContext} from 'react';
+
+/** The element that every `Screen` renders under its header. */
+export const ScreenBannerContext = createContext(null);
