@@ -1,0 +1,132 @@
+import {
+  alignToPageBottom,
+  createBox,
+  createColumns,
+  createStack,
+} from '../layout/containers.js';
+import {createSingleLineText, createText} from '../layout/content.js';
+import {
+  createBorderPainter,
+  createBottomRulePainter,
+  createTopRulePainter,
+} from '../layout/painters.js';
+import {createTable} from '../layout/table.js';
+import {alignRight} from '../text/textStyles.js';
+import {createBody} from './body.js';
+import {isCompact} from './lineItems.js';
+import {
+  createBadge,
+  createHowToPay,
+  createLines,
+  createLogoRow,
+  createParty,
+  createRemarks,
+  SECTION_GAP,
+} from './sections.js';
+
+function createHeader({business, label, badge, template}, styles) {
+  const {rule} = template.colors;
+  const identity = createStack([
+    createText(business.name, {...styles.strong, size: 15, lineHeight: 22}),
+    createLines(
+      [business.addressLines.join(', '), business.contact, business.taxNumber],
+      styles.secondary,
+    ),
+  ]);
+  const title = createStack(
+    [
+      createText(label.toUpperCase(), {
+        ...alignRight(styles.strong),
+        size: 22,
+        lineHeight: 28,
+        letterSpacing: 1.5,
+      }),
+      createBadge(badge, styles),
+    ],
+    4,
+  );
+  const header = createBox(
+    createColumns(
+      [
+        {content: createLogoRow(business.logo, identity, 0)},
+        {content: title, width: 110},
+      ],
+      SECTION_GAP,
+    ),
+    {padding: [0, 0, 20], paint: createBottomRulePainter(rule, 2)},
+  );
+  return createBox(header, {
+    padding: [0, 0, 3],
+    paint: createBottomRulePainter(rule),
+  });
+}
+
+function createDetails({details, template}, styles) {
+  const {border} = template.colors;
+  const columns = [
+    {key: 'label', width: 90, style: styles.body},
+    {key: 'value', style: alignRight(styles.body)},
+  ];
+  const rows = details.map(({key, label, value}) => ({
+    label,
+    value:
+      key === 'deadline' ? createText(value, alignRight(styles.strong)) : value,
+  }));
+  return createBox(
+    createTable({
+      columns,
+      rows,
+      paddingX: 10,
+      paddingY: 3.5,
+      paintRow: createTopRulePainter(border),
+    }),
+    {paintBorder: createBorderPainter(border, columns)},
+  );
+}
+
+function createFooter(view, styles, pageLabel) {
+  return createBox(
+    createColumns([
+      {content: createText(view.closing, styles.small)},
+      {content: createSingleLineText(pageLabel, alignRight(styles.small))},
+    ]),
+    {
+      padding: [9, 0, 32],
+      paint: createTopRulePainter(view.template.colors.rule),
+    },
+  );
+}
+
+export function createLetterheadLayout(view, styles) {
+  const {shortNotes, longNotes, terms, approval} = createRemarks(view, styles);
+  const howToPay = createHowToPay(view, styles);
+  const howToPayBox = createBox(howToPay, {
+    padding: [11, 15, 13],
+    paintBorder: createBorderPainter(view.template.colors.border),
+  });
+  return {
+    margins: {top: 48, right: 48, bottom: 68, left: 48},
+    content: createStack(
+      [
+        createHeader(view, styles),
+        createColumns(
+          [
+            {content: createParty(view.clientLabel, view.client, styles)},
+            {content: createDetails(view, styles), width: 200},
+          ],
+          SECTION_GAP,
+        ),
+        createBody(view, styles, [
+          shortNotes,
+          isCompact(view) && howToPay,
+          approval,
+        ]),
+        longNotes,
+        terms,
+        !isCompact(view) && alignToPageBottom(howToPayBox),
+      ],
+      SECTION_GAP,
+    ),
+    createFooter: pageLabel => createFooter(view, styles, pageLabel),
+  };
+}
