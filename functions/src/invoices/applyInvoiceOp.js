@@ -1,0 +1,52 @@
+import {isDeepStrictEqual} from 'node:util';
+import {getNextReminderAt} from '../../domain/reminders/schedule.js';
+import {invoiceSchema} from '../../domain/schemas/document.js';
+import {OperationError} from '../operations/OperationError.js';
+import {applyContentOp} from '../sync/applyContentOp.js';
+import {assertNotVoid} from './assertNotVoid.js';
+
+const FIELDS_EDITABLE_AFTER_SEND = ['dueDate', 'reminderDays', 'updatedAt'];
+
+function prepareDraftUpdate(invoice, changes) {
+  if (changes.deletedAt !== undefined && invoice.amountPaid > 0) {
+    throw new OperationError(
+      'draft-has-payments',
+      `invoiceId ${invoice.id} has amountPaid ${invoice.amountPaid}`,
+    );
+  }
+}
+
+function prepareIssuedUpdate({clock, business}, invoice, changes) {
+  assertNotVoid(invoice);
+  if (invoice.status === 'paid') {
+    throw new OperationError('invoice-paid', `invoiceId ${invoice.id} is paid`);
+  }
+  const readOnlyField = Object.keys(changes).find(
+    field =>
+      !FIELDS_EDITABLE_AFTER_SEND.includes(field) &&
+      !isDeepStrictEqual(invoice[field], changes[field]),
+  );
+  if (readOnlyField) {
+    throw new OperationError(
+      'invoice-sent',
+      `field ${readOnlyField} of sent invoiceId ${invoice.id} is read-only`,
+    );
+  }
+  return {
+    nextReminderAt: getNextReminderAt(
+      {...invoice, ...changes},
+      {now: clock.now(), timeZone: business.timeZone},
+    ),
+  };
+}
+
+export function applyInvoiceOp(context, syncOp) {
+  return applyContentOp(context, syncOp, {
+    schema: invoiceSchema,
+    initialFields: {status: 'draft', amountPaid: 0},
+    prepareUpdate: (invoice, changes) =>
+      invoice.status === 'draft'
+        ? prepareDraftUpdate(invoice, changes)
+        : prepareIssuedUpdate(context, invoice, changes),
+  });
+}
