@@ -49,7 +49,7 @@ function orientRun({text, font}, isRightToLeft) {
         ? text
         : splitGraphemes(text).reverse().join(''),
     // With `features`, pdfkit shapes the whole run instead of word by word.
-    features: hasRtlScript ? {ccmp: false} : undefined,
+    features: hasRtlScript ? [] : undefined,
   };
 }
 
