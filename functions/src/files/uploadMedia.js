@@ -2,7 +2,6 @@ import {promisify} from 'node:util';
 import express from 'express';
 import {z} from 'zod/v3';
 import {MAX_IMAGE_BYTES} from '../../domain/limits.js';
-import {idSchema} from '../../domain/schemas/fields.js';
 import {authenticateRequest} from '../http/authenticateRequest.js';
 import {OperationError} from '../operations/OperationError.js';
 import {parseInput} from '../operations/parseInput.js';
@@ -12,7 +11,8 @@ import {normalizeImage} from './normalizeImage.js';
 import {UPLOAD_PURPOSES} from './uploadPurposes.js';
 
 const uploadSchema = z.object({
-  fileId: idSchema,
+  // Only a UUID, so that an upload cannot occupy an id that the server derives.
+  fileId: z.string().uuid(),
   purpose: z.enum(Object.keys(UPLOAD_PURPOSES)),
 });
 

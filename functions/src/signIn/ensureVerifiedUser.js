@@ -1,17 +1,14 @@
 /** Returns the uid for `email`, whose owner has just entered a correct code. */
 export async function ensureVerifiedUser(auth, email) {
-  const {users} = await auth.getUsers([{email}]);
-  const {uid, emailVerified, providerData} =
-    users[0] ?? (await auth.createUser({email, emailVerified: true}));
-
-  // Anyone can register an unverified email through another sign-in provider.
-  // That person's credentials and sessions must not outlast the verification.
-  if (!emailVerified) {
-    await auth.updateUser(uid, {
-      emailVerified: true,
-      providersToUnlink: providerData.map(({providerId}) => providerId),
-    });
-    await auth.revokeRefreshTokens(uid);
+  const [existingUser] = (await auth.getUsers([{email}])).users;
+  if (existingUser?.emailVerified) {
+    return existingUser.uid;
   }
+  // Sign-in creates only verified users. Anyone can register an unverified one
+  // through the Auth API, and must not share a uid with the email's owner.
+  if (existingUser) {
+    await auth.deleteUser(existingUser.uid);
+  }
+  const {uid} = await auth.createUser({email, emailVerified: true});
   return uid;
 }
