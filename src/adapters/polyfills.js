@@ -1,0 +1,6 @@
+// Hermes has neither crypto.getRandomValues, which uuid calls, nor
+// TextDecoder, which ensure-string calls. Entry points import this file first.
+import 'react-native-get-random-values';
+import {TextDecoder as TextDecoderPolyfill} from '@exodus/bytes/encoding-lite.js';
+
+global.TextDecoder = TextDecoderPolyfill;
