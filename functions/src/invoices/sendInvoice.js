@@ -3,6 +3,7 @@ import {updateRecord} from '../firestore/records.js';
 import {enqueueDocumentEmail} from '../issuing/enqueueDocumentEmail.js';
 import {getParties} from '../issuing/getParties.js';
 import {prepareFirstSend} from '../issuing/prepareFirstSend.js';
+import {runSendTransaction} from '../issuing/runSendTransaction.js';
 import {verifyContent} from '../issuing/verifyContent.js';
 import {assertNotVoid} from './assertNotVoid.js';
 import {getInvoiceWithPayments} from './getInvoiceWithPayments.js';
@@ -16,7 +17,7 @@ export function sendInvoice(
   const {db, config} = context;
   const kind = 'invoice';
 
-  return db.runTransaction(async transaction => {
+  return runSendTransaction(db, async transaction => {
     const {invoice, payments} = await getInvoiceWithPayments(
       context,
       transaction,
