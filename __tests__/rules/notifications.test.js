@@ -1,0 +1,56 @@
+import {orderBy, where} from 'firebase/firestore';
+import {createTableDriver} from '~support/rules/createTableDriver';
+import {setUpRulesEnvironment} from '~support/rules/environment';
+import {EPOCH_MS_CASES} from '~support/rules/fieldCases';
+import {ACTIVE_MEMBERS, UPDATED_AT} from '~support/rules/fixtures';
+import {
+  BUSINESS_FILTER,
+  CURSOR_FILTER,
+  describeReads,
+  testQuery,
+} from '~support/rules/readSuites';
+import {describeUpdates, testCreators} from '~support/rules/writeSuites';
+
+const driver = createTableDriver({
+  table: 'notifications',
+  ownerUid: 'assignedCrew',
+  fields: {
+    kind: 'message',
+    title: 'Team',
+    body: 'On my way',
+    target: null,
+    readAt: null,
+  },
+});
+
+setUpRulesEnvironment();
+describeReads(driver, {readers: ['assignedCrew'], tableReaders: []});
+testCreators(driver, []);
+describeUpdates(driver, {
+  writers: ACTIVE_MEMBERS,
+  changes: {readAt: UPDATED_AT},
+  fieldCases: {readAt: EPOCH_MS_CASES},
+  inactiveSubscriptionOutcome: 'allowed',
+  serverFields: {
+    kind: 'payment',
+    title: 'Paid',
+    body: 'Paid',
+    target: {table: 'invoices', id: 'invoice'},
+    deletedAt: 1,
+  },
+});
+
+describe.each([
+  ['syncedAt', CURSOR_FILTER],
+  ['createdAt', orderBy('createdAt', 'desc')],
+])('ordered by %s', (field, constraint) => {
+  testQuery(`by ownerId and ${field}`, {
+    table: 'notifications',
+    constraints: [
+      BUSINESS_FILTER,
+      where('ownerId', '==', 'assignedCrew'),
+      constraint,
+    ],
+    expectedCallers: ['assignedCrew'],
+  });
+});

@@ -1,0 +1,22 @@
+import {createTableDriver} from '~support/rules/createTableDriver';
+import {setUpRulesEnvironment} from '~support/rules/environment';
+import {describeReads} from '~support/rules/readSuites';
+import {describeServerOnlyWrites} from '~support/rules/writeSuites';
+
+setUpRulesEnvironment();
+
+describe.each([
+  'signInCodes',
+  'files',
+  'files/file/chunks',
+  'mailJobs',
+  'mailQuotas',
+  'checkoutSessions',
+  'purchases',
+  'unknownCollection',
+])('%s', table => {
+  const driver = createTableDriver({table, fields: {status: 'queued'}});
+
+  describeReads(driver, {readers: []});
+  describeServerOnlyWrites(driver, {status: 'sent'});
+});
