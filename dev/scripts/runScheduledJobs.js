@@ -1,0 +1,4 @@
+import {runScheduledJobs} from '../../functions/src/scheduled/runScheduledJobs.js';
+import {createDevServerContext} from '../serverContext.js';
+
+runScheduledJobs(createDevServerContext());

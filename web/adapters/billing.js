@@ -1,0 +1,4 @@
+/** The plan is sold only through the phone's app store. */
+export const billing = {
+  getStatus: async () => ({isAvailable: false, plan: null, purchase: null}),
+};

@@ -1,0 +1,34 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import CanvasSignaturePad from 'signature_pad';
+import {LIGHT_COLORS} from '~theme/colors';
+
+const SignaturePad = ({onChange, onDrawingChange}) => {
+  const canvasRef = useRef(null);
+
+  const handleStrokeBegin = useEffectEvent(() => onDrawingChange?.(true));
+  const handleStrokeEnd = useEffectEvent(() => {
+    onDrawingChange?.(false);
+    onChange(canvasRef.current.toDataURL('image/png'));
+  });
+
+  useEffect(() => {
+    const canvas = canvasRef.current;
+    canvas.width = canvas.offsetWidth * devicePixelRatio;
+    canvas.height = canvas.offsetHeight * devicePixelRatio;
+    canvas.getContext('2d').scale(devicePixelRatio, devicePixelRatio);
+
+    const pad = new CanvasSignaturePad(canvas, {
+      penColor: LIGHT_COLORS.onPaper,
+      backgroundColor: LIGHT_COLORS.paper,
+    });
+    pad.addEventListener('beginStroke', () => handleStrokeBegin());
+    pad.addEventListener('endStroke', () => handleStrokeEnd());
+    return () => pad.off();
+  }, []);
+
+  return <canvas ref={canvasRef} aria-label="Signature" style={CANVAS_STYLE} />;
+};
+
+const CANVAS_STYLE = {flex: 1, width: '100%', minHeight: 0};
+
+export default SignaturePad;
