@@ -70,6 +70,7 @@ ${NARROW_MEDIA} {
   .details, .client, .row { font-size: 0.8125rem; }
   .details dt, .details dd, .client-line { display: inline; }
   .client-line + .client-line::before { content: ', '; }
+  .long-amounts td.amount { padding-inline: 6px; font-size: 0.8125rem; }
   footer { text-align: center; }
 }
 ${WIDE_MEDIA} {

@@ -22,7 +22,7 @@ export const HEADER_PARTIALS = {
 };
 
 const LINE_ITEMS = `
-<table aria-label="Line items"{{#hasLongAmounts}} class="long-amounts"{{/hasLongAmounts}}>
+<table aria-label="Line items">
   <thead>
     <tr>
       <th scope="col" class="description">Description</th>
@@ -60,7 +60,7 @@ const TOTALS = `
 </div>`;
 
 export const DOCUMENT_TEMPLATE = `
-<article>
+<article{{#hasLongAmounts}} class="long-amounts"{{/hasLongAmounts}}>
   {{>header}}
   <div class="content">
     ${LINE_ITEMS}
@@ -70,6 +70,12 @@ export const DOCUMENT_TEMPLATE = `
       <section class="notes"><h2 class="label">Notes</h2><p class="multiline">{{.}}</p></section>
       {{/notes}}
     </div>
+    {{#isPaid}}
+    <section class="receipt">
+      <h2 class="label">{{headline.label}}</h2>
+      <p><strong>{{headline.value}}</strong> · {{headline.caption}}</p>
+    </section>
+    {{/isPaid}}
     {{#howToPay.lines.length}}
     <section class="how-to-pay">
       <h2 class="label">How to pay</h2>

@@ -38,7 +38,12 @@ export function renderDocumentHtml(
     css: DOCUMENT_CSS + header.css + TABLE_CSS[tableStyle],
     mainHtml: renderTemplate(
       DOCUMENT_TEMPLATE,
-      {...view, hasLongAmounts: view.lineItems.some(hasLongAmounts), panelHtml},
+      {
+        ...view,
+        isPaid: view.status === 'paid',
+        hasLongAmounts: view.lineItems.some(hasLongAmounts),
+        panelHtml,
+      },
       {...HEADER_PARTIALS, header: header.html},
     ),
     headHtml,

@@ -5,11 +5,11 @@ th, td { padding: 7px 8px; border: 1px solid var(--border); }
 th { background: var(--tableFill); }
 .line-summary { display: none; }
 .final-row { font-size: 1.0625rem; }
-.how-to-pay { padding: 12px 14px; border: 1px solid var(--border); }
+.how-to-pay, .receipt { padding: 12px 14px; border: 1px solid var(--border); }
 ${NARROW_MEDIA} {
   th { font-size: 0.75rem; }
   td { font-size: 0.8125rem; }
-  table:not(.long-amounts) .tax-exempt::after {
+  article:not(.long-amounts) .tax-exempt::after {
     content: 'No tax';
     display: block;
     color: var(--secondaryText);

@@ -22,9 +22,10 @@ const css = `
 .logo { height: 36px; }
 .headline-label { display: flex; align-items: baseline; gap: 10px; margin-top: 28px; }
 .headline-value { font-size: clamp(1.5rem, 10vw, 3.75rem); font-weight: 300; line-height: 1.25; }
+.long-amounts .headline-value { font-size: clamp(1.5rem, 8vw, 3.5rem); }
 .headline-caption { color: var(--secondaryText); }
 h1 { font-size: inherit; font-weight: 500; }
-.detail-number, .detail-terms, .detail-deadline { display: none; }
+.detail-number, .detail-terms, .detail-deadline, .receipt { display: none; }
 .client strong { font-weight: inherit; }
 ${NARROW_MEDIA} {
   body { --gutter: 24px; }

@@ -45,7 +45,7 @@ ${WIDE_MEDIA} {
   .details div { display: grid; grid-template-columns: 1fr 1fr; margin-top: -1px; border: 1px solid var(--border); }
   .details dt, .details dd { padding: 5px 12px; }
   .details dt { border-right: 1px solid var(--border); text-align: left; }
-  footer { border-top: 1px solid var(--rule); }
+  footer { margin-inline: var(--gutter); padding-inline: 0; border-top: 1px solid var(--rule); }
 }
 `;
 

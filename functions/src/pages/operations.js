@@ -1,0 +1,16 @@
+import {z} from 'zod/v3';
+import {DOCUMENT_KINDS} from '../../domain/documents/kinds.js';
+import {idSchema} from '../../domain/schemas/fields.js';
+import {previewDocumentPdf} from './previewDocumentPdf.js';
+
+export const PAGE_OPERATIONS = {
+  previewDocumentPdf: {
+    schema: z.object({
+      kind: z.enum(Object.keys(DOCUMENT_KINDS)),
+      documentId: idSchema,
+    }),
+    access: 'owner',
+    requiresSubscription: false,
+    handler: previewDocumentPdf,
+  },
+};
