@@ -1,15 +1,33 @@
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
-import {DAY_MS} from './durations.js';
+import {memoizeByArguments} from '../memoize.js';
+import {DAY_MS, HOUR_MS} from './durations.js';
+
+// Reports call getLocalDate once per payment. One cached formatter is several
+// times faster than formatInTimeZone, which parses its pattern on every call.
+const getNumericDateFormat = memoizeByArguments(
+  timeZone =>
+    new Intl.DateTimeFormat('en-US', {
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      timeZone,
+    }),
+);
 
 /** Returns the `YYYY-MM-DD` date of an instant in `timeZone`. */
 export function getLocalDate(epochMs, timeZone) {
-  return formatInTimeZone(epochMs, timeZone, 'yyyy-MM-dd');
+  const [month, day, year] = getNumericDateFormat(timeZone)
+    .format(new Date(epochMs))
+    .split('/');
+  return `${year}-${month}-${day}`;
 }
 
 /** Returns the instant at which `timeZone` shows `date` and `time` (`HH:mm`). */
 export function getEpochMs(date, time, timeZone) {
-  return fromZonedTime(`${date}T${time}:00`, timeZone).getTime();
+  const epochMs = fromZonedTime(`${date}T${time}:00`, timeZone).getTime();
+  // fromZonedTime resolves a time in a daylight-saving gap to the hour before,
+  // which is on the previous date where the gap starts at midnight.
+  return getLocalDate(epochMs, timeZone) < date ? epochMs + HOUR_MS : epochMs;
 }
 
 // Date.parse reads `YYYY-MM-DD` as UTC midnight, so the two functions below do

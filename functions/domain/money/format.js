@@ -25,8 +25,9 @@ const getDecimalFormat = memoizeByArguments(
 
 /** Formats minor units for display: 124950 becomes `$1,249.50`. */
 export function formatMoney(amount, {currency, locale}) {
+  // Adding 0 turns -0, which Intl prints with a minus sign, into 0.
   return getCurrencyFormat(locale, currency).format(
-    amount / 10 ** getDecimalCount(currency),
+    amount / 10 ** getDecimalCount(currency) + 0,
   );
 }
 

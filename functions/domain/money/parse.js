@@ -7,6 +7,7 @@ const CURRENCY_SYMBOL = [
   ...Object.keys(CURRENCIES),
   '[A-Z]{0,2}[$£€¥￥₹₩₪₫₴₱₦₺฿]',
   'kr\\.?|zł|Kč|lei|Fr\\.|Ksh|RM|R',
+  '\u062f\\.\u0625\\.?', // UAE dirham
 ].join('|');
 const LEADING_SYMBOL = new RegExp(`^([-−+]?)\\s*(?:${CURRENCY_SYMBOL})`, 'i');
 const TRAILING_SYMBOL = new RegExp(`(?:${CURRENCY_SYMBOL})$`, 'i');
@@ -15,6 +16,23 @@ const SIGNED_DIGITS = /^([-−+]?)\s*([.,]?\d[\d.,'’\s]*)$/;
 // One kind of separator throughout. Indian grouping is 12,34,567.
 const THOUSANDS_GROUPS = /^[1-9]\d{0,2}(\D)\d{3}(?:\1\d{3})*$/;
 const INDIAN_GROUPS = /^[1-9]\d?(?:,\d{2})+,\d{3}$/;
+
+// Intl inserts these marks in right-to-left locales.
+const BIDI_MARKS = /[\u061c\u200e\u200f]/g;
+
+// Arabic-Indic, Persian and full-width. Each range starts at a multiple of 16.
+const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+const NON_ASCII_PERIODS = /[\u066b\uff0e]/g;
+const NON_ASCII_COMMAS = /[\u066c\uff0c]/g;
+
+function normalizeNumberText(text) {
+  return text
+    .replace(BIDI_MARKS, '')
+    .replace(NON_ASCII_DIGITS, digit => digit.charCodeAt(0) % 16)
+    .replace(NON_ASCII_PERIODS, '.')
+    .replace(NON_ASCII_COMMAS, ',')
+    .trim();
+}
 
 const getGroupSeparator = memoizeByArguments(
   locale =>
@@ -68,7 +86,9 @@ function convertToExactNumber(decimal) {
 export function parseAmount(text, {currency, locale}) {
   const decimalCount = getDecimalCount(currency);
   const decimal = parseDecimal(
-    text.trim().replace(LEADING_SYMBOL, '$1').replace(TRAILING_SYMBOL, ''),
+    normalizeNumberText(text)
+      .replace(LEADING_SYMBOL, '$1')
+      .replace(TRAILING_SYMBOL, ''),
     {locale, maxDecimalCount: decimalCount},
   );
   return decimal && convertToExactNumber(decimal.times(10 ** decimalCount));
@@ -76,7 +96,7 @@ export function parseAmount(text, {currency, locale}) {
 
 /** Parses a typed quantity or percentage. Returns null if it is invalid. */
 export function parseQuantity(text, {locale}) {
-  const decimal = parseDecimal(text, {
+  const decimal = parseDecimal(normalizeNumberText(text), {
     locale,
     maxDecimalCount: MAX_DECIMAL_COUNT,
   });

@@ -1,0 +1,36 @@
+import {execFileSync} from 'node:child_process';
+import path from 'node:path';
+
+// Jest's process.env is a copy, so TZ takes effect only in a child process.
+const SCRIPT = `
+  import {addDaysToDate, getEpochMs, getLocalDate} from './calendar.js';
+  import {formatDate} from './format.js';
+
+  console.log(JSON.stringify([
+    getLocalDate(Date.parse('2027-04-01T04:59Z'), 'America/Chicago'),
+    new Date(getEpochMs('2027-03-31', '09:00', 'America/Chicago')),
+    addDaysToDate('2027-03-01', 30),
+    formatDate('2027-03-31', {locale: 'en-US'}),
+  ]));
+`;
+
+test.each(['America/Los_Angeles', 'Pacific/Kiritimati'])(
+  'date functions are independent of the device time zone %s',
+  timeZone => {
+    const output = execFileSync(
+      process.execPath,
+      ['--input-type=module', '--eval', SCRIPT],
+      {
+        cwd: path.join(__dirname, '../../../functions/domain/dates'),
+        env: {...process.env, TZ: timeZone},
+      },
+    );
+
+    expect(JSON.parse(output)).toEqual([
+      '2027-03-31',
+      '2027-03-31T14:00:00.000Z',
+      '2027-03-31',
+      'Mar 31, 2027',
+    ]);
+  },
+);
