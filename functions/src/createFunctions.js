@@ -2,8 +2,11 @@ import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {onInit} from 'firebase-functions/core';
-import {onCall} from 'firebase-functions/https';
+import {onDocumentCreated} from 'firebase-functions/firestore';
+import {onCall, onRequest} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
+import {createHttpApp} from './http/createHttpApp.js';
+import {deliverMailJob} from './mail/deliverMailJob.js';
 import {handleOperationRequest} from './operations/handleOperationRequest.js';
 import {runScheduledJobs} from './scheduled/runScheduledJobs.js';
 
@@ -13,9 +16,11 @@ import {runScheduledJobs} from './scheduled/runScheduledJobs.js';
  */
 export function createFunctions({createAdapters, secrets = []}) {
   let context;
+  let httpApp;
   onInit(() => {
     const app = initializeApp();
     context = {db: getFirestore(app), auth: getAuth(app), ...createAdapters()};
+    httpApp = createHttpApp(context);
   });
 
   const options = {secrets, memory: '512MiB'};
@@ -23,6 +28,13 @@ export function createFunctions({createAdapters, secrets = []}) {
   return {
     runOperation: onCall(options, request =>
       handleOperationRequest(context, request),
+    ),
+    handleHttpRequest: onRequest(options, (request, response) =>
+      httpApp(request, response),
+    ),
+    deliverMailJob: onDocumentCreated(
+      {...options, document: 'mailJobs/{id}'},
+      event => deliverMailJob(context, event.params),
     ),
     runScheduledJobs: onSchedule(
       {...options, schedule: '0 * * * *', timeoutSeconds: 540},

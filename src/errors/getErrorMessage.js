@@ -1,13 +1,21 @@
+import {BUSINESS_ERROR_MESSAGES} from './messages/businesses';
+import {CLIENT_ERROR_MESSAGES} from './messages/clients';
 import {COMMON_ERROR_MESSAGES} from './messages/common';
+import {MAIL_ERROR_MESSAGES} from './messages/mail';
 import {MEDIA_ERROR_MESSAGES} from './messages/media';
+import {SIGN_IN_ERROR_MESSAGES} from './messages/signIn';
 import {SUBSCRIPTION_ERROR_MESSAGES} from './messages/subscription';
 
 const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
 
 /** Error code → the user's text, or a function of the error's `details`. */
 const ERROR_MESSAGES = {
+  ...BUSINESS_ERROR_MESSAGES,
+  ...CLIENT_ERROR_MESSAGES,
   ...COMMON_ERROR_MESSAGES,
+  ...MAIL_ERROR_MESSAGES,
   ...MEDIA_ERROR_MESSAGES,
+  ...SIGN_IN_ERROR_MESSAGES,
   ...SUBSCRIPTION_ERROR_MESSAGES,
 };
 

@@ -1,8 +1,14 @@
+import {BUSINESS_OPERATIONS} from '../businesses/operations.js';
+import {CLIENT_OPERATIONS} from '../clients/operations.js';
+import {SIGN_IN_OPERATIONS} from '../signIn/operations.js';
 import {SUBSCRIPTION_OPERATIONS} from '../subscriptions/operations.js';
 import {SYNC_OPERATIONS} from '../sync/operations.js';
 
 /** Operation name → `{schema, access, requiresSubscription, handler}`. */
 export const OPERATIONS = {
+  ...BUSINESS_OPERATIONS,
+  ...CLIENT_OPERATIONS,
+  ...SIGN_IN_OPERATIONS,
   ...SUBSCRIPTION_OPERATIONS,
   ...SYNC_OPERATIONS,
 };

@@ -1,3 +1,4 @@
+import {applyBusinessOp} from '../businesses/applyBusinessOp.js';
 import {applyClientOp} from '../clients/applyClientOp.js';
 
 /**
@@ -6,5 +7,6 @@ import {applyClientOp} from '../clients/applyClientOp.js';
  * changed records that the caller may read.
  */
 export const SYNC_HANDLERS = {
+  businesses: {access: 'owner', handler: applyBusinessOp},
   clients: {access: 'owner', handler: applyClientOp},
 };
