@@ -1,6 +1,7 @@
 import {BUSINESS_ERROR_MESSAGES} from './messages/businesses';
 import {CLIENT_ERROR_MESSAGES} from './messages/clients';
 import {COMMON_ERROR_MESSAGES} from './messages/common';
+import {INVOICE_ERROR_MESSAGES} from './messages/invoices';
 import {MAIL_ERROR_MESSAGES} from './messages/mail';
 import {MEDIA_ERROR_MESSAGES} from './messages/media';
 import {SIGN_IN_ERROR_MESSAGES} from './messages/signIn';
@@ -13,6 +14,7 @@ const ERROR_MESSAGES = {
   ...BUSINESS_ERROR_MESSAGES,
   ...CLIENT_ERROR_MESSAGES,
   ...COMMON_ERROR_MESSAGES,
+  ...INVOICE_ERROR_MESSAGES,
   ...MAIL_ERROR_MESSAGES,
   ...MEDIA_ERROR_MESSAGES,
   ...SIGN_IN_ERROR_MESSAGES,

@@ -1,5 +1,7 @@
 import {BUSINESS_OPERATIONS} from '../businesses/operations.js';
 import {CLIENT_OPERATIONS} from '../clients/operations.js';
+import {INVOICE_OPERATIONS} from '../invoices/operations.js';
+import {PAYMENT_OPERATIONS} from '../payments/operations.js';
 import {SIGN_IN_OPERATIONS} from '../signIn/operations.js';
 import {SUBSCRIPTION_OPERATIONS} from '../subscriptions/operations.js';
 import {SYNC_OPERATIONS} from '../sync/operations.js';
@@ -8,6 +10,8 @@ import {SYNC_OPERATIONS} from '../sync/operations.js';
 export const OPERATIONS = {
   ...BUSINESS_OPERATIONS,
   ...CLIENT_OPERATIONS,
+  ...INVOICE_OPERATIONS,
+  ...PAYMENT_OPERATIONS,
   ...SIGN_IN_OPERATIONS,
   ...SUBSCRIPTION_OPERATIONS,
   ...SYNC_OPERATIONS,

@@ -1,5 +1,7 @@
 import {applyBusinessOp} from '../businesses/applyBusinessOp.js';
 import {applyClientOp} from '../clients/applyClientOp.js';
+import {applyInvoiceOp} from '../invoices/applyInvoiceOp.js';
+import {applyPaymentOp} from '../payments/applyPaymentOp.js';
 
 /**
  * Table name → `{access, handler}`. `handler(context, syncOp)` is idempotent,
@@ -9,4 +11,6 @@ import {applyClientOp} from '../clients/applyClientOp.js';
 export const SYNC_HANDLERS = {
   businesses: {access: 'owner', handler: applyBusinessOp},
   clients: {access: 'owner', handler: applyClientOp},
+  invoices: {access: 'owner', handler: applyInvoiceOp},
+  payments: {access: 'owner', handler: applyPaymentOp},
 };
