@@ -66,7 +66,7 @@ function createHeader(view, styles) {
         ),
         createDetails(view, styles),
       ],
-      view.badge ? 10 : 28,
+      view.badge || styles.isCompact ? 10 : 28,
     ),
     {
       padding: [0, 0, 24],

@@ -24,6 +24,8 @@ import {
 } from './sections.js';
 
 const LOGO_HEIGHT = 28;
+// The headline's caption already states the deadline.
+const SIDEBAR_DETAIL_KEYS = ['number', 'issued'];
 
 function createSidebarRow(sidebar, content) {
   return createColumns(
@@ -69,7 +71,7 @@ function createHeader({business, headline, badge}, styles) {
     identity,
     createBox(
       createColumns([{content: amount}, {content: status, width: 100}]),
-      {padding: [42, 0, 24]},
+      {padding: styles.isCompact ? [16, 0, 0] : [42, 0, 30]},
     ),
   ]);
 }
@@ -80,38 +82,49 @@ function createFooter(styles, pageLabel) {
   });
 }
 
+function createDetails({details}, styles) {
+  return details
+    .filter(({key}) => SIDEBAR_DETAIL_KEYS.includes(key))
+    .map(({label, value}) =>
+      createSection(label, [createText(value, styles.body)], styles.label),
+    );
+}
+
 export function createHeadlineLayout(view, styles) {
+  const {isCompact} = styles;
   const {shortNotes, longNotes, terms, approval} = createRemarks(view, styles);
-  const sidebar = createStack(
-    [
-      ...view.details.map(({label, value}) =>
-        createSection(label, [createText(value, styles.body)], styles.label),
-      ),
-      createParty(view.clientLabel, view.client, styles),
-      shortNotes,
-    ],
-    14,
-  );
+  const howToPay = createHowToPay(view, styles, styles.small);
   const contact = createSection(
     'Contact',
     [createLines(getContactLines(view.business), styles.small)],
     styles.label,
   );
-  const howToPay = createHowToPay(view, styles, styles.small);
+  const sidebar = createStack(
+    [
+      ...createDetails(view, styles),
+      createParty(view.clientLabel, view.client, styles),
+      shortNotes,
+      isCompact && contact,
+    ],
+    18,
+  );
+  const body = createStack(
+    [
+      createBody(view, styles),
+      approval,
+      isCompact && howToPay,
+      longNotes,
+      terms,
+    ],
+    SECTION_GAP,
+  );
   return {
     margins: {top: 56, right: 64, bottom: 56, left: 64},
     content: createStack(
       [
         createHeader(view, styles),
-        createSidebarRow(
-          createBox(sidebar, {padding: [5, 0, 0]}),
-          createStack(
-            [createBody(view, styles), approval, longNotes, terms],
-            SECTION_GAP,
-          ),
-        ),
-        (contact || howToPay) &&
-          alignToPageBottom(createSidebarRow(contact, howToPay)),
+        createSidebarRow(createBox(sidebar, {padding: [5, 0, 0]}), body),
+        !isCompact && alignToPageBottom(createSidebarRow(contact, howToPay)),
       ],
       SECTION_GAP,
     ),

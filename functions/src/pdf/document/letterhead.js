@@ -13,7 +13,6 @@ import {
 import {createTable} from '../layout/table.js';
 import {alignRight} from '../text/textStyles.js';
 import {createBody} from './body.js';
-import {isCompact} from './lineItems.js';
 import {
   createBadge,
   createHowToPay,
@@ -118,12 +117,12 @@ export function createLetterheadLayout(view, styles) {
         ),
         createBody(view, styles, [
           shortNotes,
-          isCompact(view) && howToPay,
+          styles.isCompact && howToPay,
           approval,
         ]),
         longNotes,
         terms,
-        !isCompact(view) && alignToPageBottom(howToPayBox),
+        !styles.isCompact && alignToPageBottom(howToPayBox),
       ],
       SECTION_GAP,
     ),

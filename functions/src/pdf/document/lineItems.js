@@ -9,19 +9,12 @@ import {
 import {createHeaderRow, createTable, fitColumns} from '../layout/table.js';
 import {alignRight} from '../text/textStyles.js';
 
-const MAX_SPACIOUS_ROW_COUNT = 4;
-
-/** A compact document has less padding, so that more of them fit on one page. */
-export function isCompact(view) {
-  return view.lineItems.length > MAX_SPACIOUS_ROW_COUNT;
-}
-
 function getColumnLayout(pdf, view, styles, outerStyle) {
   const valueStyle = alignRight(styles.body);
   const layout = {
     rows: view.lineItems,
     paddingX: 10,
-    paddingY: isCompact(view) ? 3.5 : 9.5,
+    paddingY: styles.isCompact ? 3.5 : 9.5,
     columns: [
       {key: 'description', title: 'Description', style: outerStyle},
       {key: 'quantity', title: 'Qty', width: 46, style: valueStyle},
@@ -97,7 +90,7 @@ function createListTable(pdf, view, styles) {
       amount,
     })),
     paddingX: 0,
-    paddingY: isCompact(view) ? 4 : 7.5,
+    paddingY: styles.isCompact ? 4 : 7.5,
     paintRow: createBottomRulePainter(view.template.colors.border),
     columns: [
       {key: 'item'},

@@ -95,19 +95,23 @@ export function keepTogether(child, maxHeight = 160) {
   };
 }
 
-/** For the last element. It stays at the top of a page that has nothing else. */
+/** Returns `child` when it fits on one page, otherwise `fallback`. */
+export function preferSinglePage(child, fallback) {
+  return (pdf, width) => {
+    const block = child(pdf, width);
+    return pdf.page.margins.top + block.height <= pdf.page.maxY()
+      ? block
+      : fallback(pdf, width);
+  };
+}
+
+/** `child` must be the last element on its page. */
 export function alignToPageBottom(child) {
   if (!child) {
     return null;
   }
   return (pdf, width) => {
-    const block = child(pdf, width);
-    return {
-      ...block,
-      draw(x, y) {
-        const isFirstOnPage = y === pdf.page.margins.top;
-        block.draw(x, isFirstOnPage ? y : pdf.page.maxY() - block.height);
-      },
-    };
+    const {height, draw} = child(pdf, width);
+    return {height, draw: x => draw(x, pdf.page.maxY() - height)};
   };
 }
