@@ -67,6 +67,14 @@ module.exports = {
   },
   overrides: [
     {
+      // Codegen specs have type annotations, on which the default parser fails.
+      files: ['src/adapters/specs/**'],
+      parserOptions: {
+        requireConfigFile: false,
+        babelOptions: {configFile: false, parserOpts: {plugins: ['flow']}},
+      },
+    },
+    {
       files: ['__tests__/**', 'bench/**', 'dev/**', 'functions/src/**'],
       env: {node: true},
     },
