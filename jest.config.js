@@ -33,6 +33,9 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
       ],
+      setupFilesAfterEnv: [
+        '<rootDir>/__tests__/support/app/setupPhoneTests.js',
+      ],
       transformIgnorePatterns: [
         'node_modules/(?!(?:@react-native[^/]*|react-native[^/]*|@react-navigation|@shopify/flash-list|@notifee|gifted-charts-core|standard-navigation)/)',
       ],

@@ -1,4 +1,10 @@
-import {doc, runTransaction, serverTimestamp} from 'firebase/firestore';
+import {
+  disableNetwork,
+  doc,
+  enableNetwork,
+  runTransaction,
+  serverTimestamp,
+} from 'firebase/firestore';
 import {AppError} from '~errors/AppError';
 import {buildQuery, convertSnapshotToRecord} from './recordQuery';
 import {subscribeWithRetry} from './subscribeWithRetry';
@@ -12,6 +18,12 @@ function throwFirestoreError(error) {
 
 export function createRecordService({db}) {
   return {
+    /** Restarts the listeners now; the SDK's own backoff can last a minute. */
+    async reconnect() {
+      await disableNetwork(db);
+      await enableNetwork(db);
+    },
+
     /** Calls `onChange` with the server's member record, or null. */
     subscribeToMember(uid, onChange) {
       return subscribeWithRetry(doc(db, 'members', uid), snapshot => {

@@ -26,7 +26,7 @@ function getSessionStatus({user, member}) {
  * `storageError` or a result of `getSessionStatus`.
  */
 export function createSession(adapters, onStateChange) {
-  const {backend, mediaStore, storage} = adapters;
+  const {backend, connectivity, mediaStore, storage} = adapters;
   let state = {status: 'starting'};
   let lastTransition = Promise.resolve();
   let stopWatchingIdentity;
@@ -75,6 +75,12 @@ export function createSession(adapters, onStateChange) {
     );
   });
 
+  const unsubscribeFromConnectivity = connectivity.subscribe(() => {
+    if (connectivity.isOnline()) {
+      backend.reconnect().catch(reportError);
+    }
+  });
+
   return {
     /** Clears the user's data from the device, including unsynced changes. */
     signOut() {
@@ -88,6 +94,7 @@ export function createSession(adapters, onStateChange) {
     },
 
     async stop() {
+      unsubscribeFromConnectivity();
       await enqueueTransition(() => stopWatchingIdentity?.());
       await enqueueTransition(() => state.account?.close());
     },

@@ -1,0 +1,38 @@
+import {launchAppAs, relaunchApp, server} from '~support/app';
+import {createTestBusiness, updateTestRecord} from '~support/server';
+
+async function launchOwnerApp() {
+  const {owner} = await createTestBusiness(server);
+  const app = await launchAppAs(owner);
+  await app.findByText('Welcome, Dana');
+  return {app, owner};
+}
+
+test('opens Home from the stored data after an offline relaunch', async () => {
+  const {app} = await launchOwnerApp();
+  app.device.network.setMode('offline');
+
+  const relaunchedApp = await relaunchApp(app);
+
+  expect(await relaunchedApp.findByText('Welcome, Dana')).toBeOnTheScreen();
+});
+
+test('opens Home while every request hangs', async () => {
+  const {app} = await launchOwnerApp();
+  app.device.network.setMode('hanging');
+
+  const relaunchedApp = await relaunchApp(app);
+
+  expect(await relaunchedApp.findByText('Welcome, Dana')).toBeOnTheScreen();
+});
+
+test('removes the stored records of a deactivated member', async () => {
+  const {app, owner} = await launchOwnerApp();
+
+  await updateTestRecord(server, 'members', owner.id, {active: false});
+
+  await app.findByText('Your access has ended');
+  expect([...app.device.storage.values.values()].join()).not.toContain(
+    'Reyes Plumbing',
+  );
+});

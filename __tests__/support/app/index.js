@@ -1,0 +1,3 @@
+export {createTestDevice} from './createTestDevice';
+export {launchApp, launchAppAs, relaunchApp} from './launchApp';
+export {server} from './server';

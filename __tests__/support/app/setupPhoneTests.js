@@ -1,0 +1,20 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+import {configure} from '@testing-library/react-native';
+import {setLogLevel} from 'firebase/firestore';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Updates arrive from the emulators at any time, so they cannot be inside act().
+global.IS_REACT_ACT_ENVIRONMENT = false;
+
+// Covers a function's cold start on a loaded machine.
+configure({asyncUtilTimeout: 30000});
+
+// The SDK logs every connection that a test drops on purpose.
+setLogLevel('silent');

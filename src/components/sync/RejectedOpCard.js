@@ -1,0 +1,35 @@
+import {Button, Card, Columns, Stack, Text} from '~components/common';
+import {getErrorMessage} from '~errors/getErrorMessage';
+import {useBusiness} from '~hooks/useBusiness';
+import {useRecord} from '~hooks/useRecords';
+import {describeSyncOp} from './describeSyncOp';
+
+const RejectedOpCard = ({rejectedOp, onRetry, onDiscard}) => {
+  const record = useRecord(rejectedOp.table, rejectedOp.recordId);
+  const {title, lines} = describeSyncOp(rejectedOp, record, useBusiness());
+
+  return (
+    <Card>
+      <Stack gap="sm">
+        <Text variant="largeStrong">{title}</Text>
+        <Text color="error">{getErrorMessage(rejectedOp.error)}</Text>
+        {lines.length > 0 && (
+          <Text color="textSecondary" selectable>
+            {lines.join('\n')}
+          </Text>
+        )}
+        <Columns>
+          <Button
+            label="Discard"
+            variant="danger"
+            isCompact
+            onPress={onDiscard}
+          />
+          <Button label="Retry" isCompact onPress={onRetry} />
+        </Columns>
+      </Stack>
+    </Card>
+  );
+};
+
+export default RejectedOpCard;

@@ -1,0 +1,37 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {Banner} from '~components/common';
+import {useSession} from '~context/SessionContext';
+import {SECOND_MS} from '~domain/dates/durations';
+import {useDelayedFlag} from '~hooks/useDelayedFlag';
+import {useSyncStatus} from '~hooks/useSyncStatus';
+import {describeSyncStatus} from './describeSyncStatus';
+
+/** A normal save finishes sooner, and must not shift the screen's content. */
+const SLOW_SYNC_DELAY_MS = 6 * SECOND_MS;
+
+const AccountSyncBanner = () => {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const {kind, text, ...bannerProps} = describeSyncStatus(useSyncStatus());
+  const isSyncSlow = useDelayedFlag(kind === 'syncing', SLOW_SYNC_DELAY_MS);
+
+  if (kind === 'synced' || (kind === 'syncing' && !isSyncSlow)) {
+    return null;
+  }
+  if (kind !== 'rejected') {
+    return <Banner {...bannerProps} text={text} />;
+  }
+  return (
+    route.name !== 'RejectedChanges' && (
+      <Banner
+        {...bannerProps}
+        text={`${text} – tap to review`}
+        onPress={() => navigation.navigate('RejectedChanges')}
+      />
+    )
+  );
+};
+
+const SyncBanner = () => (useSession().account ? <AccountSyncBanner /> : null);
+
+export default SyncBanner;

@@ -1,0 +1,30 @@
+import {useSelector} from 'react-redux';
+import {
+  selectHasStorageError,
+  selectIsFirstPullComplete,
+  selectPendingOpCount,
+  selectRejectedOps,
+} from '~redux/selectors/sync';
+import {useBusiness} from './useBusiness';
+import {useIsOnline} from './useIsOnline';
+import {useMember} from './useMember';
+
+export function useSyncStatus() {
+  return {
+    isOnline: useIsOnline(),
+    isSubscriptionInactive: useBusiness()?.subscriptionActive === false,
+    pendingOpCount: useSelector(selectPendingOpCount),
+    rejectedOpCount: useSelector(selectRejectedOps).length,
+    hasStorageError: useSelector(selectHasStorageError),
+  };
+}
+
+/** False during the first pull, whose partial tables would give wrong totals. */
+export function useHasAccountData() {
+  const {role} = useMember();
+  const business = useBusiness();
+  const isFirstPullComplete = useSelector(state =>
+    selectIsFirstPullComplete(state, role),
+  );
+  return business !== null && isFirstPullComplete;
+}

@@ -1,0 +1,47 @@
+import Menu from 'lucide-react-native/icons/menu';
+import {useState} from 'react';
+import {AppTabBar, MoreDrawer} from '~components/navigation';
+import {describeSyncStatus} from '~components/sync/describeSyncStatus';
+import {ROLE_LABELS} from '~domain/members/roles';
+import {useMember} from '~hooks/useMember';
+import {useSyncStatus} from '~hooks/useSyncStatus';
+
+const MORE_TAB = {name: 'More', label: 'More', icon: Menu};
+
+/** Shows `tabs` and More, which opens a drawer of `drawerItems`. */
+const MainTabBar = ({state, navigation, tabs, drawerItems}) => {
+  const member = useMember();
+  const syncStatus = useSyncStatus();
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  const routeName = state.routes[state.index].name;
+  const activeTab = tabs.find(tab => tab.name === routeName) ?? MORE_TAB;
+
+  const selectRoute = name => {
+    setIsDrawerOpen(name === MORE_TAB.name);
+    if (name !== MORE_TAB.name) {
+      navigation.navigate(name);
+    }
+  };
+
+  return (
+    <>
+      <AppTabBar
+        tabs={[...tabs, MORE_TAB]}
+        activeName={activeTab.name}
+        onSelect={selectRoute}
+      />
+      <MoreDrawer
+        isVisible={isDrawerOpen}
+        memberName={member.name}
+        roleLabel={ROLE_LABELS[member.role]}
+        items={drawerItems}
+        activeName={routeName}
+        status={describeSyncStatus(syncStatus)}
+        onSelect={selectRoute}
+        onClose={() => setIsDrawerOpen(false)}
+      />
+    </>
+  );
+};
+
+export default MainTabBar;

@@ -1,0 +1,23 @@
+import {SubscriptionGuardProvider} from '~context/SubscriptionGuardContext';
+import {useIsOwner} from '~hooks/useMember';
+import {useRejectedOpToast} from '~hooks/useRejectedOps';
+import {useHasAccountData} from '~hooks/useSyncStatus';
+import LoadingAccountScreen from '~screens/session/LoadingAccountScreen';
+import OwnerNavigator from './OwnerNavigator';
+
+const MemberNavigator = () => {
+  const hasAccountData = useHasAccountData();
+  const isOwner = useIsOwner();
+  useRejectedOpToast();
+
+  if (!hasAccountData) {
+    return <LoadingAccountScreen />;
+  }
+  return (
+    <SubscriptionGuardProvider>
+      {isOwner && <OwnerNavigator />}
+    </SubscriptionGuardProvider>
+  );
+};
+
+export default MemberNavigator;

@@ -1,0 +1,59 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import {
+  EmptyListPrompt,
+  List,
+  Screen,
+  ScreenHeader,
+  useConfirm,
+} from '~components/common';
+import RejectedOpCard from '~components/sync/RejectedOpCard';
+import {useRejectedOps} from '~hooks/useRejectedOps';
+
+const RejectedChangesScreen = ({navigation}) => {
+  const {rejectedOps, retryOp, discardOp} = useRejectedOps();
+  const confirm = useConfirm();
+
+  const confirmDiscard = async rejectedOp => {
+    const isConfirmed = await confirm({
+      title: 'Discard this change?',
+      message: 'What you typed is removed from this phone for good.',
+      confirmLabel: 'Discard change',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      discardOp(rejectedOp);
+    }
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title="Changes not saved"
+          subtitle="Kept on this phone until you decide"
+          onBack={navigation.goBack}
+        />
+      }>
+      <List
+        data={rejectedOps}
+        renderItem={({item}) => (
+          <RejectedOpCard
+            rejectedOp={item}
+            onRetry={() => retryOp(item)}
+            onDiscard={() => confirmDiscard(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyListPrompt
+            icon={CloudCheck}
+            title="Nothing left to review"
+            message="A change that can’t be saved shows up here."
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default RejectedChangesScreen;
