@@ -44,8 +44,8 @@ function runInTransaction(changeMail, options) {
 }
 
 /** The subject is the job's id. */
-function enqueueJob(id, kind = 'reminder') {
-  return runInTransaction(enqueueMail, {
+function enqueueJob(id, kind = 'reminder', changeMail = enqueueMail) {
+  return runInTransaction(changeMail, {
     id,
     kind,
     business: BUSINESS,
@@ -124,6 +124,17 @@ describe('enqueueMail', () => {
       second: 'queued',
       third: 'queued',
     });
+  });
+
+  test('combines with cancelUndeliveredMail in one transaction', async () => {
+    await enqueueJob('first');
+
+    await enqueueJob('second', 'receipt', async (...args) => {
+      await enqueueMail(...args);
+      cancelUndeliveredMail(...args);
+    });
+
+    expect(await getEntryStatuses()).toEqual({second: 'queued'});
   });
 });
 

@@ -1,5 +1,6 @@
 export * from './context';
 export * from './factories';
 export * from './http';
+export * from './inbox';
 export * from './operations';
 export * from './records';

@@ -1,6 +1,7 @@
 import express from 'express';
 import {createMediaRouter} from '../files/createMediaRouter.js';
 import {MEDIA_PATH} from '../files/mediaUrls.js';
+import {createPageRouter} from '../pages/createPageRouter.js';
 import {handleHttpError} from './handleHttpError.js';
 import {SECURITY_MIDDLEWARE} from './securityHeaders.js';
 
@@ -8,7 +9,7 @@ import {SECURITY_MIDDLEWARE} from './securityHeaders.js';
 export function createHttpApp(context) {
   const app = express();
   app.use(SECURITY_MIDDLEWARE);
-  app.use(MEDIA_PATH, createMediaRouter(context));
-  app.use(handleHttpError);
+  app.use(MEDIA_PATH, createMediaRouter(context), handleHttpError);
+  app.use(createPageRouter(context));
   return app;
 }

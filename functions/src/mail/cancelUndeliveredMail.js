@@ -1,9 +1,10 @@
+import {FieldValue} from 'firebase-admin/firestore';
 import {updateRecord} from '../firestore/records.js';
 import {closeMailJob, getMailJobRef} from './mailJobs.js';
 
 /**
  * Cancels the queued and failed emails of `record`, which `transaction` has
- * read; with `kinds`, only those. Writes and returns the remaining `emails`.
+ * read; with `kinds`, only those. Returns the remaining entries of `emails`.
  */
 export function cancelUndeliveredMail(
   {db},
@@ -21,7 +22,9 @@ export function cancelUndeliveredMail(
   for (const {id} of cancelledEntries) {
     closeMailJob(transaction, getMailJobRef(db, id), 'cancelled');
   }
-  const emails = entries.filter(entry => !cancelledEntries.includes(entry));
-  updateRecord(transaction, db.doc(`${table}/${record.id}`), {emails});
-  return emails;
+  // arrayRemove keeps an entry that `enqueueMail` added in this transaction.
+  updateRecord(transaction, db.doc(`${table}/${record.id}`), {
+    emails: FieldValue.arrayRemove(...cancelledEntries),
+  });
+  return entries.filter(entry => !cancelledEntries.includes(entry));
 }
