@@ -1,0 +1,53 @@
+import {useNavigation} from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Percent from 'lucide-react-native/icons/percent';
+import BusinessLogo from '~components/business/BusinessLogo';
+import {describeBilling} from '~components/business/describeBilling';
+import {ListRow, SectionCard} from '~components/common';
+import {TEMPLATE_STYLES} from '~domain/templates/templateStyles';
+import {formatCount, joinDetails} from '~domain/text';
+import {useBusiness} from '~hooks/useBusiness';
+
+const BusinessSection = () => {
+  const {navigate} = useNavigation();
+  const business = useBusiness();
+  const reminderCount = business.reminderDays.length;
+  return (
+    <SectionCard title="Business">
+      <ListRow
+        leading={<BusinessLogo logoUrl={business.logoUrl} />}
+        title="Business profile"
+        subtitle="Name, logo, contact and region"
+        onPress={() => navigate('BusinessProfile')}
+      />
+      <ListRow
+        icon={Percent}
+        title="Tax and terms"
+        subtitle={describeBilling(business)}
+        onPress={() => navigate('BillingSettings')}
+      />
+      <ListRow
+        icon={LayoutTemplate}
+        title="Template and numbers"
+        subtitle={joinDetails(
+          TEMPLATE_STYLES[business.template].name,
+          `Next is ${business.invoicePrefix}${business.nextNumber}`,
+        )}
+        onPress={() => navigate('DocumentSettings')}
+      />
+      <ListRow
+        icon={Bell}
+        title="Payment reminders"
+        subtitle={
+          reminderCount > 0
+            ? `${formatCount(reminderCount, 'reminder')} per invoice`
+            : 'Off'
+        }
+        onPress={() => navigate('ReminderSettings')}
+      />
+    </SectionCard>
+  );
+};
+
+export default BusinessSection;
