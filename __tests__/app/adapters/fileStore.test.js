@@ -1,0 +1,85 @@
+import * as nativeFs from '@dr.pogodin/react-native-fs';
+import {readdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {fileURLToPath} from 'node:url';
+import {fileStore} from '~adapters/fileStore';
+import {createNamedCopy} from '~adapters/fileSystem';
+
+// As on iOS, moveFile and copyFile reject if the destination exists.
+jest.mock('@dr.pogodin/react-native-fs', () => {
+  const {constants, mkdtempSync, existsSync, promises} = require('node:fs');
+  const prefix = `${require('node:os').tmpdir()}/crewslip-`;
+  return {
+    CachesDirectoryPath: mkdtempSync(prefix),
+    DocumentDirectoryPath: mkdtempSync(prefix),
+    copyFile: (from, to) =>
+      promises.copyFile(from, to, constants.COPYFILE_EXCL),
+    downloadFile: jest.fn(),
+    exists: async path => existsSync(path),
+    mkdir: path => promises.mkdir(path, {recursive: true}),
+    moveFile: (from, to) =>
+      promises.link(from, to).then(() => promises.rm(from)),
+    unlink: path => promises.rm(path, {recursive: true}),
+    writeFile: promises.writeFile,
+  };
+});
+
+afterAll(async () => {
+  await rm(nativeFs.CachesDirectoryPath, {recursive: true});
+  await rm(nativeFs.DocumentDirectoryPath, {recursive: true});
+});
+
+/** Writes a response body to `toFile`, then ends with `getResult(options)`. */
+function downloadWith(path, getResult) {
+  nativeFs.downloadFile.mockImplementation(options => ({
+    promise: writeFile(options.toFile, 'body').then(() => getResult(options)),
+  }));
+  return fileStore.downloadFile({url: 'https://crewslip.test/media/a', path});
+}
+
+function readText(uri) {
+  return readFile(fileURLToPath(uri), 'utf8');
+}
+
+test('stores a complete download', async () => {
+  await downloadWith('media/complete', () => ({statusCode: 200}));
+
+  expect(await readText(await fileStore.getFileUri('media/complete'))).toBe(
+    'body',
+  );
+});
+
+test('stores nothing after an error status', async () => {
+  await downloadWith('media/refused', () => ({statusCode: 404}));
+
+  expect(await fileStore.getFileUri('media/refused')).toBeNull();
+});
+
+test('rejects an interrupted download and deletes the partial file', async () => {
+  const cachedNames = await readdir(nativeFs.CachesDirectoryPath);
+
+  const download = downloadWith(
+    'media/partial',
+    ({resumable}) => new Promise(() => resumable()),
+  );
+
+  await expect(download).rejects.toMatchObject({code: 'needs-connection'});
+  expect(await fileStore.getFileUri('media/partial')).toBeNull();
+  expect(await readdir(nativeFs.CachesDirectoryPath)).toEqual(cachedNames);
+});
+
+test('overwrites an existing file', async () => {
+  await fileStore.writeFile({path: 'notes/a', data: 'old'});
+
+  const uri = await fileStore.writeFile({path: 'notes/a', data: 'new'});
+
+  expect(await readText(uri)).toBe('new');
+});
+
+test('names a copy after the sanitized fileName', async () => {
+  const uri = await fileStore.writeFile({path: 'media/id', data: 'pdf'});
+
+  const copyUri = await createNamedCopy({uri, fileName: 'INV/7 #2.pdf'});
+
+  expect(copyUri.split('/').at(-1)).toBe('INV-7%20%232.pdf');
+  expect(await readText(copyUri)).toBe('pdf');
+});
