@@ -1,0 +1,11 @@
+import {AppRegistry} from 'react-native';
+import {name as appName} from '../app.json';
+import App from '../src/App';
+
+export function mountApp(adapters) {
+  AppRegistry.registerComponent(appName, () => App);
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+    initialProps: {adapters},
+  });
+}
