@@ -1,6 +1,5 @@
 export const SUBSCRIPTION_ERROR_MESSAGES = {
   'billing-failed': 'We couldn’t reach the app store. Try again.',
-  'no-active-purchase': 'This app store account has no active Crewslip plan.',
   'purchase-in-use':
     'This app store account already pays for another business. Subscribe with a different store account.',
   'purchase-not-found': 'The app store has no record of this purchase.',
