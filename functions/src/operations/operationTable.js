@@ -1,6 +1,7 @@
 import {BUSINESS_OPERATIONS} from '../businesses/operations.js';
 import {CLIENT_OPERATIONS} from '../clients/operations.js';
 import {INVOICE_OPERATIONS} from '../invoices/operations.js';
+import {PAGE_OPERATIONS} from '../pages/operations.js';
 import {PAYMENT_OPERATIONS} from '../payments/operations.js';
 import {SIGN_IN_OPERATIONS} from '../signIn/operations.js';
 import {SUBSCRIPTION_OPERATIONS} from '../subscriptions/operations.js';
@@ -11,6 +12,7 @@ export const OPERATIONS = {
   ...BUSINESS_OPERATIONS,
   ...CLIENT_OPERATIONS,
   ...INVOICE_OPERATIONS,
+  ...PAGE_OPERATIONS,
   ...PAYMENT_OPERATIONS,
   ...SIGN_IN_OPERATIONS,
   ...SUBSCRIPTION_OPERATIONS,
