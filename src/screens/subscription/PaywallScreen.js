@@ -31,7 +31,7 @@ const PaywallScreen = ({navigation, route}) => {
   return isOwner ? (
     <OwnerPaywall
       onClose={closePaywall}
-      onOpenArchive={() => navigation.navigate('Archive')}
+      onOpenArchive={() => navigation.popTo('Tabs', {screen: 'Archive'})}
     />
   ) : (
     <CrewPaywall onClose={closePaywall} />
