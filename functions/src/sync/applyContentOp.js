@@ -6,7 +6,7 @@ import {
   updateRecord,
 } from '../firestore/records.js';
 import {OperationError} from '../operations/OperationError.js';
-import {parseInput} from '../operations/parseInput.js';
+import {createInputError, parseInput} from '../operations/parseInput.js';
 
 /** True if the op's effect is stored already, as after a lost response. */
 function isAlreadyApplied(stored, syncOp, content) {
@@ -21,6 +21,12 @@ function isAlreadyApplied(stored, syncOp, content) {
   );
 }
 
+function assertNoIssue(issue) {
+  if (issue) {
+    throw createInputError(issue);
+  }
+}
+
 /**
  * Applies a SyncOp to a record's content with last-write-wins, and returns the
  * changed references.
@@ -28,13 +34,15 @@ function isAlreadyApplied(stored, syncOp, content) {
  * - `schema` lists the content fields.
  * - `initialFields` are the server fields of a new record. Without them the
  *   op cannot create one.
+ * - `findIssue(record)` returns a `{field, message}` that `schema` cannot
+ *   detect in the resulting record, or null.
  * - `prepareUpdate(record, changes)` throws if `record` does not accept
  *   `changes`, and may return server fields to write with them.
  */
 export async function applyContentOp(
   {db, member},
   syncOp,
-  {schema, initialFields, prepareUpdate},
+  {schema, initialFields, findIssue, prepareUpdate},
 ) {
   const {businessId} = member;
   const {createdAt, updatedAt} = syncOp.payload;
@@ -43,8 +51,10 @@ export async function applyContentOp(
   await db.runTransaction(async transaction => {
     const snapshot = await transaction.get(ref);
     if (!snapshot.exists && initialFields && isCreateOp(syncOp)) {
+      const initialContent = parseInput(schema, syncOp.payload);
+      assertNoIssue(findIssue?.(initialContent));
       createRecord(transaction, ref, {
-        ...parseInput(schema, syncOp.payload),
+        ...initialContent,
         ...initialFields,
         businessId,
         ownerId: member.id,
@@ -69,6 +79,9 @@ export async function applyContentOp(
       payload: {...content, updatedAt},
     });
     const serverFields = prepareUpdate?.(record, changes);
+    if (syncOp.op !== 'delete') {
+      assertNoIssue(findIssue?.({...record, ...changes}));
+    }
     if (updatedAt < record.updatedAt) {
       throw new OperationError(
         'stale-write',
