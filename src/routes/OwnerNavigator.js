@@ -1,3 +1,7 @@
+import BillingSettingsScreen from '~screens/settings/BillingSettingsScreen';
+import BusinessProfileScreen from '~screens/settings/BusinessProfileScreen';
+import DocumentSettingsScreen from '~screens/settings/DocumentSettingsScreen';
+import ReminderSettingsScreen from '~screens/settings/ReminderSettingsScreen';
 import RejectedChangesScreen from '~screens/sync/RejectedChangesScreen';
 import {SCREEN_OPTIONS, Stack} from './navigators';
 import OwnerTabs from './OwnerTabs';
@@ -6,6 +10,10 @@ const OwnerNavigator = () => (
   <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
     <Stack.Screen name="Tabs" component={OwnerTabs} />
     <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
+    <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
+    <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
+    <Stack.Screen name="DocumentSettings" component={DocumentSettingsScreen} />
+    <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
   </Stack.Navigator>
 );
 

@@ -6,12 +6,16 @@ import DeactivatedScreen from '~screens/session/DeactivatedScreen';
 import LoadingAccountScreen from '~screens/session/LoadingAccountScreen';
 import StorageErrorScreen from '~screens/session/StorageErrorScreen';
 import MemberNavigator from './MemberNavigator';
+import SetupNavigator from './SetupNavigator';
+import SignInNavigator from './SignInNavigator';
 import {useNavigationTheme} from './useNavigationTheme';
 
 const CONTENT_BY_STATUS = {
   active: MemberNavigator,
   deactivated: DeactivatedScreen,
   loadingMember: LoadingAccountScreen,
+  noBusiness: SetupNavigator,
+  signedOut: SignInNavigator,
   storageError: StorageErrorScreen,
 };
 
