@@ -2,9 +2,13 @@ import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {onInit} from 'firebase-functions/core';
-import {onDocumentCreated} from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+} from 'firebase-functions/firestore';
 import {onCall, onRequest} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
+import {handleInvoiceUpdate} from './archive/handleInvoiceUpdate.js';
 import {createHttpApp} from './http/createHttpApp.js';
 import {deliverMailJob} from './mail/deliverMailJob.js';
 import {handleOperationRequest} from './operations/handleOperationRequest.js';
@@ -35,6 +39,10 @@ export function createFunctions({createAdapters, secrets = []}) {
     deliverMailJob: onDocumentCreated(
       {...options, document: 'mailJobs/{id}'},
       event => deliverMailJob(context, event.params),
+    ),
+    archiveInvoice: onDocumentUpdated(
+      {...options, document: 'invoices/{id}'},
+      event => handleInvoiceUpdate(context, event),
     ),
     runScheduledJobs: onSchedule(
       {...options, schedule: '0 * * * *', timeoutSeconds: 540},
