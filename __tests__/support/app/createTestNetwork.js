@@ -51,8 +51,11 @@ export async function createTestNetwork() {
     if (mode !== 'online' || nextMode === 'offline') {
       deviceSockets.forEach(socket => socket.destroy());
     }
+    const isReportedChange = (mode === 'offline') !== (nextMode === 'offline');
     mode = nextMode;
-    listeners.forEach(listener => listener(mode !== 'offline'));
+    if (isReportedChange) {
+      listeners.forEach(listener => listener());
+    }
   }
 
   const proxies = [];
