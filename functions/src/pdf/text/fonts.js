@@ -38,7 +38,8 @@ const FONT_FAMILIES = [
   {packageName: 'noto-sans-sc', name: 'NotoSansSC', pattern: /./},
 ];
 
-const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+// Poppins covers all of Latin-1.
+const LATIN_1_PATTERN = /^[ -~\u00a0-\u00ff]*$/;
 const TOKEN_PATTERN = /(\p{L}[\p{L}\p{M}]* *)|\P{L}+/gu;
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/u;
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -111,7 +112,7 @@ function mergeAdjacentRuns(runs) {
  * font covers it. A character that no font covers becomes U+FFFD.
  */
 export function splitFontRuns(text, weight) {
-  if (PRINTABLE_ASCII_PATTERN.test(text)) {
+  if (LATIN_1_PATTERN.test(text)) {
     const [{packageName, name}] = FONT_FAMILIES;
     return [{text, font: loadFont(packageName, name, weight)}];
   }

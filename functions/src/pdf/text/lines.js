@@ -4,6 +4,9 @@ import {splitGraphemes} from './fonts.js';
 
 const NEWLINE_PATTERN = /\r\n|[\n\r\u2028\u2029]/;
 const CONTROL_PATTERN = /\p{Cc}/gu;
+// Longer text never fits on a line and is not measured whole, because shaping
+// time is quadratic in the length of an Arabic run.
+const MAX_LINE_LENGTH = 300;
 
 /** Returns `{runs, width}` for `text` on one line. */
 export function measureLine(pdf, text, style, direction) {
@@ -47,14 +50,17 @@ function splitAtBreakOpportunities(paragraph) {
 function wrapParagraph(pdf, paragraph, style, maxWidth) {
   const direction = getDirection(paragraph);
   const measureText = text => measureLine(pdf, text, style, direction);
-  const unwrappedLine = measureText(paragraph);
-  if (unwrappedLine.width <= maxWidth) {
+  const unwrappedLine =
+    paragraph.length <= MAX_LINE_LENGTH && measureText(paragraph);
+  if (unwrappedLine && unwrappedLine.width <= maxWidth) {
     return [unwrappedLine];
   }
 
   const getVisibleWidth = text => measureText(text.trimEnd()).width;
   const segments = splitAtBreakOpportunities(paragraph).flatMap(word =>
-    getVisibleWidth(word) > maxWidth ? splitGraphemes(word) : word,
+    word.length > MAX_LINE_LENGTH || getVisibleWidth(word) > maxWidth
+      ? splitGraphemes(word)
+      : word,
   );
   const lineTexts = [''];
   let lineWidth = 0;
