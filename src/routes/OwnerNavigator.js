@@ -1,20 +1,39 @@
+import {usePurchaseRecovery} from '~hooks/usePurchaseSync';
 import BillingSettingsScreen from '~screens/settings/BillingSettingsScreen';
 import BusinessProfileScreen from '~screens/settings/BusinessProfileScreen';
 import DocumentSettingsScreen from '~screens/settings/DocumentSettingsScreen';
 import ReminderSettingsScreen from '~screens/settings/ReminderSettingsScreen';
+import PaywallScreen from '~screens/subscription/PaywallScreen';
+import SubscriptionScreen from '~screens/subscription/SubscriptionScreen';
 import RejectedChangesScreen from '~screens/sync/RejectedChangesScreen';
 import {SCREEN_OPTIONS, Stack} from './navigators';
 import OwnerTabs from './OwnerTabs';
 
-const OwnerNavigator = () => (
-  <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-    <Stack.Screen name="Tabs" component={OwnerTabs} />
-    <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
-    <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
-    <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
-    <Stack.Screen name="DocumentSettings" component={DocumentSettingsScreen} />
-    <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
-  </Stack.Navigator>
-);
+const OwnerNavigator = () => {
+  usePurchaseRecovery();
+
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={OwnerTabs} />
+      <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
+      <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
+      <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
+      <Stack.Screen
+        name="DocumentSettings"
+        component={DocumentSettingsScreen}
+      />
+      <Stack.Screen
+        name="ReminderSettings"
+        component={ReminderSettingsScreen}
+      />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{animation: 'slide_from_bottom'}}
+      />
+    </Stack.Navigator>
+  );
+};
 
 export default OwnerNavigator;
