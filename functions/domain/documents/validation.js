@@ -5,6 +5,7 @@ import {
   MAX_LINE_ITEM_COUNT,
 } from '../limits.js';
 import {formatMoney} from '../money/format.js';
+import {calculateLineTotal} from '../money/totals.js';
 import {calculateDocumentTotals} from './pricing.js';
 
 // An issue is `{field, message}`, with `message` in the user's words.
@@ -27,11 +28,15 @@ export function findLimitIssue(document, business) {
       message: `The lines and notes can hold ${MAX_DOCUMENT_BYTES / KB} KB of text. Shorten them or split the job in two.`,
     };
   }
-  const amounts = Object.values(calculateDocumentTotals(document, business));
+  // Lines are bounded too: beyond 2^53, a line and a discount sum inexactly.
+  const amounts = [
+    ...document.lineItems.map(calculateLineTotal),
+    ...Object.values(calculateDocumentTotals(document, business)),
+  ];
   if (amounts.some(amount => Math.abs(amount) > MAX_AMOUNT)) {
     return {
       field: 'lineItems',
-      message: `The total can be at most ${formatMoney(MAX_AMOUNT, business)}`,
+      message: `Each line and the total can be at most ${formatMoney(MAX_AMOUNT, business)}`,
     };
   }
   return null;

@@ -1,0 +1,62 @@
+import {findSendIssue} from '~domain/documents/validation';
+import {MAX_AMOUNT} from '~domain/limits';
+
+const BUSINESS = {taxRatePct: 10, currency: 'USD', locale: 'en-US'};
+
+function createDocument(lineCount, lineOverrides) {
+  const lineItem = {
+    description: 'Valve',
+    qty: 1,
+    unitPrice: 100,
+    taxable: false,
+    ...lineOverrides,
+  };
+  return {
+    clientId: 'client',
+    notes: '',
+    lineItems: Array(lineCount).fill(lineItem),
+  };
+}
+
+test.each([
+  ['500 lines', createDocument(500)],
+  ['a zero total', createDocument(1, {unitPrice: 0})],
+  ['a total of MAX_AMOUNT', createDocument(1, {unitPrice: MAX_AMOUNT})],
+])('accepts %s', (title, document) => {
+  expect(findSendIssue(document, BUSINESS)).toBeNull();
+});
+
+test.each([
+  [
+    'a null clientId',
+    {...createDocument(1), clientId: null},
+    'Choose a client',
+  ],
+  ['no lines', createDocument(0), 'at least one line'],
+  ['501 lines', createDocument(501), 'at most 500 lines'],
+  ['a negative total', createDocument(1, {unitPrice: -1}), 'below zero'],
+  [
+    'a total above MAX_AMOUNT after tax',
+    createDocument(1, {unitPrice: MAX_AMOUNT, taxable: true}),
+    'at most $999,999,999.99',
+  ],
+  [
+    'UTF-8 text above MAX_DOCUMENT_BYTES',
+    createDocument(14, {description: '王'.repeat(5000)}),
+    '200 KB',
+  ],
+])('rejects %s', (title, document, expectedMessage) => {
+  expect(findSendIssue(document, BUSINESS).message).toContain(expectedMessage);
+});
+
+test('rejects a line above MAX_AMOUNT that a discount offsets', () => {
+  const lineItems = [MAX_AMOUNT, -MAX_AMOUNT].map(unitPrice => ({
+    qty: 2,
+    unitPrice,
+  }));
+
+  expect(findSendIssue({clientId: 'client', lineItems}, BUSINESS)).toEqual({
+    field: 'lineItems',
+    message: 'Each line and the total can be at most $999,999,999.99',
+  });
+});
