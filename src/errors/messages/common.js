@@ -3,6 +3,7 @@ export const NEEDS_CONNECTION_MESSAGE = 'Needs connection';
 export const COMMON_ERROR_MESSAGES = {
   'invalid-input': ({message}) => message,
   'needs-connection': NEEDS_CONNECTION_MESSAGE,
+  'no-handler-app': 'This device has no app that can open that.',
   'not-a-member': 'You no longer have access to this business.',
   'not-found': 'This was deleted, or you no longer have access to it.',
   'op-rejected': ({reason}) => `Change not saved. ${reason}`,

@@ -1,0 +1,41 @@
+import {StyleSheet} from 'react-native';
+import {Avatar, Card, ListRow, Stack, Text} from '~components/common';
+import {formatMoney} from '~domain/money/format';
+import {joinDetails} from '~domain/text';
+import {useBusiness} from '~hooks/useBusiness';
+import {useIsUnsynced} from '~hooks/useRecords';
+import {SPACING} from '~theme';
+
+const ClientCard = ({client, balance, onPress}) => {
+  const business = useBusiness();
+  const isUnsynced = useIsUnsynced('clients', client.id);
+
+  return (
+    <Card style={styles.card} onPress={onPress}>
+      <ListRow
+        leading={<Avatar name={client.name} size={40} />}
+        title={client.name}
+        subtitle={joinDetails(
+          isUnsynced && 'Not synced yet',
+          client.address || client.phone || client.email,
+        )}
+        trailing={
+          balance > 0 && (
+            <Stack gap="xxs" align="flex-end">
+              <Text variant="bodyStrong">{formatMoney(balance, business)}</Text>
+              <Text variant="small" color="textSecondary">
+                unpaid
+              </Text>
+            </Stack>
+          )
+        }
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: SPACING.xs},
+});
+
+export default ClientCard;

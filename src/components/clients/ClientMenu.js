@@ -1,0 +1,80 @@
+import {useNavigation} from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
+import {ActionSheet, IconButton, useConfirm} from '~components/common';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useOfflineReason} from '~hooks/useIsOnline';
+import {useOperation} from '~hooks/useOperation';
+import {useRecordWriter} from '~hooks/useRecordWriter';
+import {showToast} from '~utils/toast';
+
+const ClientMenu = ({client, hasDocuments}) => {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const offlineReason = useOfflineReason();
+  const requireSubscription = useSubscriptionGuard();
+  const deleteClient = useOperation('deleteClient', {afterReplay: true});
+  const {updateRecord} = useRecordWriter();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const toggleArchived = () => {
+    updateRecord('clients', client.id, {archived: !client.archived});
+    showToast(client.archived ? 'Client restored' : 'Client archived');
+  };
+
+  const deletion = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: `Delete ${client.name}?`,
+      message: 'Their contact details are removed for good.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteClient({clientId: client.id});
+      showToast('Client deleted');
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label="More actions"
+        variant="header"
+        isDisabled={deletion.isPending}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        title={client.name}
+        isVisible={isOpen}
+        actions={[
+          {
+            label: client.archived ? 'Restore client' : 'Archive client',
+            description: client.archived
+              ? 'Show them in your client list again'
+              : 'Hide them from your list and keep their history',
+            icon: client.archived ? ArchiveRestore : Archive,
+            onPress: () => requireSubscription(toggleArchived),
+          },
+          {
+            label: 'Delete client',
+            icon: Trash,
+            isDestructive: true,
+            disabledReason: hasDocuments
+              ? 'They have quotes or invoices. Archive them instead.'
+              : offlineReason,
+            onPress: () => requireSubscription(deletion.run),
+          },
+        ]}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+};
+
+export default ClientMenu;

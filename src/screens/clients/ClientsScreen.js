@@ -1,0 +1,107 @@
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
+import ClientCard from '~components/clients/ClientCard';
+import ClientFormSheet from '~components/clients/ClientFormSheet';
+import {
+  EmptyListPrompt,
+  FilterChips,
+  List,
+  Screen,
+  SearchInput,
+} from '~components/common';
+import TabScreenHeader from '~components/navigation/TabScreenHeader';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {formatCount} from '~domain/text';
+import {useClients, useGetClientBalance} from '~hooks/useClients';
+import {useClientSearch} from '~hooks/useClientSearch';
+
+const ClientsScreen = ({navigation}) => {
+  const {activeClients, archivedClients} = useClients();
+  const getClientBalance = useGetClientBalance();
+  const requireSubscription = useSubscriptionGuard();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState('active');
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const hasArchivedClients = archivedClients.length > 0;
+  const clients = useClientSearch(
+    hasArchivedClients && filter === 'archived'
+      ? archivedClients
+      : activeClients,
+    query,
+  );
+
+  const createAction = {
+    label: 'Add a client',
+    onPress: () => requireSubscription(() => setIsFormOpen(true)),
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabScreenHeader
+          title="Clients"
+          subtitle={formatCount(activeClients.length, 'client')}
+          createAction={createAction}
+        />
+      }>
+      <List
+        toolbar={
+          <>
+            <SearchInput
+              placeholder="Search name, phone or address"
+              value={query}
+              onChangeText={setQuery}
+            />
+            {hasArchivedClients && (
+              <FilterChips
+                options={[
+                  {
+                    value: 'active',
+                    label: 'Active',
+                    count: activeClients.length,
+                  },
+                  {
+                    value: 'archived',
+                    label: 'Archived',
+                    count: archivedClients.length,
+                  },
+                ]}
+                value={filter}
+                onChange={setFilter}
+              />
+            )}
+          </>
+        }
+        data={clients}
+        renderItem={({item: client}) => (
+          <ClientCard
+            client={client}
+            balance={getClientBalance(client.id)}
+            onPress={() => navigation.navigate('Client', {clientId: client.id})}
+          />
+        )}
+        ListEmptyComponent={
+          query === '' ? (
+            <EmptyListPrompt
+              icon={Users}
+              title="No clients yet"
+              message="Add the people you work for, then quote and invoice them in a few taps."
+              action={createAction}
+            />
+          ) : (
+            <EmptyListPrompt
+              icon={Search}
+              title="No matching clients"
+              message="Check the spelling or try fewer letters."
+            />
+          )
+        }
+      />
+      {isFormOpen && <ClientFormSheet onClosed={() => setIsFormOpen(false)} />}
+    </Screen>
+  );
+};
+
+export default ClientsScreen;
