@@ -1,4 +1,4 @@
 /** The members of the seeded business. They sign in with an emailed code. */
 export const TEST_LOGINS = {
-  owner: {name: 'Dana Ortiz', email: 'dana@example.com'},
+  owner: {uid: 'dana-ortiz', name: 'Dana Ortiz', email: 'dana@example.com'},
 };

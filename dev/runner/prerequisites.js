@@ -28,9 +28,9 @@ export function assertPrerequisites() {
 
 export async function assertPortsFree({host, ports}) {
   for (const [name, port] of Object.entries(ports)) {
-    const server = net.createServer().listen(port, host);
+    const server = net.createServer();
     try {
-      await once(server, 'listening');
+      await once(server.listen(port, host), 'listening');
     } catch (error) {
       throw new StartupError(
         `Port ${port} (${name}) is not available: ${error.code}. Stop the process that uses it, or set CREWSLIP_BASE_PORT to move every port.`,

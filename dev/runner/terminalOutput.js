@@ -3,8 +3,8 @@ import {TEST_LOGINS} from '../testLogins.js';
 
 const PHONE_SERVICE_NAMES = ['metro', 'auth', 'firestore', 'functions'];
 
-// Blank lines, the Firebase CLI's info lines and Metro's progress bars.
-const ROUTINE_LINE_PATTERN = /^\s*$|^i\s|░/;
+// Blank lines, the Firebase CLI's info lines, debug entries and Metro's progress bars.
+const ROUTINE_LINE_PATTERN = /^\s*$|^i\s|"severity":"DEBUG"|░/;
 
 function formatPhoneInstructions({host, ports}) {
   const phonePorts = PHONE_SERVICE_NAMES.map(name => ports[name]).join(' ');

@@ -1,9 +1,11 @@
+import {existsSync, rmSync} from 'node:fs';
 import {setTimeout} from 'node:timers/promises';
 import {MINUTE_MS} from '../../functions/domain/dates/durations.js';
 import {resolveProjectPath} from '../runner/paths.js';
 import {printActivity, printInstructions} from '../runner/terminalOutput.js';
 import {runCommand} from '../runner/runCommand.js';
 import {runWithLocalServices} from '../runner/runWithLocalServices.js';
+import {seedEmulators} from '../runner/seedEmulators.js';
 import {
   startBrowserBundler,
   startPhoneBundler,
@@ -14,6 +16,7 @@ const DATA_DIRECTORY = resolveProjectPath('.dev-data');
 const SCHEDULED_JOBS_INTERVAL_MS = 5 * MINUTE_MS;
 
 const isBrowserOnly = process.argv.includes('--browser-only');
+let isSeeded = existsSync(DATA_DIRECTORY);
 
 /** `onSchedule` never fires in the emulator. A new process loads current code. */
 async function runScheduledJobsUntilAborted({signal}) {
@@ -26,6 +29,10 @@ async function runScheduledJobsUntilAborted({signal}) {
 }
 
 async function runDev(session) {
+  if (!isSeeded) {
+    await seedEmulators(session);
+    isSeeded = true;
+  }
   await startBrowserBundler(session);
   if (!isBrowserOnly) {
     await startPhoneBundler(session);
@@ -37,4 +44,13 @@ async function runDev(session) {
   await runScheduledJobsUntilAborted(session);
 }
 
-runWithLocalServices({name: 'dev', dataDirectory: DATA_DIRECTORY}, runDev);
+/** The emulators export on every exit, including one during the seed. */
+function deleteIncompleteSeed() {
+  if (!isSeeded) {
+    rmSync(DATA_DIRECTORY, {recursive: true, force: true});
+  }
+}
+
+runWithLocalServices({name: 'dev', dataDirectory: DATA_DIRECTORY}, runDev).then(
+  deleteIncompleteSeed,
+);

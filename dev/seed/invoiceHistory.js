@@ -1,0 +1,45 @@
+/**
+ * `client` is a key of CLIENTS and `job` a key of JOBS. `drafted`, `sent`,
+ * `viewed`, `paid` and `voided` are days before today. A payment's `amount`
+ * defaults to the total.
+ */
+export const INVOICE_HISTORY = [
+  {client: 'oakline', job: 'repipe', sent: 205, paid: 194, method: 'transfer'},
+  {client: 'ada', job: 'heater', sent: 190, paid: 188, method: 'check'},
+  {client: 'ridgeway', job: 'lighting', sent: 178, paid: 166, method: 'check'},
+  {client: 'walter', job: 'faucet', sent: 158, paid: 158, method: 'cash'},
+  {client: 'ben', job: 'panel', sent: 149, paid: 140, method: 'transfer'},
+  {client: 'juniper', job: 'drain', sent: 127, paid: 121, method: 'transfer'},
+  {client: 'priya', job: 'charger', sent: 121, paid: 112, method: 'transfer'},
+  {client: 'oakline', job: 'heater', sent: 112, paid: 101, method: 'transfer'},
+  {client: 'helen', job: 'faucet', sent: 93, paid: 93, method: 'cash'},
+  {client: 'nora', job: 'panel', sent: 86, paid: 75, method: 'check'},
+  {client: 'sam', job: 'repipe', sent: 75, paid: 58, method: 'check'},
+  {client: 'grace', job: 'heater', sent: 58, voided: 57},
+  {client: 'grace', job: 'leak', sent: 57, paid: 51, method: 'transfer'},
+  {client: 'oakline', job: 'lighting', sent: 51, paid: 42, method: 'transfer'},
+  {client: 'ben', job: 'charger', sent: 34, paid: 27, method: 'transfer'},
+  {client: 'priya', job: 'panel', sent: 27, paid: 17, method: 'check'},
+  {client: 'sam', job: 'drain', sent: 17, viewed: 16},
+  {client: 'ridgeway', job: 'faucet', sent: 16},
+  {
+    client: 'helen',
+    job: 'heater',
+    sent: 10,
+    viewed: 9,
+    paid: 6,
+    method: 'check',
+    amount: 50000,
+  },
+  {
+    client: 'oakline',
+    job: 'panel',
+    sent: 9,
+    viewed: 9,
+    paid: 1,
+    method: 'transfer',
+  },
+  {client: 'juniper', job: 'lighting', sent: 6},
+  {client: 'ada', job: 'drain', sent: 2, viewed: 1},
+  {client: 'owen', job: 'leak', drafted: 1},
+];
