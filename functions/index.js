@@ -1,0 +1,51 @@
+import {defineSecret, defineString} from 'firebase-functions/params';
+import {z} from 'zod/v3';
+import {
+  createPurchaseVerifiers,
+  STORE_SECRETS,
+} from './src/adapters/purchaseVerifiers.js';
+import {readParams} from './src/adapters/readParams.js';
+import {createSmtpMailer} from './src/adapters/smtpMailer.js';
+import {createFunctions} from './src/createFunctions.js';
+
+const PARAMS = {
+  serverUrl: defineString('SERVER_URL'),
+  fromAddress: defineString('MAIL_FROM_ADDRESS'),
+  smtpUrl: defineSecret('SMTP_URL'),
+};
+
+const paramsSchema = z.object({
+  serverUrl: z
+    .string()
+    .regex(
+      /^https:\/\/\S*[^/\s]$/,
+      'must be an https URL without a trailing slash',
+    ),
+  fromAddress: z.string().email('must be an email address'),
+  smtpUrl: z
+    .string()
+    .trim()
+    .regex(/^smtps?:\/\/\S+$/, 'must be an smtp or smtps URL'),
+});
+
+function createAdapters() {
+  const {serverUrl, smtpUrl, fromAddress} = readParams(PARAMS, paramsSchema);
+  const clock = {now: Date.now};
+  return {
+    config: {serverUrl},
+    clock,
+    mailer: createSmtpMailer({smtpUrl, fromAddress}),
+    purchaseVerifiers: createPurchaseVerifiers({clock}),
+  };
+}
+
+export const {
+  archiveInvoice,
+  deliverMailJob,
+  handleHttpRequest,
+  runOperation,
+  runScheduledJobs,
+} = createFunctions({
+  createAdapters,
+  secrets: [PARAMS.smtpUrl, ...STORE_SECRETS],
+});
