@@ -2,6 +2,7 @@ import {
   createDraftInvoice,
   createInvoiceFixture,
   createSentInvoice,
+  createTestLineItem,
   recordTestPayment,
   reloadInvoice,
   reverseTestPayment,
@@ -60,6 +61,18 @@ describe('draft', () => {
       notes: 'Side gate',
       ownerId: fixture.owner.id,
     });
+  });
+
+  test('rejects content above MAX_DOCUMENT_BYTES', async () => {
+    const lineItems = Array(300).fill(
+      createTestLineItem({description: 'x'.repeat(5000)}),
+    );
+
+    const {error} = await applyOp(await createDraftInvoice(fixture), {
+      payload: {lineItems},
+    });
+
+    expect(error.details.message).toContain('200 KB');
   });
 
   test('rejects deletion until the deposit is reversed', async () => {

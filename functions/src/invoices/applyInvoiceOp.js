@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {findLimitIssue} from '../../domain/documents/validation.js';
 import {getNextReminderAt} from '../../domain/reminders/schedule.js';
 import {invoiceSchema} from '../../domain/schemas/document.js';
 import {OperationError} from '../operations/OperationError.js';
@@ -44,6 +45,7 @@ export function applyInvoiceOp(context, syncOp) {
   return applyContentOp(context, syncOp, {
     schema: invoiceSchema,
     initialFields: {status: 'draft', amountPaid: 0},
+    findIssue: invoice => findLimitIssue(invoice, context.business),
     prepareUpdate: (invoice, changes) =>
       invoice.status === 'draft'
         ? prepareDraftUpdate(invoice, changes)
