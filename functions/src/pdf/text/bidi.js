@@ -49,7 +49,8 @@ function orientRun({text, font}, isRightToLeft) {
         ? text
         : splitGraphemes(text).reverse().join(''),
     // With `features`, pdfkit shapes the whole run instead of word by word.
-    features: hasRtlScript ? [] : undefined,
+    // PDF readers extract the letters of a ligature in reverse order.
+    features: hasRtlScript ? {liga: false} : undefined,
   };
 }
 

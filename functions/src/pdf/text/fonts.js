@@ -14,9 +14,11 @@ const FONT_VARIANTS = {
 const FONT_FAMILIES = [
   {packageName: 'poppins', name: 'Poppins', pattern: /./},
   {packageName: 'noto-sans', name: 'NotoSans', pattern: /./},
+  // Noto Sans Arabic shares one glyph between letters that differ by dots, so
+  // text extracted from it has wrong letters.
   {
-    packageName: 'noto-sans-arabic',
-    name: 'NotoSansArabic',
+    packageName: 'ibm-plex-sans-arabic',
+    name: 'IBMPlexSansArabic',
     pattern: /\p{Script_Extensions=Arabic}/u,
   },
   {
