@@ -3,7 +3,7 @@ import {execFileSync} from 'node:child_process';
 // unpdf uses dynamic import(), which Jest's module sandbox does not support.
 const READER_PATH = require.resolve('./pdfReaderProcess');
 
-/** Returns `{width, height, text, textRuns, images}` for each page, in points. */
+/** Returns `{width, height, text, textRuns}` for each page, in points. */
 export function readPdfPages(pdfBytes) {
   return JSON.parse(
     execFileSync(process.execPath, [READER_PATH], {
