@@ -54,7 +54,7 @@ function buildLineItem(lineItem, business, hasTax) {
 }
 
 /** The label names the taxable amount when it differs from the subtotal. */
-function buildTaxRow(document, business) {
+export function buildTaxRow(document, business) {
   const rate = formatQuantity(getTaxRatePct(document, business), business);
   const taxableSubtotal = calculateTaxableSubtotal(document.lineItems);
   const suffix =

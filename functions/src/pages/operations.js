@@ -8,6 +8,7 @@ export const PAGE_OPERATIONS = {
     schema: z.object({
       kind: z.enum(Object.keys(DOCUMENT_KINDS)),
       documentId: idSchema,
+      isRevision: z.boolean().default(false),
     }),
     access: 'owner',
     requiresSubscription: false,
