@@ -20,8 +20,10 @@ module.exports = {
         '<rootDir>/__tests__/{domain,functions,pages,rules,web}/**/*.test.js',
       ],
       transform: {'\\.js$': NODE_TRANSFORM},
-      // jose is published only as ES modules.
-      transformIgnorePatterns: ['node_modules/(?!jose/)'],
+      // These dependencies of the server are published only as ES modules.
+      transformIgnorePatterns: [
+        'node_modules/(?!(?:jose|fontkit|linebreak|brotli|dfa|unicode-properties|unicode-trie)/)',
+      ],
     },
     {
       displayName: 'phone',
