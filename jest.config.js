@@ -1,5 +1,13 @@
 const [moduleResolverPlugin] = require('./babel.config').plugins;
 
+// These dependencies of the server are published only as ES modules.
+const SERVER_ESM_PACKAGES =
+  'jose|fontkit|linebreak|brotli|dfa|unicode-properties|unicode-trie';
+
+// These dependencies of the app are published as untransformed source.
+const APP_SOURCE_PACKAGES =
+  '@react-native[^/]*|react-native[^/]*|@react-navigation|@shopify/flash-list|@notifee|gifted-charts-core|standard-navigation';
+
 const NODE_TRANSFORM = [
   'babel-jest',
   {
@@ -13,6 +21,8 @@ module.exports = {
   testTimeout: 60000,
   // The emulators and Chromium need the other half of the cores.
   maxWorkers: '50%',
+  // The Firebase SDK keeps timers for connections that a test has dropped.
+  forceExit: true,
   projects: [
     {
       displayName: 'node',
@@ -20,10 +30,7 @@ module.exports = {
         '<rootDir>/__tests__/{domain,functions,pages,rules,web}/**/*.test.js',
       ],
       transform: {'\\.js$': NODE_TRANSFORM},
-      // These dependencies of the server are published only as ES modules.
-      transformIgnorePatterns: [
-        'node_modules/(?!(?:jose|fontkit|linebreak|brotli|dfa|unicode-properties|unicode-trie)/)',
-      ],
+      transformIgnorePatterns: [`node_modules/(?!(?:${SERVER_ESM_PACKAGES})/)`],
     },
     {
       displayName: 'phone',
@@ -38,8 +45,12 @@ module.exports = {
       setupFilesAfterEnv: [
         '<rootDir>/__tests__/support/app/setupPhoneTests.js',
       ],
+      transform: {
+        [`/(?:functions/src|node_modules/(?:${SERVER_ESM_PACKAGES}))/.+\\.js$`]:
+          NODE_TRANSFORM,
+      },
       transformIgnorePatterns: [
-        'node_modules/(?!(?:@react-native[^/]*|react-native[^/]*|@react-navigation|@shopify/flash-list|@notifee|gifted-charts-core|standard-navigation)/)',
+        `node_modules/(?!(?:${APP_SOURCE_PACKAGES}|${SERVER_ESM_PACKAGES})/)`,
       ],
     },
   ],
