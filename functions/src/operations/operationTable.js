@@ -3,6 +3,7 @@ import {CLIENT_OPERATIONS} from '../clients/operations.js';
 import {INVOICE_OPERATIONS} from '../invoices/operations.js';
 import {PAGE_OPERATIONS} from '../pages/operations.js';
 import {PAYMENT_OPERATIONS} from '../payments/operations.js';
+import {QUOTE_OPERATIONS} from '../quotes/operations.js';
 import {SIGN_IN_OPERATIONS} from '../signIn/operations.js';
 import {SUBSCRIPTION_OPERATIONS} from '../subscriptions/operations.js';
 import {SYNC_OPERATIONS} from '../sync/operations.js';
@@ -14,6 +15,7 @@ export const OPERATIONS = {
   ...INVOICE_OPERATIONS,
   ...PAGE_OPERATIONS,
   ...PAYMENT_OPERATIONS,
+  ...QUOTE_OPERATIONS,
   ...SIGN_IN_OPERATIONS,
   ...SUBSCRIPTION_OPERATIONS,
   ...SYNC_OPERATIONS,

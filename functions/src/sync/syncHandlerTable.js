@@ -2,6 +2,7 @@ import {applyBusinessOp} from '../businesses/applyBusinessOp.js';
 import {applyClientOp} from '../clients/applyClientOp.js';
 import {applyInvoiceOp} from '../invoices/applyInvoiceOp.js';
 import {applyPaymentOp} from '../payments/applyPaymentOp.js';
+import {applyQuoteOp} from '../quotes/applyQuoteOp.js';
 
 /**
  * Table name → `{access, handler}`. `handler(context, syncOp)` is idempotent,
@@ -13,4 +14,5 @@ export const SYNC_HANDLERS = {
   clients: {access: 'owner', handler: applyClientOp},
   invoices: {access: 'owner', handler: applyInvoiceOp},
   payments: {access: 'owner', handler: applyPaymentOp},
+  quotes: {access: 'owner', handler: applyQuoteOp},
 };
