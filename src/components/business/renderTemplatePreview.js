@@ -2,7 +2,7 @@ import {addDaysToDate, getLocalDate} from '~domain/dates/calendar';
 import {buildDocumentView} from '~domain/documents/buildDocumentView';
 import {renderDocumentHtml} from '~domain/templates/renderDocumentHtml';
 
-const EXAMPLE_CLIENT = {name: 'Your client', address: 'Their service address'};
+const EXAMPLE_CLIENT = {name: 'Your client', address: '12 Example Street'};
 
 const EXAMPLE_LINE_ITEMS = [
   {description: 'Service call', qty: 1, unitPrice: 8500, taxable: true},

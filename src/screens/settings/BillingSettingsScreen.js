@@ -2,7 +2,7 @@ import BillingFields, {
   billingFieldsSchema,
 } from '~components/business/BillingFields';
 import {useBusinessForm} from '~components/business/useBusinessForm';
-import {Notice} from '~components/common';
+import {Text} from '~components/common';
 import {TextField} from '~components/form';
 import {businessSchema} from '~domain/schemas/business';
 import {useBusiness} from '~hooks/useBusiness';
@@ -17,7 +17,9 @@ const BillingSettingsScreen = () => {
   const form = useBusinessForm(schema, business);
   return (
     <BusinessFormScreen title="Tax and terms" form={form}>
-      <Notice message="Quotes and invoices you’ve already sent won’t change." />
+      <Text color="textSecondary">
+        Documents you’ve already sent won’t change.
+      </Text>
       <BillingFields
         control={form.control}
         locale={business.locale}

@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bell from 'lucide-react-native/icons/bell';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Percent from 'lucide-react-native/icons/percent';
 import BusinessLogo from '~components/business/BusinessLogo';
 import {describeBilling} from '~components/business/describeBilling';
 import {ListRow, SectionCard} from '~components/common';
+import {describeSubscription} from '~components/subscription/describeSubscription';
 import {TEMPLATE_STYLES} from '~domain/templates/templateStyles';
 import {formatCount, joinDetails} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
@@ -45,6 +47,12 @@ const BusinessSection = () => {
             : 'Off'
         }
         onPress={() => navigate('ReminderSettings')}
+      />
+      <ListRow
+        icon={BadgeCheck}
+        title="Subscription"
+        subtitle={describeSubscription(business).label}
+        onPress={() => navigate('Subscription')}
       />
     </SectionCard>
   );
