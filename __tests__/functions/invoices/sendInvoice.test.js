@@ -16,6 +16,9 @@ import {
   updateTestRecord,
 } from '~support/server';
 
+// The emulator resolves each lock conflict by a timeout of several seconds.
+jest.setTimeout(180000);
+
 let fixture;
 
 beforeEach(async () => {
