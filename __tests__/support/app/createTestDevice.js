@@ -22,8 +22,7 @@ function createAsyncMocks(...names) {
 }
 
 /** Auth's Node build has no device persistence, so this one outlives a launch. */
-function createAuthPersistence() {
-  const authStorage = {};
+function createAuthPersistence(authStorage) {
   return class extends inMemoryPersistence {
     storage = authStorage;
   };
@@ -37,7 +36,7 @@ export async function createTestDevice() {
   return {
     network,
     appName: randomUUID(),
-    authPersistence: createAuthPersistence(),
+    authStorage: {},
     storage: createTestStorage(),
     billing: createFakeBilling(),
     clock: createFakeClock(),
@@ -62,7 +61,7 @@ export async function createTestDevice() {
 export function createTestAdapters({
   network,
   appName,
-  authPersistence,
+  authStorage,
   ...testDoubles
 }) {
   const {addresses, connectivity} = network;
@@ -71,7 +70,11 @@ export function createTestAdapters({
     termsUrl: 'https://crewslip.test/terms',
     privacyUrl: 'https://crewslip.test/privacy',
   };
-  const backend = createEmulatorBackend({addresses, authPersistence, appName});
+  const backend = createEmulatorBackend({
+    addresses,
+    authPersistence: createAuthPersistence(authStorage),
+    appName,
+  });
 
   return {
     ...testDoubles,
