@@ -33,6 +33,17 @@ export function formatEventDate(epochMs, {business, today}) {
   });
 }
 
+/** Returns `date` with its distance from `today`: `Jan 25, 2027 · in 4 days`. */
+export function describeDeadline(date, {business, today}) {
+  const dayCount = countDaysBetween(today, date);
+  const days = formatCount(Math.abs(dayCount), 'day');
+  const distance = dayCount > 0 ? `in ${days}` : `${days} ago`;
+  return joinDetails(
+    formatDate(date, business),
+    dayCount === 0 ? 'today' : distance,
+  );
+}
+
 export function getDocumentTitle(kind, {number}) {
   const {label} = DOCUMENT_KINDS[kind];
   return number ? `${label} ${number}` : label;

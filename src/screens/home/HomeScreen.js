@@ -1,21 +1,76 @@
-import {Screen} from '~components/common';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import {useState} from 'react';
+import ClientFormSheet from '~components/clients/ClientFormSheet';
+import {ActionSheet, Columns, Screen} from '~components/common';
+import AwaitingQuotesCard from '~components/home/AwaitingQuotesCard';
+import AwaitingReplyMetric from '~components/home/AwaitingReplyMetric';
 import {getGreeting} from '~components/home/getGreeting';
+import QuickActions from '~components/home/QuickActions';
 import ReceivableMetrics from '~components/home/ReceivableMetrics';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {useBusiness} from '~hooks/useBusiness';
+import {useCreateDocument} from '~hooks/useCreateDocument';
 import {useMember} from '~hooks/useMember';
 import {useNow} from '~hooks/useTime';
 
-const HomeScreen = () => {
+const HomeScreen = ({navigation}) => {
   const greeting = getGreeting({
     member: useMember(),
     business: useBusiness(),
     now: useNow(),
   });
+  const createDocument = useCreateDocument();
+  const requireSubscription = useSubscriptionGuard();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isAddingClient, setIsAddingClient] = useState(false);
+
+  const quickActions = [
+    {
+      label: 'New quote',
+      icon: FilePlus,
+      onPress: () => createDocument('quote'),
+    },
+    {
+      label: 'New invoice',
+      icon: Receipt,
+      onPress: () => createDocument('invoice'),
+    },
+  ];
+  const clientAction = {
+    label: 'New client',
+    icon: UserPlus,
+    onPress: () => requireSubscription(() => setIsAddingClient(true)),
+  };
 
   return (
-    <Screen header={<TabScreenHeader {...greeting} />}>
+    <Screen
+      header={
+        <TabScreenHeader
+          {...greeting}
+          createAction={{label: 'Create', onPress: () => setIsMenuOpen(true)}}
+        />
+      }>
       <ReceivableMetrics />
+      <Columns gap="md">
+        <AwaitingReplyMetric />
+      </Columns>
+      <QuickActions actions={quickActions} />
+      <AwaitingQuotesCard />
+      <ActionSheet
+        title="Create"
+        isVisible={isMenuOpen}
+        actions={[...quickActions, clientAction]}
+        onClose={() => setIsMenuOpen(false)}
+      />
+      {isAddingClient && (
+        <ClientFormSheet
+          onSaved={clientId => navigation.navigate('Client', {clientId})}
+          onClosed={() => setIsAddingClient(false)}
+        />
+      )}
     </Screen>
   );
 };

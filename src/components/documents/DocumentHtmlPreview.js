@@ -1,0 +1,37 @@
+import {useAdapters} from '~context/AdaptersContext';
+import {buildDocumentView} from '~domain/documents/buildDocumentView';
+import {getPrintedBusiness} from '~domain/documents/snapshot';
+import {renderDocumentHtml} from '~domain/templates/renderDocumentHtml';
+import {useBusiness} from '~hooks/useBusiness';
+import {useInvoicePayments} from '~hooks/useInvoicePayments';
+import {useMediaUri} from '~hooks/useMediaUri';
+import {usePublicUrl} from '~hooks/usePublicUrl';
+import {useRecord} from '~hooks/useRecords';
+import {useToday} from '~hooks/useTime';
+
+/** Renders `document` on the phone, with its queued changes. */
+const DocumentHtmlPreview = ({kind, document}) => {
+  const {HtmlView} = useAdapters().components;
+  const business = useBusiness();
+  const logo = useMediaUri(getPrintedBusiness(document, business).logoUrl, {
+    asDataUrl: true,
+  });
+  const signature = useMediaUri(document.approvalSignatureUrl, {
+    asDataUrl: true,
+  });
+  const view = buildDocumentView({
+    kind,
+    document,
+    business,
+    client: useRecord('clients', document.clientId),
+    payments: useInvoicePayments(document),
+    today: useToday(),
+    publicUrl: usePublicUrl(kind, document),
+    logo: logo.uri,
+    signature: signature.uri,
+  });
+
+  return <HtmlView html={renderDocumentHtml(view)} />;
+};
+
+export default DocumentHtmlPreview;

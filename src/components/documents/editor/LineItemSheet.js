@@ -1,0 +1,153 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {
+  BottomSheet,
+  Button,
+  Columns,
+  Notice,
+  useConfirm,
+} from '~components/common';
+import {useSchemaForm} from '~components/form';
+import {useFormSheet} from '~components/form/useFormSheet';
+import {removeLineItem, upsertLineItem} from '~domain/documents/lineItems';
+import {calculateDocumentTotals} from '~domain/documents/pricing';
+import {formatMoney} from '~domain/money/format';
+import {lineItemSchema} from '~domain/schemas/document';
+import {amountSchema} from '~domain/schemas/fields';
+import {formatCount, joinDetails} from '~domain/text';
+import {useBusiness} from '~hooks/useBusiness';
+import {createId} from '~utils/createId';
+import LineItemFields from './LineItemFields';
+import LinePositionRow from './LinePositionRow';
+
+const lineSchema = lineItemSchema.omit({id: true, sort: true});
+/** A discount is typed without its sign, which the iOS number pad lacks. */
+const discountSchema = lineSchema.extend({
+  unitPrice: amountSchema.positive('Enter an amount above 0'),
+});
+
+function getInitialValues({lineItem, isDiscount, lineItems}) {
+  if (lineItem) {
+    const {description, qty, unitPrice, taxable} = lineItem;
+    return {description, qty, unitPrice: Math.abs(unitPrice), taxable};
+  }
+  return {
+    description: isDiscount ? 'Discount' : '',
+    qty: 1,
+    unitPrice: null,
+    taxable: !isDiscount || lineItems.some(({taxable}) => taxable),
+  };
+}
+
+/** Edits `lineItem`, or adds lines one after another without closing. */
+const LineItemSheet = ({
+  draft,
+  lineItem,
+  isDiscount,
+  hasTax,
+  onMove,
+  onClosed,
+}) => {
+  const {lineItems} = draft.document;
+  const business = useBusiness();
+  const confirm = useConfirm();
+  const initialValues = getInitialValues({lineItem, isDiscount, lineItems});
+  const form = useSchemaForm(
+    isDiscount ? discountSchema : lineSchema,
+    initialValues,
+  );
+  const {errors, isDirty} = form.formState;
+  const {sheetProps, closeSheet} = useFormSheet(isDirty);
+  const noun = isDiscount ? 'discount' : 'line';
+
+  const saveLineItems = (changedItems, onSaved) => {
+    const issue = draft.saveChanges({lineItems: changedItems});
+    if (issue) {
+      form.setError('root', {message: issue.message});
+    } else {
+      onSaved();
+    }
+  };
+
+  const submitLine = onSaved =>
+    form.handleSubmit(values => {
+      const savedItem = {
+        ...values,
+        id: lineItem?.id ?? createId(),
+        unitPrice: isDiscount ? -values.unitPrice : values.unitPrice,
+      };
+      saveLineItems(upsertLineItem(lineItems, savedItem), onSaved);
+    })();
+
+  const startNextLine = () => {
+    form.reset(initialValues, {keepFieldsRef: true});
+    form.setFocus('description');
+  };
+
+  const finishEditing = () => (isDirty ? submitLine(closeSheet) : closeSheet());
+
+  const removeLine = async () => {
+    const isConfirmed = await confirm({
+      title: `Remove this ${noun}?`,
+      message: 'The total is updated without it.',
+      confirmLabel: `Remove ${noun}`,
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      saveLineItems(removeLineItem(lineItems, lineItem.id), closeSheet);
+    }
+  };
+
+  const {total} = calculateDocumentTotals(draft.document, business);
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={`${lineItem ? 'Edit' : 'New'} ${noun}`}
+      subtitle={joinDetails(
+        formatCount(lineItems.length, 'item'),
+        `${formatMoney(total, business)} so far`,
+      )}
+      footer={
+        <>
+          {errors.root && <Notice tone="red" message={errors.root.message} />}
+          <Columns>
+            {lineItem && (
+              <Button
+                variant="danger"
+                icon={Trash}
+                label="Remove"
+                onPress={removeLine}
+              />
+            )}
+            {!lineItem && !isDiscount && (
+              <Button
+                variant="outline"
+                label="Add another"
+                onPress={() => submitLine(startNextLine)}
+              />
+            )}
+            <Button label="Done" onPress={finishEditing} />
+          </Columns>
+        </>
+      }
+      onClosed={onClosed}>
+      <LineItemFields
+        control={form.control}
+        isNew={!lineItem}
+        isDiscount={isDiscount}
+        hasQuantity={!isDiscount || initialValues.qty !== 1}
+        hasTax={hasTax}
+        onSubmit={finishEditing}
+      />
+      {lineItem && (
+        <LinePositionRow
+          lineItems={lineItems}
+          lineItemId={lineItem.id}
+          onMove={onMove}
+        />
+      )}
+    </BottomSheet>
+  );
+};
+
+export default LineItemSheet;

@@ -1,0 +1,98 @@
+// Drag to reorder for a FlashList whose rows have equal heights.
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import {createContext, useContext, useState} from 'react';
+import {View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {Icon} from '~components/common';
+import {createThemedStyles, SIZES} from '~theme';
+
+const ReorderContext = createContext(null);
+
+/** Calls `onMove(fromIndex, toIndex)` when a row is dropped at another index. */
+export const ReorderProvider = ({rowCount, onMove, children}) => {
+  const [drag, setDrag] = useState(null);
+  return (
+    <ReorderContext value={{drag, setDrag, rowCount, onMove}}>
+      {children}
+    </ReorderContext>
+  );
+};
+
+function getRowOffset(index, {fromIndex, toIndex, offsetY, rowHeight}) {
+  if (index === fromIndex) {
+    return offsetY;
+  }
+  if (index > fromIndex && index <= toIndex) {
+    return -rowHeight;
+  }
+  return index < fromIndex && index >= toIndex ? rowHeight : 0;
+}
+
+/** The list's `CellRendererComponent`. */
+export const ReorderCell = ({index, style, ...props}) => {
+  const styles = useStyles();
+  const {drag} = useContext(ReorderContext);
+
+  return (
+    <View
+      {...props}
+      style={[
+        style,
+        styles.cell,
+        drag && {transform: [{translateY: getRowOffset(index, drag)}]},
+        drag?.fromIndex === index && styles.draggedCell,
+      ]}
+    />
+  );
+};
+
+/** Fills its row's height. Screen readers need another way to move the row. */
+export const ReorderHandle = ({index}) => {
+  const styles = useStyles();
+  const {setDrag, rowCount, onMove} = useContext(ReorderContext);
+  const [rowHeight, setRowHeight] = useState(SIZES.button);
+
+  const getDrag = ({translationY}) => {
+    const offsetY = Math.min(
+      Math.max(translationY, -index * rowHeight),
+      (rowCount - 1 - index) * rowHeight,
+    );
+    const toIndex = index + Math.round(offsetY / rowHeight);
+    return {fromIndex: index, toIndex, offsetY, rowHeight};
+  };
+
+  const gesture = usePanGesture({
+    disableReanimated: true,
+    // Activates before the list's scroll gesture does.
+    minDistance: 1,
+    onUpdate: event => setDrag(getDrag(event)),
+    onDeactivate: event => {
+      const {toIndex} = getDrag(event);
+      setDrag(null);
+      if (!event.canceled && toIndex !== index) {
+        onMove(index, toIndex);
+      }
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        style={styles.handle}
+        onLayout={event => setRowHeight(event.nativeEvent.layout.height)}>
+        <Icon icon={GripVertical} size={18} color="textSecondary" />
+      </View>
+    </GestureDetector>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  cell: {backgroundColor: colors.card},
+  draggedCell: {zIndex: 1, backgroundColor: colors.muted},
+  handle: {
+    width: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useRecord} from '~hooks/useRecords';
+import {useSendDocument} from '~hooks/useSendDocument';
+import SendSheet from './SendSheet';
+
+/** The Send and Share link actions. The caller renders `sendSheet`. */
+export function useSendFlow({kind, document, isRevision, onSent}) {
+  const client = useRecord('clients', document.clientId);
+  const requireSubscription = useSubscriptionGuard();
+  const {sendEmail, shareLink} = useSendDocument({kind, document, isRevision});
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const sharing = useAsyncAction(async () => {
+    await shareLink();
+    onSent?.();
+  });
+
+  function handleSheetClosed(outcome) {
+    setIsSheetOpen(false);
+    if (outcome === 'sent') {
+      onSent?.();
+    } else if (outcome === 'link-requested') {
+      sharing.run();
+    }
+  }
+
+  return {
+    openSendSheet: () => requireSubscription(() => setIsSheetOpen(true)),
+    shareLink: sharing.run,
+    isSharing: sharing.isPending,
+    sendSheet: isSheetOpen && client && (
+      <SendSheet
+        kind={kind}
+        document={document}
+        client={client}
+        sendEmail={sendEmail}
+        onClosed={handleSheetClosed}
+      />
+    ),
+  };
+}

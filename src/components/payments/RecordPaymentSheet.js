@@ -1,0 +1,153 @@
+import {useState} from 'react';
+import {Controller} from 'react-hook-form';
+import {
+  BottomSheet,
+  Button,
+  Columns,
+  FieldFrame,
+  SegmentedControl,
+  useConfirm,
+} from '~components/common';
+import {
+  AmountField,
+  DateField,
+  TextField,
+  useSchemaForm,
+} from '~components/form';
+import {useFormSheet} from '~components/form/useFormSheet';
+import {getEpochMs} from '~domain/dates/calendar';
+import {calculateDocumentTotals} from '~domain/documents/pricing';
+import {getBalanceDue} from '~domain/invoices/status';
+import {formatMoney} from '~domain/money/format';
+import {dateSchema} from '~domain/schemas/fields';
+import {
+  MANUAL_PAYMENT_METHODS,
+  manualPaymentSchema,
+  PAYMENT_METHOD_LABELS,
+} from '~domain/schemas/payment';
+import {useBusiness} from '~hooks/useBusiness';
+import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useGetNow, useToday} from '~hooks/useTime';
+import {createId} from '~utils/createId';
+import {showToast} from '~utils/toast';
+
+const METHOD_OPTIONS = MANUAL_PAYMENT_METHODS.map(value => ({
+  value,
+  label: PAYMENT_METHOD_LABELS[value],
+}));
+const BACKDATED_PAYMENT_TIME = '12:00';
+
+function createPaymentFormSchema(today) {
+  return manualPaymentSchema.omit({invoiceId: true, paidAt: true}).extend({
+    date: dateSchema.refine(
+      date => date <= today,
+      'Choose today or an earlier date',
+    ),
+  });
+}
+
+/** Queues a manual payment, which on a draft is a deposit. */
+const RecordPaymentSheet = ({invoice, onClosed}) => {
+  const business = useBusiness();
+  const today = useToday();
+  const getNow = useGetNow();
+  const confirm = useConfirm();
+  const {createRecord} = useRecordWriter();
+  // One id per sheet, so that a second press while it closes records nothing more.
+  const [paymentId] = useState(createId);
+  const isDeposit = invoice.status === 'draft';
+  const balanceDue = getBalanceDue({
+    ...invoice,
+    ...calculateDocumentTotals(invoice, business),
+  });
+  const {control, formState, handleSubmit} = useSchemaForm(
+    createPaymentFormSchema(today),
+    {
+      amount: isDeposit || balanceDue === 0 ? null : balanceDue,
+      method: 'cash',
+      date: today,
+      note: '',
+    },
+  );
+  const {sheetProps, closeSheet} = useFormSheet(formState.isDirty);
+
+  const confirmOverpayment = amount =>
+    confirm({
+      title: 'Record more than the balance?',
+      message: `This is ${formatMoney(amount - balanceDue, business)} more than the ${formatMoney(balanceDue, business)} due. The invoice will show as overpaid.`,
+      confirmLabel: 'Record anyway',
+    });
+
+  const savePayment = handleSubmit(async ({date, ...values}) => {
+    if (
+      values.amount > balanceDue &&
+      !(await confirmOverpayment(values.amount))
+    ) {
+      return;
+    }
+    const paidAt =
+      date === today
+        ? getNow()
+        : getEpochMs(date, BACKDATED_PAYMENT_TIME, business.timeZone);
+    createRecord(
+      'payments',
+      {...values, invoiceId: invoice.id, paidAt},
+      paymentId,
+    );
+    showToast(`${formatMoney(values.amount, business)} recorded`);
+    closeSheet();
+  });
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={isDeposit ? 'Deposit received' : 'Record payment'}
+      subtitle={`${formatMoney(balanceDue, business)} due`}
+      footer={
+        <Button
+          label={isDeposit ? 'Save deposit' : 'Save payment'}
+          onPress={savePayment}
+        />
+      }
+      onClosed={onClosed}>
+      <Columns>
+        <AmountField
+          control={control}
+          name="amount"
+          label="Amount"
+          currency={business.currency}
+          locale={business.locale}
+          autoFocus={isDeposit}
+        />
+        <DateField
+          control={control}
+          name="date"
+          label="Paid on"
+          locale={business.locale}
+        />
+      </Columns>
+      <FieldFrame label="Paid by">
+        <Controller
+          control={control}
+          name="method"
+          render={({field}) => (
+            <SegmentedControl
+              options={METHOD_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </FieldFrame>
+      <TextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="Check number or reference"
+        onSubmitEditing={savePayment}
+      />
+    </BottomSheet>
+  );
+};
+
+export default RecordPaymentSheet;

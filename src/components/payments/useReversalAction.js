@@ -1,0 +1,58 @@
+import {useState} from 'react';
+import {useConfirm} from '~components/common';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {isPaymentActive} from '~domain/invoices/payments';
+import {formatMoney} from '~domain/money/format';
+import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useBusiness} from '~hooks/useBusiness';
+import {useOfflineReason} from '~hooks/useIsOnline';
+import {useOperation} from '~hooks/useOperation';
+import {showToast} from '~utils/toast';
+
+/**
+ * Returns `getReversalAction(payment)`: the props of its Reverse button, or null
+ * if the payment cannot be reversed.
+ */
+export function useReversalAction() {
+  const business = useBusiness();
+  const confirm = useConfirm();
+  const offlineReason = useOfflineReason();
+  const requireSubscription = useSubscriptionGuard();
+  const reversePayment = useOperation('reversePayment', {afterReplay: true});
+  const [selectedPaymentId, setSelectedPaymentId] = useState(null);
+
+  const {run, isPending} = useAsyncAction(async paymentId => {
+    setSelectedPaymentId(paymentId);
+    await reversePayment({paymentId});
+    showToast('The payment was reversed');
+  });
+
+  return function getReversalAction(payment) {
+    if (payment.method === 'online' || !isPaymentActive(payment)) {
+      return null;
+    }
+    const amount = formatMoney(payment.amount, business);
+
+    async function confirmReversal() {
+      const isConfirmed = await confirm({
+        title: `Reverse this ${amount} payment?`,
+        message:
+          'Use this for a payment recorded by mistake. It stops counting toward the invoice. No money is moved.',
+        confirmLabel: 'Reverse payment',
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await run(payment.id);
+      }
+    }
+
+    return {
+      label: 'Reverse',
+      'aria-label': `Reverse the ${amount} payment`,
+      isPending: isPending && payment.id === selectedPaymentId,
+      isDisabled: isPending,
+      disabledReason: offlineReason,
+      onPress: () => requireSubscription(confirmReversal),
+    };
+  };
+}

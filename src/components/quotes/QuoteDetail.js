@@ -1,0 +1,130 @@
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Send from 'lucide-react-native/icons/send';
+import Share2 from 'lucide-react-native/icons/share-2';
+import {Button, Columns, Notice, Screen} from '~components/common';
+import {describeDeadline} from '~components/documents/describeDocument';
+import DetailHeader from '~components/documents/DetailHeader';
+import DocumentSummary from '~components/documents/DocumentSummary';
+import MailFailureNotice from '~components/documents/MailFailureNotice';
+import RelatedDocument from '~components/documents/RelatedDocument';
+import {useDiscardAction} from '~components/documents/useDiscardAction';
+import {useSendFlow} from '~components/documents/useSendFlow';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {formatLocalDate} from '~domain/documents/formatting';
+import {
+  getQuoteStatus,
+  isQuoteApproved,
+  isQuoteAwaitingReply,
+} from '~domain/quotes/status';
+import {useBusiness} from '~hooks/useBusiness';
+import {useOfflineReason} from '~hooks/useIsOnline';
+import {useOpenDocument} from '~hooks/useOpenDocument';
+import {useToday} from '~hooks/useTime';
+import ApprovalCard from './ApprovalCard';
+import QuoteActivity from './QuoteActivity';
+import RevisionNotice from './RevisionNotice';
+import {useInvoiceConversion} from './useInvoiceConversion';
+import {useManualApproval} from './useManualApproval';
+
+const QuoteDetail = ({quote}) => {
+  const business = useBusiness();
+  const today = useToday();
+  const status = getQuoteStatus(quote, today);
+  const offlineReason = useOfflineReason();
+  const openDocument = useOpenDocument();
+  const requireSubscription = useSubscriptionGuard();
+  const approveQuote = useManualApproval();
+  const invoiceAction = useInvoiceConversion(quote, status);
+  const sendFlow = useSendFlow({kind: 'quote', document: quote});
+  const discardAction = useDiscardAction({kind: 'quote', document: quote});
+  const isApproved = isQuoteApproved(quote);
+  const isAwaitingReply = isQuoteAwaitingReply(quote, today);
+
+  const openRevision = () =>
+    requireSubscription(() =>
+      openDocument('quote', quote.id, {isRevision: true}),
+    );
+  // A send publishes the pending revision, so the owner reviews it first.
+  const resendQuote = quote.pendingRevision
+    ? openRevision
+    : sendFlow.openSendSheet;
+
+  const menuActions = [
+    isAwaitingReply && {
+      label: 'Resend email',
+      icon: Send,
+      disabledReason: offlineReason,
+      onPress: resendQuote,
+    },
+    quote.publicToken && {
+      label: 'Share link',
+      icon: Share2,
+      onPress: sendFlow.shareLink,
+    },
+    quote.pendingRevision && discardAction,
+  ];
+
+  return (
+    <Screen
+      header={
+        <DetailHeader kind="quote" document={quote} menuActions={menuActions} />
+      }
+      footer={
+        <>
+          {!isApproved && (
+            <Columns>
+              <Button
+                variant={isAwaitingReply ? 'outline' : 'primary'}
+                icon={FilePen}
+                label="Revise"
+                onPress={openRevision}
+              />
+              <Button
+                variant={isAwaitingReply ? 'primary' : 'outline'}
+                label="Mark approved"
+                disabledReason={status === 'expired' && 'Revise the date first'}
+                onPress={() => requireSubscription(() => approveQuote(quote))}
+              />
+            </Columns>
+          )}
+          <Button {...invoiceAction} />
+        </>
+      }>
+      {isAwaitingReply && (
+        <MailFailureNotice document={quote} onResend={resendQuote} />
+      )}
+      {quote.pendingRevision && (
+        <RevisionNotice quote={quote} onContinue={openRevision} />
+      )}
+      <DocumentSummary
+        kind="quote"
+        document={quote}
+        status={status}
+        label="Quote total"
+        amount={quote.total}
+        caption={
+          isApproved
+            ? `Approved ${formatLocalDate(quote.approvedAt, business)}`
+            : `Valid until ${describeDeadline(quote.validUntil, {business, today})}`
+        }
+      />
+      {status === 'declined' && (
+        <Notice
+          tone="red"
+          title="Why the client declined"
+          message={quote.declineReason || 'No reason given'}
+        />
+      )}
+      {quote.approvalSignatureUrl ? <ApprovalCard quote={quote} /> : null}
+      <QuoteActivity quote={quote} />
+      <RelatedDocument
+        label="Invoice"
+        kind="invoice"
+        documentId={quote.invoiceId}
+      />
+      {sendFlow.sendSheet}
+    </Screen>
+  );
+};
+
+export default QuoteDetail;

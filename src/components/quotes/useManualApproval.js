@@ -1,0 +1,40 @@
+import {useConfirm} from '~components/common';
+import {getDocumentContent} from '~domain/documents/drafts';
+import {getTaxRatePct} from '~domain/documents/pricing';
+import {formatMoney} from '~domain/money/format';
+import {useBusiness} from '~hooks/useBusiness';
+import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useGetNow} from '~hooks/useTime';
+
+/** Returns `approveQuote(quote)`, which asks and then queues the approved content. */
+export function useManualApproval() {
+  const business = useBusiness();
+  const confirm = useConfirm();
+  const getNow = useGetNow();
+  const {updateRecord} = useRecordWriter();
+
+  return async function approveQuote(quote) {
+    const content = getDocumentContent({
+      kind: 'quote',
+      document: quote,
+      business,
+    });
+    const revisionWarning = quote.pendingRevision
+      ? ' Your unsent revision is discarded.'
+      : '';
+    const isConfirmed = await confirm({
+      title: 'Mark this quote approved?',
+      message: `Confirm that the client agreed to ${formatMoney(content.total, business)}. An approved quote can’t be changed.${revisionWarning}`,
+      confirmLabel: 'Yes, approved',
+    });
+    if (isConfirmed) {
+      updateRecord('quotes', quote.id, {
+        ...content,
+        taxRatePct: getTaxRatePct(quote, business),
+        status: 'approved',
+        approvalMethod: 'manual',
+        approvedAt: getNow(),
+      });
+    }
+  };
+}
