@@ -1,0 +1,43 @@
+import {Notice} from '~components/common';
+import {findWorkOrderConflicts} from '~domain/schedule/conflicts';
+import {formatTimeRange} from '~domain/schedule/format';
+import {formatCount} from '~domain/text';
+import {useBusiness} from '~hooks/useBusiness';
+import {useGetMemberName} from '~hooks/useMembers';
+import {useRecords} from '~hooks/useRecords';
+
+/**
+ * Names who `workOrder` (`{id, start, end, assigneeIds}`) double-books, and the
+ * other work order. `isProposed` words it for a booking that is not saved yet.
+ * Renders nothing without a conflict.
+ */
+const ConflictNotice = ({workOrder, isProposed, action}) => {
+  const business = useBusiness();
+  const getMemberName = useGetMemberName();
+  const [conflict, ...otherConflicts] = findWorkOrderConflicts(
+    workOrder,
+    useRecords('workOrders'),
+  );
+  if (!conflict) {
+    return null;
+  }
+
+  const {memberIds, otherWorkOrder, overlap} = conflict;
+  const names = memberIds.map(getMemberName).join(' and ');
+  const verb = memberIds.length > 1 ? 'are' : 'is';
+  const remainder =
+    otherConflicts.length > 0
+      ? `, and ${formatCount(otherConflicts.length, 'other job')}`
+      : '';
+
+  return (
+    <Notice
+      tone="red"
+      title={`${names} ${isProposed ? 'would be' : verb} double-booked`}
+      message={`Overlaps ${otherWorkOrder.title}, ${formatTimeRange(overlap, business)}${remainder}`}
+      action={action}
+    />
+  );
+};
+
+export default ConflictNotice;
