@@ -3,6 +3,7 @@ import {KB, MAX_NAME_LENGTH, MAX_SIGNATURE_BYTES} from '../limits.js';
 import {createRequiredTextSchema} from './fields.js';
 
 export const SIGNATURE_PREFIX = 'data:image/png;base64,';
+export const EMPTY_SIGNER_NAME_MESSAGE = 'Enter your full name';
 export const EMPTY_SIGNATURE_MESSAGE = 'Draw your signature in the box';
 export const INVALID_SIGNATURE_MESSAGE =
   'That signature can’t be read. Clear it and sign again.';
@@ -21,5 +22,5 @@ export const signatureSchema = z
 
 export const signerNameSchema = createRequiredTextSchema(
   MAX_NAME_LENGTH,
-  'Enter your full name',
+  EMPTY_SIGNER_NAME_MESSAGE,
 );
