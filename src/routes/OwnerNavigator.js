@@ -1,4 +1,7 @@
 import {usePurchaseRecovery} from '~hooks/usePurchaseSync';
+import DocumentPreviewScreen from '~screens/documents/DocumentPreviewScreen';
+import InvoiceScreen from '~screens/invoices/InvoiceScreen';
+import QuoteScreen from '~screens/quotes/QuoteScreen';
 import BillingSettingsScreen from '~screens/settings/BillingSettingsScreen';
 import BusinessProfileScreen from '~screens/settings/BusinessProfileScreen';
 import DocumentSettingsScreen from '~screens/settings/DocumentSettingsScreen';
@@ -15,6 +18,9 @@ const OwnerNavigator = () => {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={OwnerTabs} />
+      <Stack.Screen name="Quote" component={QuoteScreen} />
+      <Stack.Screen name="Invoice" component={InvoiceScreen} />
+      <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />
       <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
       <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
       <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />

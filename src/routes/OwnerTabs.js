@@ -1,13 +1,33 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
+import {useReceivables} from '~hooks/useReceivables';
 import HomeScreen from '~screens/home/HomeScreen';
+import InvoicesScreen from '~screens/invoices/InvoicesScreen';
+import QuotesScreen from '~screens/quotes/QuotesScreen';
 import SettingsScreen from '~screens/settings/SettingsScreen';
 import MainTabBar from './MainTabBar';
 import {SCREEN_OPTIONS, Tab} from './navigators';
 
 const OwnerTabBar = props => {
-  const tabs = [{name: 'Home', label: 'Home', icon: House}];
-  const drawerItems = [{name: 'Settings', label: 'Settings', icon: Settings}];
+  const {overdueCount} = useReceivables();
+  const tabs = [
+    {name: 'Home', label: 'Home', icon: House},
+    {name: 'Quotes', label: 'Quotes', icon: FileText},
+  ];
+  const drawerItems = [
+    {
+      name: 'Invoices',
+      label: 'Invoices',
+      icon: Receipt,
+      badge: overdueCount > 0 && {
+        label: `${overdueCount} overdue`,
+        tone: 'red',
+      },
+    },
+    {name: 'Settings', label: 'Settings', icon: Settings},
+  ];
   return <MainTabBar {...props} tabs={tabs} drawerItems={drawerItems} />;
 };
 
@@ -20,6 +40,8 @@ const OwnerTabs = () => (
     backBehavior="history"
     tabBar={renderTabBar}>
     <Tab.Screen name="Home" component={HomeScreen} />
+    <Tab.Screen name="Quotes" component={QuotesScreen} />
+    <Tab.Screen name="Invoices" component={InvoicesScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );
