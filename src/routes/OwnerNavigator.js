@@ -1,4 +1,5 @@
 import {usePurchaseRecovery} from '~hooks/usePurchaseSync';
+import ClientScreen from '~screens/clients/ClientScreen';
 import DocumentPreviewScreen from '~screens/documents/DocumentPreviewScreen';
 import InvoiceScreen from '~screens/invoices/InvoiceScreen';
 import QuoteScreen from '~screens/quotes/QuoteScreen';
@@ -18,6 +19,7 @@ const OwnerNavigator = () => {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={OwnerTabs} />
+      <Stack.Screen name="Client" component={ClientScreen} />
       <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Invoice" component={InvoiceScreen} />
       <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />

@@ -2,7 +2,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import {useReceivables} from '~hooks/useReceivables';
+import ClientsScreen from '~screens/clients/ClientsScreen';
 import HomeScreen from '~screens/home/HomeScreen';
 import InvoicesScreen from '~screens/invoices/InvoicesScreen';
 import QuotesScreen from '~screens/quotes/QuotesScreen';
@@ -26,6 +28,7 @@ const OwnerTabBar = props => {
         tone: 'red',
       },
     },
+    {name: 'Clients', label: 'Clients', icon: Users},
     {name: 'Settings', label: 'Settings', icon: Settings},
   ];
   return <MainTabBar {...props} tabs={tabs} drawerItems={drawerItems} />;
@@ -42,6 +45,7 @@ const OwnerTabs = () => (
     <Tab.Screen name="Home" component={HomeScreen} />
     <Tab.Screen name="Quotes" component={QuotesScreen} />
     <Tab.Screen name="Invoices" component={InvoicesScreen} />
+    <Tab.Screen name="Clients" component={ClientsScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );

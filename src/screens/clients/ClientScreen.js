@@ -1,0 +1,113 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileText from 'lucide-react-native/icons/file-text';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import ClientContactCard from '~components/clients/ClientContactCard';
+import ClientFormSheet from '~components/clients/ClientFormSheet';
+import ClientMenu from '~components/clients/ClientMenu';
+import {
+  Button,
+  Columns,
+  EmptyListPrompt,
+  List,
+  MetricCard,
+  Screen,
+  ScreenHeader,
+  Stack,
+} from '~components/common';
+import DocumentCard from '~components/documents/DocumentCard';
+import MissingRecordScreen from '~components/sync/MissingRecordScreen';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {formatMoney} from '~domain/money/format';
+import {useBusiness} from '~hooks/useBusiness';
+import {useClientDocuments, useGetClientBalance} from '~hooks/useClients';
+import {useCreateDocument} from '~hooks/useCreateDocument';
+import {useRecord} from '~hooks/useRecords';
+import {SPACING} from '~theme';
+
+const ClientScreen = ({navigation, route}) => {
+  const {clientId} = route.params;
+  const business = useBusiness();
+  const client = useRecord('clients', clientId);
+  const documents = useClientDocuments(clientId);
+  const balance = useGetClientBalance()(clientId);
+  const createDocument = useCreateDocument();
+  const requireSubscription = useSubscriptionGuard();
+  const [isFormOpen, setIsFormOpen] = useState(false);
+
+  if (!client) {
+    return <MissingRecordScreen title="Client" />;
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={client.name}
+          subtitle={client.archived ? 'Archived client' : 'Client'}
+          actions={
+            <ClientMenu client={client} hasDocuments={documents.length > 0} />
+          }
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <Columns>
+          <Button
+            label="New quote"
+            icon={FilePlus}
+            variant="outline"
+            onPress={() => createDocument('quote', {clientId})}
+          />
+          <Button
+            label="New invoice"
+            icon={Receipt}
+            onPress={() => createDocument('invoice', {clientId})}
+          />
+        </Columns>
+      }>
+      <List
+        ListHeaderComponent={
+          <Stack style={styles.summary}>
+            <MetricCard
+              label="Balance"
+              icon={Wallet}
+              value={formatMoney(balance, business)}
+              caption={balance > 0 ? 'On unpaid invoices' : 'Nothing owed'}
+            />
+            <ClientContactCard
+              client={client}
+              onEdit={() => requireSubscription(() => setIsFormOpen(true))}
+            />
+          </Stack>
+        }
+        data={documents}
+        renderItem={({item}) => (
+          <DocumentCard kind={item.kind} document={item.document} />
+        )}
+        ListEmptyComponent={
+          <EmptyListPrompt
+            icon={FileText}
+            title="No quotes or invoices yet"
+            message="Start one with the buttons below."
+          />
+        }
+      />
+      {isFormOpen && (
+        <ClientFormSheet
+          client={client}
+          onClosed={() => setIsFormOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {marginBottom: SPACING.md},
+});
+
+export default ClientScreen;
