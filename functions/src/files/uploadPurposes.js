@@ -1,6 +1,9 @@
 import {DAY_MS} from '../../domain/dates/durations.js';
+import {idSchema} from '../../domain/schemas/fields.js';
 import {readRecord} from '../firestore/records.js';
 import {authorizeCaller} from '../operations/authorizeCaller.js';
+import {parseInput} from '../operations/parseInput.js';
+import {requireSubmittableWorkOrder} from '../workOrders/requireWorkOrder.js';
 
 const UNCLAIMED_LOGO_TTL_MS = 7 * DAY_MS;
 
@@ -22,6 +25,19 @@ async function authorizeLogoUpload(context, user) {
   return {businessId: member.businessId, scope: 'member'};
 }
 
+async function authorizePhotoUpload(context, user, query) {
+  const {member} = await authorizeCaller(context, user, {
+    access: 'member',
+    requiresSubscription: true,
+  });
+  const workOrderId = parseInput(idSchema, query.workOrderId);
+  requireSubmittableWorkOrder(
+    {...context, member},
+    await context.db.doc(`workOrders/${workOrderId}`).get(),
+  );
+  return {businessId: member.businessId, scope: 'workOrder', workOrderId};
+}
+
 /**
  * The `purpose` of an upload → `{authorizeUpload, imageOptions}`.
  * `authorizeUpload(context, user, query)` throws, or returns the metadata that
@@ -35,5 +51,9 @@ export const UPLOAD_PURPOSES = {
       maxDimension: 600,
       jpegOptions: {quality: 90, chromaSubsampling: '4:4:4'},
     },
+  },
+  photo: {
+    authorizeUpload: authorizePhotoUpload,
+    imageOptions: {maxDimension: 2048, jpegOptions: {quality: 80}},
   },
 };

@@ -1,0 +1,21 @@
+import {KB, MAX_CHECKLIST_ITEM_COUNT, MAX_DOCUMENT_BYTES} from '../limits.js';
+import {CHECKLIST_LIMIT_MESSAGE} from '../schemas/workOrder.js';
+
+/** Returns the `{field, message}` that prevents saving `workOrder`, or null. */
+export function findWorkOrderIssue({start, end, checklist, notes}) {
+  if (end <= start) {
+    return {field: 'end', message: 'The job has to end after it starts'};
+  }
+  if (checklist.length > MAX_CHECKLIST_ITEM_COUNT) {
+    return {field: 'checklist', message: CHECKLIST_LIMIT_MESSAGE};
+  }
+  // `done` is left out, so that a tick cannot exceed the limit.
+  const json = JSON.stringify([checklist.map(item => item.text), notes]);
+  if (new TextEncoder().encode(json).length > MAX_DOCUMENT_BYTES) {
+    return {
+      field: 'checklist',
+      message: `A job’s tasks and notes can hold ${MAX_DOCUMENT_BYTES / KB} KB of text`,
+    };
+  }
+  return null;
+}
