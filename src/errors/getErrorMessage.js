@@ -7,6 +7,7 @@ import {MEDIA_ERROR_MESSAGES} from './messages/media';
 import {QUOTE_ERROR_MESSAGES} from './messages/quotes';
 import {SIGN_IN_ERROR_MESSAGES} from './messages/signIn';
 import {SUBSCRIPTION_ERROR_MESSAGES} from './messages/subscription';
+import {WORK_ORDER_ERROR_MESSAGES} from './messages/workOrders';
 
 const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
 
@@ -21,6 +22,7 @@ const ERROR_MESSAGES = {
   ...QUOTE_ERROR_MESSAGES,
   ...SIGN_IN_ERROR_MESSAGES,
   ...SUBSCRIPTION_ERROR_MESSAGES,
+  ...WORK_ORDER_ERROR_MESSAGES,
 };
 
 export function getErrorMessage({code, details}) {

@@ -36,19 +36,18 @@ export function createRecordService({db}) {
     },
 
     /**
-     * Calls `onChange({records, removedIds, isCurrent})` with what changed since
-     * the last call. `isCurrent` is false while the result may be incomplete.
+     * Calls `onChange({records, listResultIds, isCurrent})`. `records` are those
+     * that changed since the last call, and `listResultIds()` covers the whole
+     * result. `isCurrent` is false while the result may be incomplete.
      */
     subscribeToRecords(recordQuery, onChange) {
       return subscribeWithRetry(buildQuery(db, recordQuery), snapshot => {
-        const changes = snapshot.docChanges();
         onChange({
-          records: changes
+          records: snapshot
+            .docChanges()
             .filter(change => change.type !== 'removed')
             .map(change => convertSnapshotToRecord(change.doc)),
-          removedIds: changes
-            .filter(change => change.type === 'removed')
-            .map(change => change.doc.id),
+          listResultIds: () => snapshot.docs.map(({id}) => id),
           isCurrent: !snapshot.metadata.fromCache,
         });
       });

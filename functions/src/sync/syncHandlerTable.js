@@ -2,7 +2,9 @@ import {applyBusinessOp} from '../businesses/applyBusinessOp.js';
 import {applyClientOp} from '../clients/applyClientOp.js';
 import {applyInvoiceOp} from '../invoices/applyInvoiceOp.js';
 import {applyPaymentOp} from '../payments/applyPaymentOp.js';
+import {applyPhotoOp} from '../photos/applyPhotoOp.js';
 import {applyQuoteOp} from '../quotes/applyQuoteOp.js';
+import {applyWorkOrderOp} from '../workOrders/applyWorkOrderOp.js';
 
 /**
  * Table name → `{access, handler}`. `handler(context, syncOp)` is idempotent,
@@ -14,5 +16,7 @@ export const SYNC_HANDLERS = {
   clients: {access: 'owner', handler: applyClientOp},
   invoices: {access: 'owner', handler: applyInvoiceOp},
   payments: {access: 'owner', handler: applyPaymentOp},
+  photos: {access: 'member', handler: applyPhotoOp},
   quotes: {access: 'owner', handler: applyQuoteOp},
+  workOrders: {access: 'member', handler: applyWorkOrderOp},
 };

@@ -1,6 +1,13 @@
+import {pullAssignedWorkOrders} from './pullAssignedWorkOrders';
 import {pullTable} from './pullTable';
 import {startReplay} from './startReplay';
 import {listPulledTables} from './tables';
+
+function startPull(syncContext, table) {
+  return table === 'workOrders' && syncContext.member.role === 'crew'
+    ? pullAssignedWorkOrders(syncContext)
+    : pullTable(syncContext, table);
+}
 
 /** `syncContext` is `{store, adapters, member}`. */
 export function startSync(syncContext) {
@@ -8,7 +15,7 @@ export function startSync(syncContext) {
   const stopFunctions = [
     replay.stop,
     ...listPulledTables(syncContext.member.role).map(table =>
-      pullTable(syncContext, table),
+      startPull(syncContext, table),
     ),
   ];
 

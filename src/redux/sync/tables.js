@@ -1,6 +1,7 @@
 import {applyPaymentToInvoice} from '~domain/invoices/payments';
 import {isQuoteApproved} from '~domain/quotes/status';
 import {getOpChanges, isCreateOp} from '~domain/sync/syncOps';
+import {buildWorkOrder, mergeWorkOrderEdit} from '~domain/workOrders/merge';
 
 /** A status change has its own op, so that it never shares an edit's rejection. */
 function isContentOp(syncOp) {
@@ -11,7 +12,7 @@ function isContentOp(syncOp) {
 }
 
 const TABLE_DEFAULTS = {
-  /** The roles that pull the whole table by cursor. */
+  /** The roles whose phones keep the table. */
   pulledBy: ['owner'],
   /** The field that holds the uid of the record's owner. */
   ownerField: 'ownerId',
@@ -58,7 +59,18 @@ export const TABLES = {
     ownerField: 'recordedBy',
     getRelatedChange: getPaidInvoiceChange,
   }),
+  // The server deletes a photo together with its file.
+  photos: defineTable({isOwnerWritable: photo => !photo.deletedAt}),
   quotes: defineTable({isOwnerWritable: quote => !isQuoteApproved(quote)}),
+  workOrders: defineTable({
+    pulledBy: ['owner', 'crew'],
+    // Each edit keeps its own time for the merge by field.
+    isMergeable: () => false,
+    applyOp: (record, {payload}) =>
+      record.status
+        ? mergeWorkOrderEdit(record, payload)
+        : {...record, ...buildWorkOrder(payload)},
+  }),
 };
 
 export function listPulledTables(role) {
