@@ -18,8 +18,8 @@ On a phone (Metro is on ${host}:${ports.metro})
 }
 
 export function printInstructions({host, ports}, {isBrowserOnly}) {
-  const logins = Object.entries(TEST_LOGINS).map(
-    ([role, {name, email}]) => `  ${email} (${name}, ${role})`,
+  const logins = Object.values(TEST_LOGINS).map(
+    ({name, email, role}) => `  ${email} (${name}, ${role})`,
   );
   console.log(`
 Crewslip is running. Press Ctrl-C to stop.

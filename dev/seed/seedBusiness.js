@@ -7,13 +7,19 @@ import {MINUTE_MS} from '../../functions/domain/dates/durations.js';
 import {runScheduledJobs} from '../../functions/src/scheduled/runScheduledJobs.js';
 import {BUSINESS, BUSINESS_STEPS} from './business.js';
 import {CLIENT_STEPS} from './clients.js';
+import {CREW_STEPS} from './crew.js';
 import {INVOICE_STEPS} from './invoices.js';
 
 /**
  * A step is `{daysAgo, run(context)}`. `daysAgo` is at least 1, so that no
  * record is dated in the future. The steps of one day run in this order.
  */
-const SEED_STEPS = [...BUSINESS_STEPS, ...CLIENT_STEPS, ...INVOICE_STEPS];
+const SEED_STEPS = [
+  ...BUSINESS_STEPS,
+  ...CREW_STEPS,
+  ...CLIENT_STEPS,
+  ...INVOICE_STEPS,
+];
 
 const FIRST_STEP_TIME = '10:00';
 const STEP_INTERVAL_MS = 10 * MINUTE_MS;

@@ -4,6 +4,7 @@ import {COMMON_ERROR_MESSAGES} from './messages/common';
 import {INVOICE_ERROR_MESSAGES} from './messages/invoices';
 import {MAIL_ERROR_MESSAGES} from './messages/mail';
 import {MEDIA_ERROR_MESSAGES} from './messages/media';
+import {MEMBER_ERROR_MESSAGES} from './messages/members';
 import {QUOTE_ERROR_MESSAGES} from './messages/quotes';
 import {SIGN_IN_ERROR_MESSAGES} from './messages/signIn';
 import {SUBSCRIPTION_ERROR_MESSAGES} from './messages/subscription';
@@ -19,6 +20,7 @@ const ERROR_MESSAGES = {
   ...INVOICE_ERROR_MESSAGES,
   ...MAIL_ERROR_MESSAGES,
   ...MEDIA_ERROR_MESSAGES,
+  ...MEMBER_ERROR_MESSAGES,
   ...QUOTE_ERROR_MESSAGES,
   ...SIGN_IN_ERROR_MESSAGES,
   ...SUBSCRIPTION_ERROR_MESSAGES,

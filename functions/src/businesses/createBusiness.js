@@ -1,12 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {claimLogo} from '../files/logos.js';
-import {createRecord, readRecord, updateRecord} from '../firestore/records.js';
+import {createRecord, readRecord} from '../firestore/records.js';
+import {startMembership} from '../members/memberRecords.js';
 import {OperationError} from '../operations/OperationError.js';
 import {INITIAL_BUSINESS_FIELDS} from './initialFields.js';
 
 /** A repeated request returns the caller's business and changes nothing. */
-export function createBusiness({db, clock, user}, {ownerName, ...content}) {
-  const {uid, email} = user;
+export function createBusiness(context, {ownerName, ...content}) {
+  const {db, clock} = context;
+  const {uid} = context.user;
   const memberRef = db.doc(`members/${uid}`);
 
   return db.runTransaction(async transaction => {
@@ -38,16 +40,11 @@ export function createBusiness({db, clock, user}, {ownerName, ...content}) {
       ownerId: uid,
       createdAt,
     });
-    // A former member of another business has an inactive record under this uid.
-    const writeMember = memberSnapshot.exists ? updateRecord : createRecord;
-    writeMember(transaction, memberRef, {
+    startMembership(context, transaction, {
+      memberSnapshot,
       businessId,
-      authUserId: uid,
       name: ownerName,
-      email,
       role: 'owner',
-      active: true,
-      createdAt,
     });
     return {businessId};
   });

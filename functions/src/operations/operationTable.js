@@ -1,6 +1,8 @@
 import {BUSINESS_OPERATIONS} from '../businesses/operations.js';
 import {CLIENT_OPERATIONS} from '../clients/operations.js';
+import {INVITE_OPERATIONS} from '../invites/operations.js';
 import {INVOICE_OPERATIONS} from '../invoices/operations.js';
+import {MEMBER_OPERATIONS} from '../members/operations.js';
 import {PAGE_OPERATIONS} from '../pages/operations.js';
 import {PAYMENT_OPERATIONS} from '../payments/operations.js';
 import {QUOTE_OPERATIONS} from '../quotes/operations.js';
@@ -12,7 +14,9 @@ import {SYNC_OPERATIONS} from '../sync/operations.js';
 export const OPERATIONS = {
   ...BUSINESS_OPERATIONS,
   ...CLIENT_OPERATIONS,
+  ...INVITE_OPERATIONS,
   ...INVOICE_OPERATIONS,
+  ...MEMBER_OPERATIONS,
   ...PAGE_OPERATIONS,
   ...PAYMENT_OPERATIONS,
   ...QUOTE_OPERATIONS,

@@ -51,6 +51,7 @@ export const TABLES = {
     isOwnerWritable: () => true,
   }),
   clients: defineTable({isOwnerWritable: () => true}),
+  invites: defineTable(),
   invoices: defineTable({
     isOwnerWritable: invoice => invoice.status === 'draft',
   }),
