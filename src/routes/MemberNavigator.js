@@ -3,6 +3,7 @@ import {useIsOwner} from '~hooks/useMember';
 import {useRejectedOpToast} from '~hooks/useRejectedOps';
 import {useHasAccountData} from '~hooks/useSyncStatus';
 import LoadingAccountScreen from '~screens/session/LoadingAccountScreen';
+import CrewNavigator from './CrewNavigator';
 import OwnerNavigator from './OwnerNavigator';
 
 const MemberNavigator = () => {
@@ -15,7 +16,7 @@ const MemberNavigator = () => {
   }
   return (
     <SubscriptionGuardProvider>
-      {isOwner && <OwnerNavigator />}
+      {isOwner ? <OwnerNavigator /> : <CrewNavigator />}
     </SubscriptionGuardProvider>
   );
 };

@@ -7,11 +7,10 @@ import BillingSettingsScreen from '~screens/settings/BillingSettingsScreen';
 import BusinessProfileScreen from '~screens/settings/BusinessProfileScreen';
 import DocumentSettingsScreen from '~screens/settings/DocumentSettingsScreen';
 import ReminderSettingsScreen from '~screens/settings/ReminderSettingsScreen';
-import PaywallScreen from '~screens/subscription/PaywallScreen';
 import SubscriptionScreen from '~screens/subscription/SubscriptionScreen';
-import RejectedChangesScreen from '~screens/sync/RejectedChangesScreen';
 import {SCREEN_OPTIONS, Stack} from './navigators';
 import OwnerTabs from './OwnerTabs';
+import {SHARED_SCREENS} from './sharedScreens';
 
 const OwnerNavigator = () => {
   usePurchaseRecovery();
@@ -23,7 +22,7 @@ const OwnerNavigator = () => {
       <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Invoice" component={InvoiceScreen} />
       <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />
-      <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
+      {SHARED_SCREENS}
       <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
       <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
       <Stack.Screen
@@ -35,11 +34,6 @@ const OwnerNavigator = () => {
         component={ReminderSettingsScreen}
       />
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-      <Stack.Screen
-        name="Paywall"
-        component={PaywallScreen}
-        options={{animation: 'slide_from_bottom'}}
-      />
     </Stack.Navigator>
   );
 };
