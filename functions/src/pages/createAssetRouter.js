@@ -1,8 +1,14 @@
+import {createRequire} from 'node:module';
+import {dirname} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import express from 'express';
 import {FONT_DIRECTORY} from './fonts.js';
 
 const SCRIPT_DIRECTORY = fileURLToPath(new URL('assets', import.meta.url));
+const SIGNATURE_PAD_DIRECTORY = dirname(
+  createRequire(import.meta.url).resolve('signature_pad'),
+);
+const SCRIPT_CACHE_CONTROL = 'public, max-age=600';
 
 // The `maxAge` option does not replace the app's default `Cache-Control`.
 function serveDirectory(directory, cacheControl) {
@@ -19,6 +25,10 @@ export function createAssetRouter() {
     '/fonts',
     serveDirectory(FONT_DIRECTORY, 'public, max-age=31536000, immutable'),
   );
-  router.use(serveDirectory(SCRIPT_DIRECTORY, 'public, max-age=600'));
+  router.use(
+    '/signature_pad',
+    serveDirectory(SIGNATURE_PAD_DIRECTORY, SCRIPT_CACHE_CONTROL),
+  );
+  router.use(serveDirectory(SCRIPT_DIRECTORY, SCRIPT_CACHE_CONTROL));
   return router;
 }

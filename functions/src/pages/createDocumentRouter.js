@@ -24,8 +24,10 @@ function createVoidMessage(kind, {number, snapshot}) {
 /**
  * Returns the routes under `/:publicToken` that quotes and invoices share. A
  * route added to the result finds its document in `response.locals.document`.
+ * `renderActions(view, response.locals)` returns the `{headHtml, panelHtml}` of
+ * the actions that are specific to `kind`.
  */
-export function createDocumentRouter(context, kind) {
+export function createDocumentRouter(context, kind, renderActions) {
   const router = express.Router();
 
   router.use('/:publicToken', async (request, response, next) => {
@@ -72,8 +74,14 @@ export function createDocumentRouter(context, kind) {
       imageFormat: 'url',
     });
     const shouldReportView = isAwaitingView(document);
+    const actions = renderActions?.(view, response.locals);
     response.send(
-      renderDocumentPage(view, {assetUrl, styleNonce, shouldReportView}),
+      renderDocumentPage(view, {
+        assetUrl,
+        styleNonce,
+        shouldReportView,
+        actions,
+      }),
     );
   });
 

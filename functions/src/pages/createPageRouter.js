@@ -7,6 +7,7 @@ import {getHttpStatus} from '../http/handleHttpError.js';
 import {CSP_DIRECTIVES} from '../http/securityHeaders.js';
 import {createAssetRouter} from './createAssetRouter.js';
 import {createDocumentRouter} from './createDocumentRouter.js';
+import {createQuoteRouter} from './quote/createQuoteRouter.js';
 import {sendMessagePage} from './sendMessagePage.js';
 
 const ASSET_PATH = '/assets';
@@ -59,6 +60,7 @@ export function createPageRouter(context) {
     DOCUMENT_KINDS.invoice.publicPath,
     createDocumentRouter(context, 'invoice'),
   );
+  router.use(DOCUMENT_KINDS.quote.publicPath, createQuoteRouter(context));
   router.use((request, response) =>
     sendMessagePage(response, NOT_FOUND_MESSAGE),
   );

@@ -31,10 +31,12 @@ ${WIDE_MEDIA} { .panel { margin: 0 var(--gutter) 32px; border: 0; border-radius:
 <link rel="icon" href="{{#logo}}{{.}}{{/logo}}{{^logo}}data:,{{/logo}}">
 {{#shouldReportView}}
 <script src="{{assetUrl}}/reportView.js" data-url="{{publicUrl}}/viewed" defer></script>
-{{/shouldReportView}}`;
+{{/shouldReportView}}
+{{{actions.headHtml}}}`;
 
 const PANEL_TEMPLATE = `
 <section class="panel" aria-label="Actions">
+  {{{actions.panelHtml}}}
   {{#lacksPaymentInstructions}}
   <p>To arrange payment, contact {{business.name}}.</p>
   {{/lacksPaymentInstructions}}
@@ -46,7 +48,7 @@ const PANEL_TEMPLATE = `
 
 export function renderDocumentPage(
   view,
-  {assetUrl, styleNonce, shouldReportView},
+  {assetUrl, styleNonce, shouldReportView, actions},
 ) {
   return renderDocumentHtml(view, {
     styleNonce,
@@ -54,12 +56,14 @@ export function renderDocumentPage(
       assetUrl,
       styleNonce,
       shouldReportView,
+      actions,
       fontFaceCss: createFontFaceCss(assetUrl),
       logo: view.business.logo,
       publicUrl: view.publicUrl,
     }),
     panelHtml: renderTemplate(PANEL_TEMPLATE, {
       ...view,
+      actions,
       lacksPaymentInstructions: view.howToPay?.lines.length === 0,
     }),
   });
