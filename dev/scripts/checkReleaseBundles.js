@@ -24,7 +24,6 @@ function buildBundle(platform, bundlePath) {
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
-      `--sourcemap-sources-root=${PROJECT_ROOT}`,
     ],
     {stdio: 'inherit'},
   );
@@ -32,7 +31,9 @@ function buildBundle(platform, bundlePath) {
 
 function assertNoDevModules(bundlePath) {
   const {sources} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const devModules = sources.filter(source => DEV_MODULE_PATTERN.test(source));
+  const devModules = sources
+    .map(source => path.relative(PROJECT_ROOT, source))
+    .filter(source => DEV_MODULE_PATTERN.test(source));
   if (devModules.length > 0) {
     throw new Error(
       `${bundlePath} contains dev modules: ${devModules.join(', ')}`,

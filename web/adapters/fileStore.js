@@ -1,7 +1,7 @@
 import {createStore, delMany, get, keys, set} from 'idb-keyval';
 import {AppError} from '~errors/AppError';
 
-async function readBlob(uri) {
+export async function readBlob(uri) {
   const response = await fetch(uri);
   return response.blob();
 }
