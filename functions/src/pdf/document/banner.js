@@ -1,9 +1,9 @@
 import {createBox, createColumns, createStack} from '../layout/containers.js';
-import {createSingleLineText, createText} from '../layout/content.js';
-import {alignRight} from '../text/textStyles.js';
+import {createText} from '../layout/content.js';
 import {createBody} from './body.js';
 import {
   createBadge,
+  createFooterRow,
   createHowToPay,
   createLogoRow,
   createParty,
@@ -79,15 +79,12 @@ function createHeader(view, styles) {
 function createFooter(view, styles, pageLabel) {
   const {headerText: color, headerFill} = view.template.colors;
   return createBox(
-    createColumns([
-      {content: createText(view.closing, {...styles.strong, color})},
-      {
-        content: createSingleLineText(pageLabel, {
-          ...alignRight(styles.body),
-          color,
-        }),
-      },
-    ]),
+    createFooterRow(
+      view.closing,
+      pageLabel,
+      {...styles.body, color},
+      'semibold',
+    ),
     {
       padding: [16, 0, 21],
       paint: (pdf, {y, height}) =>

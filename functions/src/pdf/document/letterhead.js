@@ -4,7 +4,7 @@ import {
   createColumns,
   createStack,
 } from '../layout/containers.js';
-import {createSingleLineText, createText} from '../layout/content.js';
+import {createText} from '../layout/content.js';
 import {
   createBorderPainter,
   createBottomRulePainter,
@@ -15,6 +15,7 @@ import {alignRight} from '../text/textStyles.js';
 import {createBody} from './body.js';
 import {
   createBadge,
+  createFooterRow,
   createHowToPay,
   createLines,
   createLogoRow,
@@ -84,16 +85,10 @@ function createDetails({details, template}, styles) {
 }
 
 function createFooter(view, styles, pageLabel) {
-  return createBox(
-    createColumns([
-      {content: createText(view.closing, styles.small)},
-      {content: createSingleLineText(pageLabel, alignRight(styles.small))},
-    ]),
-    {
-      padding: [9, 0, 32],
-      paint: createTopRulePainter(view.template.colors.rule),
-    },
-  );
+  return createBox(createFooterRow(view.closing, pageLabel, styles.small), {
+    padding: [9, 0, 32],
+    paint: createTopRulePainter(view.template.colors.rule),
+  });
 }
 
 export function createLetterheadLayout(view, styles) {

@@ -6,7 +6,11 @@ import {
   createStack,
   keepTogether,
 } from '../layout/containers.js';
-import {createImage, createText} from '../layout/content.js';
+import {
+  createImage,
+  createSingleLineText,
+  createText,
+} from '../layout/content.js';
 import {
   createBottomRulePainter,
   createFillPainter,
@@ -116,6 +120,13 @@ export function createHowToPay({howToPay}, styles, textStyle = styles.body) {
       styles.label,
     )
   );
+}
+
+export function createFooterRow(closing, pageLabel, style, closingWeight) {
+  return createColumns([
+    {content: createText(closing, {...style, weight: closingWeight})},
+    {content: createSingleLineText(pageLabel, {...style, align: 'right'})},
+  ]);
 }
 
 function createApproval({approval, template}, styles) {

@@ -1,4 +1,5 @@
 import {LineBreaker} from 'linebreak';
+import {memoizeByArguments} from '../../../domain/memoize.js';
 import {getDirection, getVisualRuns} from './bidi.js';
 import {splitGraphemes} from './fonts.js';
 
@@ -56,7 +57,8 @@ function wrapParagraph(pdf, paragraph, style, maxWidth) {
     return [unwrappedLine];
   }
 
-  const getVisibleWidth = text => measureText(text.trimEnd()).width;
+  const getWidth = memoizeByArguments(text => measureText(text).width);
+  const getVisibleWidth = text => getWidth(text.trimEnd());
   const segments = splitAtBreakOpportunities(paragraph).flatMap(word =>
     word.length > MAX_LINE_LENGTH || getVisibleWidth(word) > maxWidth
       ? splitGraphemes(word)
@@ -70,7 +72,7 @@ function wrapParagraph(pdf, paragraph, style, maxWidth) {
       lineWidth = 0;
     }
     lineTexts[lineTexts.length - 1] += segment;
-    lineWidth += measureText(segment).width;
+    lineWidth += getWidth(segment);
   }
   return lineTexts.map(text => measureText(text.trimEnd()));
 }
