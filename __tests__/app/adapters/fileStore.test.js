@@ -3,6 +3,7 @@ import {readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
 import {fileStore} from '~adapters/fileStore';
 import {createNamedCopy} from '~adapters/fileSystem';
+import {MB} from '~domain/limits';
 
 // As on iOS, moveFile and copyFile reject if the destination exists.
 jest.mock('@dr.pogodin/react-native-fs', () => {
@@ -11,6 +12,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
   return {
     CachesDirectoryPath: mkdtempSync(prefix),
     DocumentDirectoryPath: mkdtempSync(prefix),
+    appendFile: promises.appendFile,
     copyFile: (from, to) =>
       promises.copyFile(from, to, constants.COPYFILE_EXCL),
     downloadFile: jest.fn(),
@@ -18,6 +20,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     mkdir: path => promises.mkdir(path, {recursive: true}),
     moveFile: (from, to) =>
       promises.link(from, to).then(() => promises.rm(from)),
+    readFile: promises.readFile,
     unlink: path => promises.rm(path, {recursive: true}),
     writeFile: promises.writeFile,
   };
@@ -47,6 +50,27 @@ test('stores a complete download', async () => {
     'body',
   );
 });
+
+test.each([8 * MB, 8 * MB + 5])(
+  'assembles %i bytes from range responses',
+  async byteLength => {
+    const content = Buffer.alloc(byteLength, 'abcdefg');
+    const path = `media/${byteLength}`;
+
+    await downloadWith(path, async ({headers, toFile}) => {
+      const [start, end] = headers.Range.match(/\d+/g).map(Number);
+      const range = content.subarray(start, end + 1);
+      await writeFile(toFile, range);
+      return {
+        statusCode: range.length > 0 ? 206 : 416,
+        bytesWritten: range.length,
+      };
+    });
+
+    const storedText = await readText(await fileStore.getFileUri(path));
+    expect(content.equals(Buffer.from(storedText))).toBe(true);
+  },
+);
 
 test('stores nothing after an error status', async () => {
   await downloadWith('media/refused', () => ({statusCode: 404}));
