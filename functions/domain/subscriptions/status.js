@@ -21,7 +21,10 @@ export function summarizePurchases(purchases) {
     return {subscriptionActive: false, subscription: null};
   }
   const [{store, state, expiresAt, autoRenews}] = [...purchases].sort(
-    (a, b) => grantsAccess(b) - grantsAccess(a) || b.expiresAt - a.expiresAt,
+    (a, b) =>
+      grantsAccess(b) - grantsAccess(a) ||
+      hasEnded(a) - hasEnded(b) ||
+      b.expiresAt - a.expiresAt,
   );
   return {
     subscriptionActive: grantsAccess({state}),
