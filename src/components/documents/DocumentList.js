@@ -1,6 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useDeferredValue, useState} from 'react';
+import {useDeferredValue, useEffect, useRef, useState} from 'react';
 import {
   EmptyListPrompt,
   FilterChips,
@@ -23,6 +23,11 @@ const DocumentList = ({kind, title, subtitle, emptyPrompt}) => {
     kind,
     useDeferredValue(query),
   );
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filter, query]);
 
   const setFilter = value => navigation.setParams({filter: value});
   const openNewDraft = () => createDocument(kind);
@@ -52,6 +57,7 @@ const DocumentList = ({kind, title, subtitle, emptyPrompt}) => {
   return (
     <Screen header={header} isScrollable={false}>
       <List
+        ref={listRef}
         toolbar={
           <>
             <SearchInput

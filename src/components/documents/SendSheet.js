@@ -96,7 +96,7 @@ const SendSheet = ({kind, document, client, sendEmail, onClosed}) => {
         autoComplete="off"
         hint={
           client.email
-            ? 'A new address is saved to this client.'
+            ? 'If you change it, it’s saved to this client.'
             : 'This client has no email yet. Add one here, or share the link by text.'
         }
         onSubmitEditing={submit}

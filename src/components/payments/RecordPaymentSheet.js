@@ -1,13 +1,5 @@
 import {useState} from 'react';
-import {Controller} from 'react-hook-form';
-import {
-  BottomSheet,
-  Button,
-  Columns,
-  FieldFrame,
-  SegmentedControl,
-  useConfirm,
-} from '~components/common';
+import {BottomSheet, Button, Columns, useConfirm} from '~components/common';
 import {
   AmountField,
   DateField,
@@ -20,21 +12,14 @@ import {calculateDocumentTotals} from '~domain/documents/pricing';
 import {getBalanceDue} from '~domain/invoices/status';
 import {formatMoney} from '~domain/money/format';
 import {dateSchema} from '~domain/schemas/fields';
-import {
-  MANUAL_PAYMENT_METHODS,
-  manualPaymentSchema,
-  PAYMENT_METHOD_LABELS,
-} from '~domain/schemas/payment';
+import {manualPaymentSchema} from '~domain/schemas/payment';
 import {useBusiness} from '~hooks/useBusiness';
 import {useRecordWriter} from '~hooks/useRecordWriter';
 import {useGetNow, useToday} from '~hooks/useTime';
 import {createId} from '~utils/createId';
 import {showToast} from '~utils/toast';
+import PaymentMethodField from './PaymentMethodField';
 
-const METHOD_OPTIONS = MANUAL_PAYMENT_METHODS.map(value => ({
-  value,
-  label: PAYMENT_METHOD_LABELS[value],
-}));
 const BACKDATED_PAYMENT_TIME = '12:00';
 
 function createPaymentFormSchema(today) {
@@ -126,19 +111,7 @@ const RecordPaymentSheet = ({invoice, onClosed}) => {
           locale={business.locale}
         />
       </Columns>
-      <FieldFrame label="Paid by">
-        <Controller
-          control={control}
-          name="method"
-          render={({field}) => (
-            <SegmentedControl
-              options={METHOD_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </FieldFrame>
+      <PaymentMethodField control={control} name="method" />
       <TextField
         control={control}
         name="note"

@@ -82,7 +82,9 @@ const QuoteDetail = ({quote}) => {
               <Button
                 variant={isAwaitingReply ? 'primary' : 'outline'}
                 label="Mark approved"
-                disabledReason={status === 'expired' && 'Revise the date first'}
+                disabledReason={
+                  quote.validUntil < today && 'Revise the date first'
+                }
                 onPress={() => requireSubscription(() => approveQuote(quote))}
               />
             </Columns>

@@ -20,7 +20,7 @@ export function useManualApproval() {
       business,
     });
     const revisionWarning = quote.pendingRevision
-      ? ' Your unsent revision is discarded.'
+      ? ' Your unsent revision isn’t included.'
       : '';
     const isConfirmed = await confirm({
       title: 'Mark this quote approved?',

@@ -45,7 +45,8 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
     kind,
     document,
     isRevision,
-    onSent: isRevision ? navigation.goBack : null,
+    // A revision is edited above its quote's detail screen.
+    onSent: () => isRevision && navigation.isFocused() && navigation.goBack(),
   });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const listRef = useRef(null);

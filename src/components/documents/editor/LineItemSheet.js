@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
 import {
   BottomSheet,
   Button,
@@ -57,6 +58,7 @@ const LineItemSheet = ({
   );
   const {errors, isDirty} = form.formState;
   const {sheetProps, closeSheet} = useFormSheet(isDirty);
+  const [newItemId, setNewItemId] = useState(createId);
   const noun = isDiscount ? 'discount' : 'line';
 
   const saveLineItems = (changedItems, onSaved) => {
@@ -72,13 +74,14 @@ const LineItemSheet = ({
     form.handleSubmit(values => {
       const savedItem = {
         ...values,
-        id: lineItem?.id ?? createId(),
+        id: lineItem?.id ?? newItemId,
         unitPrice: isDiscount ? -values.unitPrice : values.unitPrice,
       };
       saveLineItems(upsertLineItem(lineItems, savedItem), onSaved);
     })();
 
   const startNextLine = () => {
+    setNewItemId(createId());
     form.reset(initialValues, {keepFieldsRef: true});
     form.setFocus('description');
   };
