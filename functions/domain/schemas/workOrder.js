@@ -17,9 +17,10 @@ import {signatureSchema, signerNameSchema} from './signature.js';
 
 const MAX_ASSIGNEE_COUNT = 100;
 
+export const MISSING_CLIENT_MESSAGE = 'Choose a client';
 export const CHECKLIST_LIMIT_MESSAGE = `A checklist can have at most ${MAX_CHECKLIST_ITEM_COUNT} tasks`;
 
-export const checklistItemSchema = z.object({
+const checklistItemSchema = z.object({
   id: idSchema,
   text: createRequiredTextSchema(MAX_DESCRIPTION_LENGTH, 'Describe the task'),
   done: z.boolean(),
@@ -33,7 +34,7 @@ export const noteSchema = z.object({
 /** The fields that an edit replaces. `findWorkOrderIssue` compares them. */
 export const workOrderFieldsSchema = z.object({
   title: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter a job title'),
-  clientId: z.string({message: 'Choose a client'}).pipe(idSchema),
+  clientId: idSchema.nullable().refine(Boolean, MISSING_CLIENT_MESSAGE),
   clientName: createTextSchema(MAX_NAME_LENGTH),
   clientPhone: createTextSchema(MAX_PHONE_LENGTH),
   address: createTextSchema(MAX_ADDRESS_LENGTH),

@@ -1,0 +1,25 @@
+import {Text} from '~components/common';
+import {getLocalDate} from '~domain/dates/calendar';
+import {formatTime} from '~domain/dates/format';
+import {useBusiness} from '~hooks/useBusiness';
+import {useGetMemberName} from '~hooks/useMembers';
+import {useToday} from '~hooks/useTime';
+import {formatRelativeDate} from './useWorkOrderLabels';
+
+/** Who added a note or a photo, and when. */
+const Byline = ({memberId, time}) => {
+  const business = useBusiness();
+  const name = useGetMemberName()(memberId);
+  const date = formatRelativeDate(getLocalDate(time, business.timeZone), {
+    business,
+    today: useToday(),
+  });
+
+  return (
+    <Text variant="caption" color="textSecondary">
+      {`${name} · ${date}, ${formatTime(time, business)}`}
+    </Text>
+  );
+};
+
+export default Byline;

@@ -1,0 +1,21 @@
+import {ListRow, StatusBadge} from '~components/common';
+import {joinDetails} from '~domain/text';
+import {useOpenWorkOrder} from '~hooks/useWorkOrders';
+import {useWorkOrderLabels} from './useWorkOrderLabels';
+
+/** A work order in a SectionCard. */
+const WorkOrderRow = ({workOrder}) => {
+  const {time, crew} = useWorkOrderLabels(workOrder);
+  const openWorkOrder = useOpenWorkOrder();
+
+  return (
+    <ListRow
+      title={workOrder.title}
+      subtitle={joinDetails(time, crew)}
+      trailing={<StatusBadge status={workOrder.status} />}
+      onPress={() => openWorkOrder(workOrder.id)}
+    />
+  );
+};
+
+export default WorkOrderRow;

@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {Button, Columns, Screen, ScreenHeader} from '~components/common';
+import DocumentHeader from '~components/documents/DocumentHeader';
+import RelatedDocument from '~components/documents/RelatedDocument';
+import ConflictNotice from '~components/schedule/ConflictNotice';
+import SignatureCard from '~components/signatures/SignatureCard';
+import ChecklistCard from './ChecklistCard';
+import JobSiteCard from './JobSiteCard';
+import NotesCard from './NotesCard';
+import PhotosCard from './PhotosCard';
+import {useWorkOrderActions} from './useWorkOrderActions';
+
+const WorkOrderDetail = ({workOrder}) => {
+  const navigation = useNavigation();
+  const {footerActions, menuActions, editWorkOrder} =
+    useWorkOrderActions(workOrder);
+  const titles = {title: workOrder.title, subtitle: workOrder.clientName};
+
+  return (
+    <Screen
+      header={
+        menuActions ? (
+          <DocumentHeader {...titles} menuActions={menuActions} />
+        ) : (
+          <ScreenHeader {...titles} onBack={navigation.goBack} />
+        )
+      }
+      footer={
+        footerActions.length > 0 && (
+          <Columns>
+            {footerActions.map(action => (
+              <Button key={action.label} {...action} />
+            ))}
+          </Columns>
+        )
+      }>
+      {workOrder.status !== 'completed' && (
+        <ConflictNotice
+          workOrder={workOrder}
+          action={editWorkOrder && {label: 'Change', onPress: editWorkOrder}}
+        />
+      )}
+      <JobSiteCard workOrder={workOrder} onEdit={editWorkOrder} />
+      {workOrder.status === 'completed' && (
+        <SignatureCard
+          signerName={workOrder.signerName}
+          signedAt={workOrder.completedAt}
+          url={workOrder.signatureUrl}
+          dataUrl={workOrder.signature}
+        />
+      )}
+      {workOrder.checklist.length > 0 && (
+        <ChecklistCard workOrder={workOrder} />
+      )}
+      <PhotosCard workOrderId={workOrder.id} />
+      <NotesCard workOrder={workOrder} />
+      {/* A crew phone has no quotes or invoices, so these render nothing there. */}
+      <RelatedDocument
+        label="Quote"
+        kind="quote"
+        documentId={workOrder.quoteId}
+      />
+      <RelatedDocument
+        label="Invoice"
+        kind="invoice"
+        documentId={workOrder.invoiceId}
+      />
+    </Screen>
+  );
+};
+
+export default WorkOrderDetail;

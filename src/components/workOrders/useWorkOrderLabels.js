@@ -1,0 +1,37 @@
+import {countDaysBetween, getLocalDate} from '~domain/dates/calendar';
+import {formatDate} from '~domain/dates/format';
+import {formatTimeRange} from '~domain/schedule/format';
+import {getFirstName} from '~domain/text';
+import {useBusiness} from '~hooks/useBusiness';
+import {useGetMemberName} from '~hooks/useMembers';
+import {useToday} from '~hooks/useTime';
+
+const RELATIVE_DAY_NAMES = {[-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
+
+export function formatRelativeDate(date, {business, today}) {
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return (
+    RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
+    formatDate(date, business, isThisYear ? 'shortWeekday' : 'medium')
+  );
+}
+
+/** Returns `{time: 'Today, 8:00–10:00 AM', crew: 'Marcus, Priya'}`. */
+export function useWorkOrderLabels({start, end, assigneeIds}) {
+  const business = useBusiness();
+  const today = useToday();
+  const getMemberName = useGetMemberName();
+  const startDate = getLocalDate(start, business.timeZone);
+  const timeRange = formatTimeRange({start, end}, business);
+
+  return {
+    // A range across dates names them itself.
+    time:
+      startDate === getLocalDate(end, business.timeZone)
+        ? `${formatRelativeDate(startDate, {business, today})}, ${timeRange}`
+        : timeRange,
+    crew:
+      assigneeIds.map(id => getFirstName(getMemberName(id))).join(', ') ||
+      'Unassigned',
+  };
+}

@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {
+  filterUninvoicedWorkOrders,
+  filterWorkOrdersByDate,
+  searchWorkOrders,
+  sortWorkOrders,
+} from '~domain/workOrders/listing';
+import {useBusiness} from './useBusiness';
+import {useIsOwner} from './useMember';
+import {useRecords} from './useRecords';
+import {useToday} from './useTime';
+
+/** Returns the list's filters, each with its `entries` that match `query`. */
+export function useWorkOrderFilters(query) {
+  const workOrders = useRecords('workOrders');
+  const invoices = useRecords('invoices');
+  const isOwner = useIsOwner();
+  const today = useToday();
+  const {timeZone} = useBusiness();
+
+  return useMemo(() => {
+    const matches = sortWorkOrders(searchWorkOrders(workOrders, query));
+    const createStatusFilter = (value, label) => ({
+      value,
+      label,
+      entries: matches.filter(({status}) => status === value),
+    });
+    return [
+      {value: 'all', label: 'All', entries: matches},
+      {
+        value: 'today',
+        label: 'Today',
+        entries: filterWorkOrdersByDate(matches, today, timeZone),
+      },
+      isOwner && {
+        value: 'uninvoiced',
+        label: 'Not invoiced',
+        entries: filterUninvoicedWorkOrders(matches, invoices),
+      },
+      createStatusFilter('scheduled', 'Scheduled'),
+      createStatusFilter('in_progress', 'In progress'),
+      createStatusFilter('completed', 'Completed'),
+      createStatusFilter('cancelled', 'Cancelled'),
+    ].filter(Boolean);
+  }, [invoices, isOwner, query, timeZone, today, workOrders]);
+}
+
+export function useTodaysWorkOrders() {
+  const workOrders = useRecords('workOrders');
+  const today = useToday();
+  const {timeZone} = useBusiness();
+  return useMemo(
+    () => sortWorkOrders(filterWorkOrdersByDate(workOrders, today, timeZone)),
+    [timeZone, today, workOrders],
+  );
+}
+
+export function useClientWorkOrders(clientId) {
+  const workOrders = useRecords('workOrders');
+  return useMemo(
+    () =>
+      sortWorkOrders(
+        workOrders.filter(workOrder => workOrder.clientId === clientId),
+      ),
+    [clientId, workOrders],
+  );
+}
+
+/** Returns a function that opens the form with its route params, or the paywall. */
+export function useOpenWorkOrderForm() {
+  const navigation = useNavigation();
+  const requireSubscription = useSubscriptionGuard();
+  return (params = {}) =>
+    requireSubscription(() => navigation.push('WorkOrderForm', params));
+}
+
+export function useOpenWorkOrder() {
+  const navigation = useNavigation();
+  return workOrderId => navigation.push('WorkOrder', {workOrderId});
+}
+
+export function useUninvoicedWorkOrderCount() {
+  const workOrders = useRecords('workOrders');
+  const invoices = useRecords('invoices');
+  return useMemo(
+    () => filterUninvoicedWorkOrders(workOrders, invoices).length,
+    [invoices, workOrders],
+  );
+}

@@ -1,0 +1,94 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import {
+  Button,
+  Icon,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '~components/common';
+import {TextField, useDiscardGuard, useSchemaForm} from '~components/form';
+import SignatureField from '~components/signatures/SignatureField';
+import SignOffSummary from '~components/workOrders/SignOffSummary';
+import {signOffSchema} from '~domain/schemas/workOrder';
+import {useIsOnline} from '~hooks/useIsOnline';
+import {useRecord} from '~hooks/useRecords';
+import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useGetNow} from '~hooks/useTime';
+import {showToast} from '~utils/toast';
+
+/** Stays usable if an unassignment removes the work order while the client signs. */
+const SignOffScreen = ({navigation, route}) => {
+  const {workOrderId} = route.params;
+  const workOrder = useRecord('workOrders', workOrderId);
+  const getNow = useGetNow();
+  const isOnline = useIsOnline();
+  const {updateRecord} = useRecordWriter();
+  const [isDrawing, setIsDrawing] = useState(false);
+  const {control, formState, handleSubmit} = useSchemaForm(signOffSchema, {
+    signerName: '',
+    signature: '',
+  });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+
+  const completeWorkOrder = handleSubmit(signOff => {
+    updateRecord('workOrders', workOrderId, {
+      ...signOff,
+      status: 'completed',
+      completedAt: getNow(),
+    });
+    showToast('Job completed');
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      isScrollLocked={isDrawing}
+      header={
+        <ScreenHeader
+          title="Client sign-off"
+          subtitle="Hand the phone to your client"
+          onClose={navigation.goBack}
+        />
+      }
+      footer={
+        <>
+          {!isOnline && (
+            <Row gap="xs" justify="center">
+              <Icon icon={Smartphone} size={14} color="textSecondary" />
+              <Text variant="caption" color="textSecondary">
+                Saves on this phone and syncs when you’re online.
+              </Text>
+            </Row>
+          )}
+          <Button
+            label="Confirm and complete"
+            icon={CircleCheck}
+            onPress={completeWorkOrder}
+          />
+        </>
+      }>
+      {workOrder && <SignOffSummary workOrder={workOrder} />}
+      <TextField
+        control={control}
+        name="signerName"
+        label="Signer’s name"
+        type="name"
+        autoComplete="off"
+        onSubmitEditing={Keyboard.dismiss}
+      />
+      <SignatureField
+        control={control}
+        name="signature"
+        onDrawingChange={setIsDrawing}
+      />
+      <Text color="onMuted">By signing, I confirm this work is complete.</Text>
+    </Screen>
+  );
+};
+
+export default SignOffScreen;
