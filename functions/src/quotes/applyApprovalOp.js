@@ -18,21 +18,26 @@ const approvalSchema = quoteSchema.extend({
   taxRatePct: businessSchema.shape.taxRatePct.optional(),
 });
 
-/** The schema selects the content fields and gives them a fixed key order. */
-function hasEqualContent(first, second) {
+/** Without the totals, which are stale in a draft once the tax rate changes. */
+const editableFieldsSchema = quoteSchema.omit({
+  subtotal: true,
+  tax: true,
+  total: true,
+});
+
+/** The schema selects the compared fields and gives them a fixed key order. */
+function hasEqualFields(schema, first, second) {
   const [firstJson, secondJson] = [first, second].map(quote =>
-    JSON.stringify(quoteSchema.safeParse(quote).data),
+    JSON.stringify(schema.safeParse(quote).data),
   );
   return firstJson === secondJson;
 }
 
-/** Returns the stored edit that loses to the approval of `content`, or null. */
-function findSupersededEdit(quote, {content, updatedAt}) {
+/** Returns the newest stored content if it differs from `content`, or null. */
+function findSupersededEdit(quote, content) {
   const edit =
-    quote.status === 'draft' && quote.updatedAt > updatedAt
-      ? pickFields(quote, Object.keys(quoteSchema.shape))
-      : quote.pendingRevision;
-  return edit && !hasEqualContent(edit, content) ? edit : null;
+    quote.pendingRevision ?? pickFields(quote, Object.keys(quoteSchema.shape));
+  return hasEqualFields(editableFieldsSchema, edit, content) ? null : edit;
 }
 
 /**
@@ -41,7 +46,6 @@ function findSupersededEdit(quote, {content, updatedAt}) {
  */
 export async function applyApprovalOp(context, {recordId, payload}) {
   const {db, clock, business} = context;
-  const {updatedAt} = payload;
   const {approvalMethod, approvedAt, taxRatePct, ...content} = parseInput(
     approvalSchema,
     payload,
@@ -51,7 +55,7 @@ export async function applyApprovalOp(context, {recordId, payload}) {
 
   await runSendTransaction(db, async transaction => {
     const quote = requireRecord(await transaction.get(quoteRef), business.id);
-    if (isQuoteApproved(quote) && hasEqualContent(quote, content)) {
+    if (isQuoteApproved(quote) && hasEqualFields(quoteSchema, quote, content)) {
       return;
     }
     assertNotApproved(quote);
@@ -79,8 +83,8 @@ export async function applyApprovalOp(context, {recordId, payload}) {
         ...changes,
         approvalMethod,
         approvedAt: time,
-        pendingRevision: findSupersededEdit(quote, {content, updatedAt}),
-        updatedAt: Math.max(updatedAt, quote.updatedAt),
+        pendingRevision: findSupersededEdit(quote, content),
+        updatedAt: Math.max(payload.updatedAt, quote.updatedAt),
       },
     });
   });

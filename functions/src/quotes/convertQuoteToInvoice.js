@@ -3,10 +3,10 @@ import {pickFields} from '../../domain/collections.js';
 import {addDaysToDate, getLocalDate} from '../../domain/dates/calendar.js';
 import {
   createRecord,
-  readRecord,
   requireRecord,
   updateRecord,
 } from '../firestore/records.js';
+import {hasLiveInvoice} from '../invoices/hasLiveInvoice.js';
 import {assertApproved} from './assertQuoteStatus.js';
 
 const COPIED_FIELDS = [
@@ -34,14 +34,6 @@ function buildDraftInvoice({clock, member, business}, quote) {
     ownerId: member.id,
     createdAt,
   };
-}
-
-/** A phone deletes a draft directly, which leaves the quote's `invoiceId` set. */
-async function hasLiveInvoice(db, transaction, {invoiceId}) {
-  const invoice =
-    invoiceId &&
-    readRecord(await transaction.get(db.doc(`invoices/${invoiceId}`)));
-  return Boolean(invoice);
 }
 
 /**
