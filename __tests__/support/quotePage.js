@@ -46,8 +46,9 @@ export function clickApprove(page) {
   return page.getByRole('button', {name: /^Approve/}).click();
 }
 
-export function waitForApprovedState(page) {
-  return page.getByRole('heading', {name: 'Quote approved'}).waitFor();
+export async function waitForApprovedState(page) {
+  await page.getByRole('heading', {name: 'Quote approved'}).waitFor();
+  await page.waitForLoadState();
 }
 
 /** Opens the client's link in Chromium, signs as `name` and approves. */

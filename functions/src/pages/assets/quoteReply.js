@@ -51,9 +51,12 @@ async function submitReply(form) {
     showRequestError(form, error);
     return;
   }
-  // Without scroll restoration, the reloaded page scrolls to the fragment.
+  // The query makes this a page load; a new fragment alone would only scroll.
+  location.replace(`?replied=${values.revision}#outcome`);
+}
+
+function reloadFromTop() {
   history.scrollRestoration = 'manual';
-  history.replaceState(null, '', '#outcome');
   location.reload();
 }
 
@@ -84,9 +87,7 @@ function initializeForm(form) {
     .addEventListener('click', ({currentTarget}) =>
       openForm(currentTarget.dataset.opens),
     );
-  form
-    .querySelector('.reload')
-    .addEventListener('click', () => location.reload());
+  form.querySelector('.reload').addEventListener('click', reloadFromTop);
   persistText(form.querySelector('[required]'));
   setBusy(form, false);
 }

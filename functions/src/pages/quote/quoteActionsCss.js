@@ -32,10 +32,12 @@ button { font-family: inherit; cursor: pointer; }
 .buttons .primary { flex-grow: 2; color: var(--paper); background: var(--navy); }
 .primary:hover, button:active { opacity: 0.85; }
 form button:disabled { opacity: 0.6; cursor: progress; }
-[aria-busy] .primary::before { content: ''; flex: none; width: 12px; height: 12px; margin-left: -24px; border: 2px solid; border-right-color: transparent; border-radius: 50%; animation: spin 1s linear infinite; }
+[aria-busy] .primary { color: transparent; }
+[aria-busy] .primary::before { content: ''; position: absolute; width: 18px; height: 18px; border: 2px solid var(--paper); border-right-color: transparent; border-radius: 50%; animation: spin 1s linear infinite; }
 @keyframes spin { to { rotate: 1turn; } }
 form + a.button { border-color: transparent; background: none; }
 
+.signature { margin-block: 8px; }
 .notice { display: grid; gap: 8px; padding: 14px 16px; border-radius: 8px; }
 .notice h2, .notice [role='alert'] { color: var(--tone); }
 ${NOTICE_CSS}
