@@ -15,4 +15,6 @@ test('a new owner completes Business Setup and sees an empty Home', async () => 
   expect(await app.findByText('Welcome, Dana')).toBeOnTheScreen();
   expect(app.getByLabelText(/^Outstanding, \$0\.00,/)).toBeOnTheScreen();
   expect(app.getByLabelText(/^Overdue, 0,/)).toBeOnTheScreen();
+  expect(app.getByLabelText(/^Awaiting reply, 0,/)).toBeOnTheScreen();
+  expect(app.getByText('Create your first quote')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {SIZES, SPACING} from '~theme';
+import ControlLabel from './ControlLabel';
 import Pressable from './Pressable';
 import SelectionMark from './SelectionMark';
-import Text from './Text';
 
 const Checkbox = ({label, description, value, isDisabled, onChange}) => (
   <Pressable
@@ -14,16 +14,11 @@ const Checkbox = ({label, description, value, isDisabled, onChange}) => (
     style={styles.row}
     onPress={() => onChange(!value)}>
     <SelectionMark isSelected={value} />
-    <View style={styles.texts}>
-      <Text variant="bodyMedium" color={isDisabled ? 'textSecondary' : 'text'}>
-        {label}
-      </Text>
-      {description ? (
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-      ) : null}
-    </View>
+    <ControlLabel
+      label={label}
+      description={description}
+      isDisabled={isDisabled}
+    />
   </Pressable>
 );
 
@@ -35,7 +30,6 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingVertical: SPACING.md,
   },
-  texts: {flex: 1},
 });
 
 export default Checkbox;

@@ -1,20 +1,17 @@
-import {StyleSheet, Switch, View} from 'react-native';
+import {StyleSheet, Switch} from 'react-native';
 import {SIZES, SPACING, useTheme} from '~theme';
+import ControlLabel from './ControlLabel';
 import Row from './Row';
-import Text from './Text';
 
 const SwitchRow = ({label, description, value, isDisabled, onChange}) => {
   const {colors} = useTheme();
   return (
     <Row gap="md" style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant="bodyMedium">{label}</Text>
-        {description ? (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <ControlLabel
+        label={label}
+        description={description}
+        isDisabled={isDisabled}
+      />
       <Switch
         aria-label={label}
         value={value}
@@ -31,7 +28,6 @@ const SwitchRow = ({label, description, value, isDisabled, onChange}) => {
 
 const styles = StyleSheet.create({
   row: {minHeight: SIZES.button, paddingVertical: SPACING.sm},
-  texts: {flex: 1},
 });
 
 export default SwitchRow;

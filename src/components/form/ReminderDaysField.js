@@ -14,7 +14,7 @@ import {
   SectionCard,
 } from '~components/common';
 import {MAX_REMINDER_COUNT} from '~domain/limits';
-import {formatCount} from '~domain/text';
+import {formatReminderOffset} from '~domain/reminders/format';
 import {useScrollOnFocus} from '~hooks/useScrollOnFocus';
 import {SPACING} from '~theme';
 import SelectSheet from './SelectSheet';
@@ -22,13 +22,6 @@ import SelectSheet from './SelectSheet';
 const OFFERED_OFFSETS = [
   -14, -7, -5, -3, -2, -1, 0, 1, 2, 3, 5, 7, 10, 14, 21, 30, 45, 60, 90,
 ];
-
-function formatReminderOffset(offset) {
-  if (offset === 0) {
-    return 'On the due date';
-  }
-  return `${formatCount(Math.abs(offset), 'day')} ${offset < 0 ? 'before' : 'after'} the due date`;
-}
 
 /** Holds sorted day offsets from the due date. */
 const ReminderDaysField = ({control, name, label = 'Reminders', hint}) => {

@@ -8,4 +8,5 @@ export {default as SwitchField} from './SwitchField';
 export {default as TextField} from './TextField';
 export {default as TimeField} from './TimeField';
 export {useConfirmDiscard, useDiscardGuard} from './useDiscardGuard';
+export {useFormSheet} from './useFormSheet';
 export {useSchemaForm} from './useSchemaForm';
