@@ -2,9 +2,12 @@ import {useSelector} from 'react-redux';
 import {
   selectHasStorageError,
   selectIsFirstPullComplete,
-  selectPendingOpCount,
   selectRejectedOps,
 } from '~redux/selectors/sync';
+import {
+  selectFailedUploads,
+  selectPendingChangeCount,
+} from '~redux/selectors/uploads';
 import {useBusiness} from './useBusiness';
 import {useIsOnline} from './useIsOnline';
 import {useMember} from './useMember';
@@ -13,8 +16,10 @@ export function useSyncStatus() {
   return {
     isOnline: useIsOnline(),
     isSubscriptionInactive: useBusiness()?.subscriptionActive === false,
-    pendingOpCount: useSelector(selectPendingOpCount),
-    rejectedOpCount: useSelector(selectRejectedOps).length,
+    pendingOpCount: useSelector(selectPendingChangeCount),
+    rejectedOpCount:
+      useSelector(selectRejectedOps).length +
+      useSelector(selectFailedUploads).length,
     hasStorageError: useSelector(selectHasStorageError),
   };
 }

@@ -8,6 +8,7 @@ import BusinessProfileScreen from '~screens/settings/BusinessProfileScreen';
 import DocumentSettingsScreen from '~screens/settings/DocumentSettingsScreen';
 import ReminderSettingsScreen from '~screens/settings/ReminderSettingsScreen';
 import SubscriptionScreen from '~screens/subscription/SubscriptionScreen';
+import WorkOrderFormScreen from '~screens/workOrders/WorkOrderFormScreen';
 import {SCREEN_OPTIONS, Stack} from './navigators';
 import OwnerTabs from './OwnerTabs';
 import {SHARED_SCREENS} from './sharedScreens';
@@ -22,6 +23,7 @@ const OwnerNavigator = () => {
       <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Invoice" component={InvoiceScreen} />
       <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />
+      <Stack.Screen name="WorkOrderForm" component={WorkOrderFormScreen} />
       {SHARED_SCREENS}
       <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
       <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />

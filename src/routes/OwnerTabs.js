@@ -1,19 +1,23 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import {useReceivables} from '~hooks/useReceivables';
+import {useUninvoicedWorkOrderCount} from '~hooks/useWorkOrders';
 import ClientsScreen from '~screens/clients/ClientsScreen';
 import HomeScreen from '~screens/home/HomeScreen';
 import InvoicesScreen from '~screens/invoices/InvoicesScreen';
 import QuotesScreen from '~screens/quotes/QuotesScreen';
 import SettingsScreen from '~screens/settings/SettingsScreen';
+import WorkOrdersScreen from '~screens/workOrders/WorkOrdersScreen';
 import MainTabBar from './MainTabBar';
 import {SCREEN_OPTIONS, Tab} from './navigators';
 
 const OwnerTabBar = props => {
   const {overdueCount} = useReceivables();
+  const uninvoicedCount = useUninvoicedWorkOrderCount();
   const tabs = [
     {name: 'Home', label: 'Home', icon: House},
     {name: 'Quotes', label: 'Quotes', icon: FileText},
@@ -26,6 +30,15 @@ const OwnerTabBar = props => {
       badge: overdueCount > 0 && {
         label: `${overdueCount} overdue`,
         tone: 'red',
+      },
+    },
+    {
+      name: 'WorkOrders',
+      label: 'Work orders',
+      icon: ClipboardList,
+      badge: uninvoicedCount > 0 && {
+        label: `${uninvoicedCount} to invoice`,
+        tone: 'orange',
       },
     },
     {name: 'Clients', label: 'Clients', icon: Users},
@@ -45,6 +58,7 @@ const OwnerTabs = () => (
     <Tab.Screen name="Home" component={HomeScreen} />
     <Tab.Screen name="Quotes" component={QuotesScreen} />
     <Tab.Screen name="Invoices" component={InvoicesScreen} />
+    <Tab.Screen name="WorkOrders" component={WorkOrdersScreen} />
     <Tab.Screen name="Clients" component={ClientsScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>

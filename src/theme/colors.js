@@ -23,6 +23,7 @@ const SHARED_COLORS = {
   paper: WHITE,
   onPaper: NAVY,
   backdrop: 'rgba(2, 6, 23, 0.55)',
+  photoBackdrop: '#020617',
   shadow: 'rgba(15, 23, 42, 0.07)',
   countFill: 'rgba(148, 163, 184, 0.28)',
 };

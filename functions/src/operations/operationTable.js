@@ -9,6 +9,7 @@ import {QUOTE_OPERATIONS} from '../quotes/operations.js';
 import {SIGN_IN_OPERATIONS} from '../signIn/operations.js';
 import {SUBSCRIPTION_OPERATIONS} from '../subscriptions/operations.js';
 import {SYNC_OPERATIONS} from '../sync/operations.js';
+import {WORK_ORDER_OPERATIONS} from '../workOrders/operations.js';
 
 /** Operation name → `{schema, access, requiresSubscription, handler}`. */
 export const OPERATIONS = {
@@ -23,4 +24,5 @@ export const OPERATIONS = {
   ...SIGN_IN_OPERATIONS,
   ...SUBSCRIPTION_OPERATIONS,
   ...SYNC_OPERATIONS,
+  ...WORK_ORDER_OPERATIONS,
 };

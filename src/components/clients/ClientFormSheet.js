@@ -4,6 +4,7 @@ import {TextField, useConfirmDiscard, useSchemaForm} from '~components/form';
 import {pickFields} from '~domain/collections';
 import {clientSchema} from '~domain/schemas/client';
 import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useUpdateClientContact} from '~hooks/useUpdateClientContact';
 
 const EMPTY_CLIENT = {
   name: '',
@@ -19,6 +20,7 @@ const EMPTY_CLIENT = {
  */
 const ClientFormSheet = ({client, initialName = '', onSaved, onClosed}) => {
   const {createRecord, updateRecord} = useRecordWriter();
+  const updateClientContact = useUpdateClientContact();
   const confirmDiscard = useConfirmDiscard();
   const [isVisible, setIsVisible] = useState(true);
   const {control, formState, handleSubmit} = useSchemaForm(
@@ -36,6 +38,7 @@ const ClientFormSheet = ({client, initialName = '', onSaved, onClosed}) => {
         client.id,
         pickFields(values, Object.keys(dirtyFields)),
       );
+      updateClientContact(client.id, values);
     }
     const clientId = client?.id ?? createRecord('clients', values);
     setIsVisible(false);

@@ -66,7 +66,7 @@ const ClientMenu = ({client, hasDocuments}) => {
             icon: Trash,
             isDestructive: true,
             disabledReason: hasDocuments
-              ? 'They have quotes or invoices. Archive them instead.'
+              ? 'They have jobs, quotes or invoices. Archive them instead.'
               : offlineReason,
             onPress: () => requireSubscription(deletion.run),
           },

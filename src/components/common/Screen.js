@@ -15,12 +15,14 @@ import ScrollBody from './ScrollBody';
  * The frame of every screen. `children` scroll in a padded column, unless
  * `isScrollable` is false, as for a `List`. `footer` holds the actions and
  * `footerBand` the totals above them; both stay above the keyboard.
+ * `isScrollLocked` leaves a gesture in progress to a child.
  */
 const Screen = ({
   header,
   footer,
   footerBand,
   isScrollable = true,
+  isScrollLocked,
   children,
 }) => {
   const styles = useStyles();
@@ -40,6 +42,7 @@ const Screen = ({
       {isScrollable ? (
         <>
           <ScrollBody
+            isScrollLocked={isScrollLocked}
             bottomOffset={footerHeight + SPACING.xxl + SPACING.lg}
             contentStyle={
               !screenFooter && {paddingBottom: bottomInset + SPACING.lg}

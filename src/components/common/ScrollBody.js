@@ -13,6 +13,7 @@ import {CONTENT_COLUMN, SPACING} from '~theme';
  */
 const ScrollBody = ({
   isResizedByKeyboard,
+  isScrollLocked,
   bottomOffset,
   contentStyle,
   children,
@@ -37,6 +38,7 @@ const ScrollBody = ({
     <KeyboardAwareScrollView
       ref={scrollViewRef}
       enabled={!isResizedByKeyboard}
+      scrollEnabled={!isScrollLocked}
       bottomOffset={bottomOffset}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}

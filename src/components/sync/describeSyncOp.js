@@ -1,3 +1,4 @@
+import {describeWorkOrderEdit} from '~components/workOrders/describeWorkOrderEdit';
 import {formatDate} from '~domain/dates/format';
 import {formatMoney, formatQuantity} from '~domain/money/format';
 import {isCreateOp} from '~domain/sync/syncOps';
@@ -8,11 +9,15 @@ const RECORD_LABELS = {
   clients: 'Client',
   invoices: 'Invoice',
   payments: 'Payment',
+  photos: 'Photo',
   quotes: 'Quote',
+  workOrders: 'Work order',
 };
 
 const TEXT_FIELDS = [
   'name',
+  'title',
+  'caption',
   'email',
   'phone',
   'address',
@@ -44,7 +49,7 @@ export function describeSyncOp(syncOp, record, business) {
   return {
     title: joinDetails(
       `${RECORD_LABELS[syncOp.table]} ${describeAction(syncOp)}`,
-      record?.number ?? record?.name,
+      record?.number ?? record?.name ?? record?.title,
     ),
     lines: [
       ...lineItems.map(lineItem => describeLineItem(lineItem, business)),
@@ -52,6 +57,7 @@ export function describeSyncOp(syncOp, record, business) {
       dueDate && `Due ${formatDate(dueDate, business)}`,
       validUntil && `Valid until ${formatDate(validUntil, business)}`,
       ...TEXT_FIELDS.map(field => content[field]),
+      ...describeWorkOrderEdit(content, record, business),
     ].filter(Boolean),
   };
 }

@@ -3,5 +3,6 @@ import cursors from './cursorsSlice';
 import device from './deviceSlice';
 import outbox from './outboxSlice';
 import records from './recordsSlice';
+import uploads from './uploadsSlice';
 
-export default combineReducers({cursors, device, outbox, records});
+export default combineReducers({cursors, device, outbox, records, uploads});

@@ -4,6 +4,7 @@ import {
   removeOutdatedCaches,
   removeUserData,
 } from '../store/storageKeys';
+import {getUploadDirectory} from '../uploads/uploadQueue';
 import {openAccount} from './openAccount';
 import {watchIdentity} from './watchIdentity';
 
@@ -26,7 +27,7 @@ function getSessionStatus({user, member}) {
  * `storageError` or a result of `getSessionStatus`.
  */
 export function createSession(adapters, onStateChange) {
-  const {backend, connectivity, mediaStore, storage} = adapters;
+  const {backend, connectivity, fileStore, mediaStore, storage} = adapters;
   let state = {status: 'starting'};
   let lastTransition = Promise.resolve();
   let stopWatchingIdentity;
@@ -88,6 +89,7 @@ export function createSession(adapters, onStateChange) {
       return enqueueTransition(async () => {
         await state.account?.close();
         await removeUserData(storage, uid);
+        await fileStore.deletePath(getUploadDirectory(uid));
         await mediaStore.clearCache();
         await backend.signOut();
       });

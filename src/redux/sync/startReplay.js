@@ -67,6 +67,8 @@ export function startReplay(syncContext) {
   scheduleReplay();
 
   return {
+    getPauseReason,
+
     /** Rejects at the first failed attempt; the ops stay queued. */
     waitForReplay: () => repeatUntilReplayed(loop.runNow),
 

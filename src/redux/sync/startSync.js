@@ -1,3 +1,4 @@
+import {startUploads} from '../uploads/startUploads';
 import {pullAssignedWorkOrders} from './pullAssignedWorkOrders';
 import {pullTable} from './pullTable';
 import {startReplay} from './startReplay';
@@ -14,6 +15,7 @@ export function startSync(syncContext) {
   const replay = startReplay(syncContext);
   const stopFunctions = [
     replay.stop,
+    startUploads(syncContext, replay.getPauseReason),
     ...listPulledTables(syncContext.member.role).map(table =>
       startPull(syncContext, table),
     ),

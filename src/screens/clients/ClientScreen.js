@@ -19,12 +19,14 @@ import {
 } from '~components/common';
 import DocumentCard from '~components/documents/DocumentCard';
 import MissingRecordScreen from '~components/sync/MissingRecordScreen';
+import ClientJobsCard from '~components/workOrders/ClientJobsCard';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatMoney} from '~domain/money/format';
 import {useBusiness} from '~hooks/useBusiness';
 import {useClientDocuments, useGetClientBalance} from '~hooks/useClients';
 import {useCreateDocument} from '~hooks/useCreateDocument';
 import {useRecord} from '~hooks/useRecords';
+import {useClientWorkOrders} from '~hooks/useWorkOrders';
 import {SPACING} from '~theme';
 
 const ClientScreen = ({navigation, route}) => {
@@ -32,6 +34,7 @@ const ClientScreen = ({navigation, route}) => {
   const business = useBusiness();
   const client = useRecord('clients', clientId);
   const documents = useClientDocuments(clientId);
+  const workOrders = useClientWorkOrders(clientId);
   const balance = useGetClientBalance()(clientId);
   const createDocument = useCreateDocument();
   const requireSubscription = useSubscriptionGuard();
@@ -49,7 +52,10 @@ const ClientScreen = ({navigation, route}) => {
           title={client.name}
           subtitle={client.archived ? 'Archived client' : 'Client'}
           actions={
-            <ClientMenu client={client} hasDocuments={documents.length > 0} />
+            <ClientMenu
+              client={client}
+              hasDocuments={documents.length + workOrders.length > 0}
+            />
           }
           onBack={navigation.goBack}
         />
@@ -82,6 +88,7 @@ const ClientScreen = ({navigation, route}) => {
               client={client}
               onEdit={() => requireSubscription(() => setIsFormOpen(true))}
             />
+            <ClientJobsCard clientId={clientId} workOrders={workOrders} />
           </Stack>
         }
         data={documents}

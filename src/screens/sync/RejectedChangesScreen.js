@@ -6,11 +6,14 @@ import {
   ScreenHeader,
   useConfirm,
 } from '~components/common';
+import FailedUploadCard from '~components/photos/FailedUploadCard';
 import RejectedOpCard from '~components/sync/RejectedOpCard';
 import {useRejectedOps} from '~hooks/useRejectedOps';
+import {useFailedUploads} from '~hooks/useUploads';
 
 const RejectedChangesScreen = ({navigation}) => {
   const {rejectedOps, retryOp, discardOp} = useRejectedOps();
+  const failedUploads = useFailedUploads();
   const confirm = useConfirm();
 
   const confirmDiscard = async rejectedOp => {
@@ -36,14 +39,18 @@ const RejectedChangesScreen = ({navigation}) => {
         />
       }>
       <List
-        data={rejectedOps}
-        renderItem={({item}) => (
-          <RejectedOpCard
-            rejectedOp={item}
-            onRetry={() => retryOp(item)}
-            onDiscard={() => confirmDiscard(item)}
-          />
-        )}
+        data={[...rejectedOps, ...failedUploads]}
+        renderItem={({item}) =>
+          failedUploads.includes(item) ? (
+            <FailedUploadCard upload={item} />
+          ) : (
+            <RejectedOpCard
+              rejectedOp={item}
+              onRetry={() => retryOp(item)}
+              onDiscard={() => confirmDiscard(item)}
+            />
+          )
+        }
         ListEmptyComponent={
           <EmptyListPrompt
             icon={CloudCheck}
