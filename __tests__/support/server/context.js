@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import {Agent} from 'node:http';
 import {devNull} from 'node:os';
 import {deleteApp, initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
@@ -33,7 +34,12 @@ function restrictToEmulators() {
 export function createTestContext({projectId, ...adapters} = {}) {
   restrictToEmulators();
   const appName = `demo-test-${randomBytes(8).toString('hex')}`;
-  const app = initializeApp({projectId: projectId ?? appName}, appName);
+  // The Auth emulator closes idle connections, and reusing one fails with EPIPE.
+  const httpAgent = new Agent({keepAlive: false});
+  const app = initializeApp(
+    {projectId: projectId ?? appName, httpAgent},
+    appName,
+  );
   const db = getFirestore(app);
   registerCleanup(async () => {
     await db.terminate();
