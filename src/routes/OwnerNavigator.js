@@ -1,4 +1,5 @@
 import {usePurchaseRecovery} from '~hooks/usePurchaseSync';
+import ArchiveItemScreen from '~screens/archive/ArchiveItemScreen';
 import ClientScreen from '~screens/clients/ClientScreen';
 import DocumentPreviewScreen from '~screens/documents/DocumentPreviewScreen';
 import InvoiceScreen from '~screens/invoices/InvoiceScreen';
@@ -24,6 +25,7 @@ const OwnerNavigator = () => {
       <Stack.Screen name="Invoice" component={InvoiceScreen} />
       <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />
       <Stack.Screen name="WorkOrderForm" component={WorkOrderFormScreen} />
+      <Stack.Screen name="ArchiveItem" component={ArchiveItemScreen} />
       {SHARED_SCREENS}
       <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
       <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />

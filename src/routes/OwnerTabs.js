@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
@@ -6,6 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import {useReceivables} from '~hooks/useReceivables';
 import {useUninvoicedWorkOrderCount} from '~hooks/useWorkOrders';
+import ArchiveScreen from '~screens/archive/ArchiveScreen';
 import ClientsScreen from '~screens/clients/ClientsScreen';
 import HomeScreen from '~screens/home/HomeScreen';
 import InvoicesScreen from '~screens/invoices/InvoicesScreen';
@@ -42,6 +44,7 @@ const OwnerTabBar = props => {
       },
     },
     {name: 'Clients', label: 'Clients', icon: Users},
+    {name: 'Archive', label: 'Archive', icon: Archive},
     {name: 'Settings', label: 'Settings', icon: Settings},
   ];
   return <MainTabBar {...props} tabs={tabs} drawerItems={drawerItems} />;
@@ -60,6 +63,7 @@ const OwnerTabs = () => (
     <Tab.Screen name="Invoices" component={InvoicesScreen} />
     <Tab.Screen name="WorkOrders" component={WorkOrdersScreen} />
     <Tab.Screen name="Clients" component={ClientsScreen} />
+    <Tab.Screen name="Archive" component={ArchiveScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );
