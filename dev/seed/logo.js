@@ -1,8 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
-import {writeFile} from '../../functions/src/files/fileStorage.js';
-import {getMediaUrl} from '../../functions/src/files/mediaUrls.js';
-import {UPLOAD_PURPOSES} from '../../functions/src/files/uploadPurposes.js';
+import {storeUpload} from '../../functions/src/files/storeUpload.js';
 
 // A lightning bolt in a drop of water.
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="400" viewBox="0 0 100 100">
@@ -12,18 +10,9 @@ const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="40
 </svg>`;
 
 /** Stores the logo as `user` would upload it in Business Setup. Returns its url. */
-export async function storeLogo(context, user) {
-  const metadata = {
-    ...(await UPLOAD_PURPOSES.logo.authorizeUpload(context, user)),
-    id: randomUUID(),
-    purpose: 'logo',
-    uploaderId: user.uid,
-    contentType: 'image/jpeg',
-    fileName: 'logo.jpg',
-  };
-  const image = await sharp(Buffer.from(LOGO_SVG))
-    .jpeg({quality: 95})
-    .toBuffer();
-  await writeFile(context.db, metadata, image);
-  return getMediaUrl(metadata.id);
+export function storeLogo(context, user) {
+  return storeUpload(context, user, {
+    params: {fileId: randomUUID(), purpose: 'logo'},
+    readImage: () => sharp(Buffer.from(LOGO_SVG)).png().toBuffer(),
+  });
 }
