@@ -9,6 +9,7 @@ import {BUSINESS, BUSINESS_STEPS} from './business.js';
 import {CLIENT_STEPS} from './clients.js';
 import {CREW_STEPS} from './crew.js';
 import {INVOICE_STEPS} from './invoices.js';
+import {QUOTE_STEPS} from './quotes.js';
 
 /**
  * A step is `{daysAgo, run(context)}`. `daysAgo` is at least 1, so that no
@@ -18,6 +19,7 @@ const SEED_STEPS = [
   ...BUSINESS_STEPS,
   ...CREW_STEPS,
   ...CLIENT_STEPS,
+  ...QUOTE_STEPS,
   ...INVOICE_STEPS,
 ];
 
