@@ -1,6 +1,6 @@
 import {Notice} from '~components/common';
 import {findWorkOrderConflicts} from '~domain/schedule/conflicts';
-import {formatTimeRange} from '~domain/schedule/format';
+import {formatDateTimeRange} from '~domain/schedule/format';
 import {formatCount} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
 import {useGetMemberName} from '~hooks/useMembers';
@@ -9,9 +9,9 @@ import {useRecords} from '~hooks/useRecords';
 /**
  * Names who `workOrder` (`{id, start, end, assigneeIds}`) double-books, and the
  * other work order. `isProposed` words it for a booking that is not saved yet.
- * Renders nothing without a conflict.
+ * `hasTitle` also names `workOrder` itself. Renders nothing without a conflict.
  */
-const ConflictNotice = ({workOrder, isProposed, action}) => {
+const ConflictNotice = ({workOrder, isProposed, hasTitle, action}) => {
   const business = useBusiness();
   const getMemberName = useGetMemberName();
   const [conflict, ...otherConflicts] = findWorkOrderConflicts(
@@ -34,7 +34,7 @@ const ConflictNotice = ({workOrder, isProposed, action}) => {
     <Notice
       tone="red"
       title={`${names} ${isProposed ? 'would be' : verb} double-booked`}
-      message={`Overlaps ${otherWorkOrder.title}, ${formatTimeRange(overlap, business)}${remainder}`}
+      message={`${hasTitle ? `${workOrder.title} overlaps` : 'Overlaps'} ${otherWorkOrder.title}, ${formatDateTimeRange(overlap, business)}${remainder}`}
       action={action}
     />
   );

@@ -1,0 +1,69 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Wrench from 'lucide-react-native/icons/wrench';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {getStatusBadge, Icon, Row} from '~components/common';
+import {MAX_BAR_FONT_SCALE, SPACING, TYPOGRAPHY} from '~theme';
+import GridText from './GridText';
+
+const STATUS_ICONS = {in_progress: Wrench, completed: Check};
+const CONFLICT_STATUS = {label: 'Overlap', tone: 'red', icon: TriangleAlert};
+const NARROW_WIDTH = 80;
+
+/** Returns `{label, tone, icon}`. A scheduled work order has no icon. */
+export function getBlockStatus({status}, hasConflict) {
+  return hasConflict
+    ? CONFLICT_STATUS
+    : {...getStatusBadge(status), icon: STATUS_ICONS[status]};
+}
+
+/** Shows as many lines as fit in `frame`: title, time, status, then client. */
+const BlockContent = ({workOrder, timeText, status, color, frame}) => {
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_BAR_FONT_SCALE,
+  );
+  const lineCount = Math.floor(
+    (frame.height - SPACING.md) / (TYPOGRAPHY.small.lineHeight * fontScale),
+  );
+  const icon = status?.icon && (
+    <Icon icon={status.icon} size={12} color={color} />
+  );
+  const isNarrow = frame.width < NARROW_WIDTH;
+  const hasStatusLine = Boolean(icon) && lineCount >= 3;
+  const spareLineCount = lineCount - (hasStatusLine ? 3 : 2);
+
+  return (
+    <View style={styles.content}>
+      <Row gap="xs">
+        {!hasStatusLine && icon}
+        <GridText
+          variant={isNarrow ? 'smallStrong' : 'captionStrong'}
+          color={color}
+          numberOfLines={spareLineCount >= 2 ? 2 : 1}>
+          {workOrder.title}
+        </GridText>
+      </Row>
+      {spareLineCount >= 0 && <GridText color={color}>{timeText}</GridText>}
+      {spareLineCount >= 1 && (
+        <GridText color={color}>{workOrder.clientName}</GridText>
+      )}
+      {hasStatusLine && (
+        <Row gap="xs">
+          {icon}
+          {!isNarrow && (
+            <GridText variant="smallMedium" color={color}>
+              {status.label}
+            </GridText>
+          )}
+        </Row>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingLeft: 6, paddingRight: SPACING.xxs, paddingTop: SPACING.xs},
+});
+
+export default BlockContent;

@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {scheduleOnRN} from 'react-native-worklets';
+
+const LONG_PRESS_MS = 300;
+
+/** Starts a drag on a long press. `onDrop` receives `{columnIndex, offsetY}`. */
+const DragHandle = ({blockKey, frame, controller, onDrop, children}) => {
+  const {getTarget, setDraggedKey, setDragTarget, startTracking, trackPointer} =
+    controller;
+
+  const gesture = usePanGesture({
+    testID: blockKey,
+    activateAfterLongPress: LONG_PRESS_MS,
+    onActivate: event => {
+      startTracking(frame.left + event.x, frame.top + event.y);
+      scheduleOnRN(setDragTarget, getTarget());
+      scheduleOnRN(setDraggedKey, blockKey);
+    },
+    onUpdate: event => {
+      trackPointer(event);
+    },
+    onDeactivate: event => {
+      if (!event.canceled) {
+        scheduleOnRN(onDrop, getTarget());
+      }
+      scheduleOnRN(setDraggedKey, null);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.handle}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  handle: {flex: 1},
+});
+
+export default DragHandle;
