@@ -1,4 +1,5 @@
 import {FieldValue} from 'firebase-admin/firestore';
+import {isLastOwner} from '../../domain/members/roles.js';
 import {
   createRecord,
   readRecord,
@@ -34,7 +35,7 @@ export async function assertAnotherOwnerRemains({db}, transaction, member) {
         .where('active', '==', true),
     ),
   );
-  if (owners.every(owner => owner.id === member.id)) {
+  if (isLastOwner(member, owners)) {
     throw new OperationError(
       'last-owner',
       `memberId ${member.id} is the last active owner`,

@@ -1,0 +1,83 @@
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import {StyleSheet} from 'react-native';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  IconTile,
+  Stack,
+  Text,
+  useConfirm,
+} from '~components/common';
+import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useOfflineReason} from '~hooks/useIsOnline';
+import {useOperation} from '~hooks/useOperation';
+import {SPACING} from '~theme';
+
+const INVITATIONS = {
+  crew: 'invited you to join the crew. You’ll see your schedule and jobs here.',
+  owner:
+    'invited you to join as an owner. You’ll run quotes, jobs and invoices here.',
+};
+
+/** Accepting changes the member record, and the session then opens the business. */
+const ReceivedInviteCard = ({invite, onDeclined}) => {
+  const confirm = useConfirm();
+  const offlineReason = useOfflineReason();
+  const acceptInvite = useOperation('acceptInvite');
+  const declineInvite = useOperation('declineInvite');
+  const {id: inviteId, businessName} = invite;
+
+  const acceptance = useAsyncAction(() => acceptInvite({inviteId}), {
+    onError: null,
+  });
+  const refusal = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Decline this invite?',
+      message: `You’ll need a new invite to join ${businessName}.`,
+      confirmLabel: 'Decline invite',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await declineInvite({inviteId});
+      onDeclined(inviteId);
+    }
+  });
+
+  return (
+    <Card>
+      <Stack gap="sm">
+        <Stack gap="sm" align="center" style={styles.summary}>
+          <IconTile icon={MailOpen} size={72} isRound />
+          <Text role="heading" variant="title" align="center">
+            {businessName}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {INVITATIONS[invite.role]}
+          </Text>
+        </Stack>
+        <ErrorNotice error={acceptance.error} />
+        <Button
+          label="Accept invite"
+          isPending={acceptance.isPending}
+          disabledReason={offlineReason}
+          onPress={acceptance.run}
+        />
+        <Button
+          label="Decline"
+          variant="outline"
+          isPending={refusal.isPending}
+          isDisabled={acceptance.isPending}
+          disabledReason={offlineReason}
+          onPress={refusal.run}
+        />
+      </Stack>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {padding: SPACING.md},
+});
+
+export default ReceivedInviteCard;
