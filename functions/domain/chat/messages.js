@@ -1,0 +1,35 @@
+/** Every other channel is the id of a work order. */
+export const TEAM_CHANNEL = 'team';
+
+export const TEAM_CHANNEL_TITLE = 'Team chat';
+
+export const MESSAGE_PAGE_SIZE = 50;
+
+/** A photo without a caption has no content until its upload completes. */
+export function hasContent(message) {
+  return Boolean(message.body || message.photoUrl);
+}
+
+function getArrivalTime(message) {
+  return message.syncedAt ?? Number.MAX_SAFE_INTEGER;
+}
+
+/**
+ * Orders by arrival at the server, and by `sentAt` within one commit. A message
+ * that has not arrived yet is last.
+ */
+export function compareMessages(first, second) {
+  return (
+    getArrivalTime(first) - getArrivalTime(second) ||
+    first.sentAt - second.sentAt
+  );
+}
+
+/** Returns `sentAt`, capped because the sender's clock can be fast. */
+export function getMessageTime(message) {
+  return Math.min(message.sentAt, getArrivalTime(message));
+}
+
+export function summarizeMessage({body}) {
+  return body.replace(/\s+/g, ' ') || 'Photo';
+}

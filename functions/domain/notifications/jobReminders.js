@@ -1,0 +1,34 @@
+import {DAY_MS, HOUR_MS} from '../dates/durations.js';
+import {formatTime} from '../dates/format.js';
+import {joinDetails} from '../text.js';
+
+const LEAD_TIME_MS = HOUR_MS;
+
+/** A browser's timer overflows after 24 days. */
+const MAX_DELAY_MS = 21 * DAY_MS;
+
+/** Android allows 50 scheduled notifications, and iOS 64. */
+const MAX_JOB_REMINDER_COUNT = 50;
+
+/** Returns the local notifications to schedule for `memberId`, earliest first. */
+export function listJobReminders(workOrders, {memberId, business, now}) {
+  return workOrders
+    .filter(({status, assigneeIds, start}) => {
+      const delayMs = start - LEAD_TIME_MS - now;
+      return (
+        status === 'scheduled' &&
+        assigneeIds.includes(memberId) &&
+        delayMs > 0 &&
+        delayMs <= MAX_DELAY_MS
+      );
+    })
+    .sort((first, second) => first.start - second.start)
+    .slice(0, MAX_JOB_REMINDER_COUNT)
+    .map(({id, title, address, start}) => ({
+      id: `reminder-${id}`,
+      showAt: start - LEAD_TIME_MS,
+      title: `Job at ${formatTime(start, business)}`,
+      body: joinDetails(title, address),
+      target: {table: 'workOrders', id},
+    }));
+}

@@ -1,0 +1,15 @@
+import {z} from 'zod/v3';
+import {MAX_MESSAGE_LENGTH} from '../limits.js';
+import {
+  createTextSchema,
+  epochMsSchema,
+  idSchema,
+  mediaUrlSchema,
+} from './fields.js';
+
+export const messageSchema = z.object({
+  channel: idSchema,
+  body: createTextSchema(MAX_MESSAGE_LENGTH),
+  photoUrl: mediaUrlSchema.nullable(),
+  sentAt: epochMsSchema,
+});
