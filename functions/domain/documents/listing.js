@@ -1,3 +1,4 @@
+import {normalizeSearchText, splitSearchWords} from '../search.js';
 import {DOCUMENT_KINDS} from './kinds.js';
 
 /** The filters of each list, in display order. `statuses` are derived ones. */
@@ -29,14 +30,6 @@ export const DOCUMENT_FILTERS = {
 
 const DEADLINE_STATUSES = ['sent', 'viewed', 'partial', 'overdue'];
 
-/** Lower-cases `text` and removes its accents. */
-function normalizeSearchText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 function getSortKeys(document, status) {
   if (status === 'draft' || status === 'approved') {
     return {rank: 0, order: -document.updatedAt};
@@ -63,7 +56,7 @@ export function listDocumentEntries({kind, documents, today}) {
 
 /** Keeps the entries whose number and client name contain every word of `query`. */
 export function searchDocumentEntries(entries, {query, clients}) {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(query);
   if (words.length === 0) {
     return entries;
   }

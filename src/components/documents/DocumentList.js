@@ -1,13 +1,6 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
-import {useDeferredValue, useEffect, useRef, useState} from 'react';
-import {
-  EmptyListPrompt,
-  FilterChips,
-  List,
-  Screen,
-  SearchInput,
-} from '~components/common';
+import {useDeferredValue, useState} from 'react';
+import {EmptyListPrompt, Screen} from '~components/common';
+import FilteredList from '~components/common/FilteredList';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import {useCreateDocument} from '~hooks/useCreateDocument';
 import {useDocumentList} from '~hooks/useDocumentList';
@@ -15,26 +8,13 @@ import DocumentCard from './DocumentCard';
 
 /** The Quotes or Invoices screen. The route's `filter` param selects the chip. */
 const DocumentList = ({kind, title, subtitle, emptyPrompt}) => {
-  const navigation = useNavigation();
-  const {filter = 'all'} = useRoute().params ?? {};
   const createDocument = useCreateDocument();
   const [query, setQuery] = useState('');
   const {filters, hasDocuments} = useDocumentList(
     kind,
     useDeferredValue(query),
   );
-  const listRef = useRef(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [filter, query]);
-
-  const setFilter = value => navigation.setParams({filter: value});
   const openNewDraft = () => createDocument(kind);
-  const showAll = () => {
-    setQuery('');
-    setFilter('all');
-  };
 
   const header = (
     <TabScreenHeader
@@ -56,44 +36,19 @@ const DocumentList = ({kind, title, subtitle, emptyPrompt}) => {
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <List
-        ref={listRef}
-        toolbar={
-          <>
-            <SearchInput
-              placeholder="Search client or number"
-              value={query}
-              onChangeText={setQuery}
-            />
-            <FilterChips
-              options={filters.map(({value, label, entries}) => ({
-                value,
-                label,
-                count: entries.length,
-              }))}
-              value={filter}
-              onChange={setFilter}
-            />
-          </>
-        }
-        data={filters.find(({value}) => value === filter).entries}
+      <FilteredList
+        filters={filters}
+        query={query}
+        searchPlaceholder="Search client or number"
+        noMatchPrompt={{
+          title: `No ${kind}s match`,
+          message: 'Try another status, name or number.',
+        }}
         keyExtractor={entry => entry.document.id}
         renderItem={({item}) => (
           <DocumentCard kind={kind} document={item.document} />
         )}
-        ListEmptyComponent={
-          <EmptyListPrompt
-            icon={SearchX}
-            title={`No ${kind}s match`}
-            message="Try another status, name or number."
-            action={{
-              label: 'Show all',
-              icon: null,
-              variant: 'outline',
-              onPress: showAll,
-            }}
-          />
-        }
+        onChangeQuery={setQuery}
       />
     </Screen>
   );

@@ -9,6 +9,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, Row, Screen} from '~components/common';
 import DetailHeader from '~components/documents/DetailHeader';
+import LineItemsCard from '~components/documents/LineItemsCard';
 import MailFailureNotice from '~components/documents/MailFailureNotice';
 import RelatedDocument from '~components/documents/RelatedDocument';
 import {useSendFlow} from '~components/documents/useSendFlow';
@@ -146,6 +147,7 @@ const InvoiceDetail = ({invoice}) => {
         kind="quote"
         documentId={invoice.quoteId}
       />
+      <LineItemsCard document={invoice} />
       {sendFlow.sendSheet}
       {sheetName === 'payment' && (
         <RecordPaymentSheet invoice={invoice} onClosed={unmountSheet} />

@@ -1,6 +1,10 @@
 import {BottomSheet, Button} from '~components/common';
-import {DateField, ReminderDaysField, useSchemaForm} from '~components/form';
-import {useFormSheet} from '~components/form/useFormSheet';
+import {
+  DateField,
+  ReminderDaysField,
+  useFormSheet,
+  useSchemaForm,
+} from '~components/form';
 import {invoiceSchema} from '~domain/schemas/document';
 import {useBusiness} from '~hooks/useBusiness';
 

@@ -4,9 +4,9 @@ import {
   AmountField,
   DateField,
   TextField,
+  useFormSheet,
   useSchemaForm,
 } from '~components/form';
-import {useFormSheet} from '~components/form/useFormSheet';
 import {getEpochMs} from '~domain/dates/calendar';
 import {calculateDocumentTotals} from '~domain/documents/pricing';
 import {getBalanceDue} from '~domain/invoices/status';

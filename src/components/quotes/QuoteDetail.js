@@ -5,10 +5,12 @@ import {Button, Columns, Notice, Screen} from '~components/common';
 import {describeDeadline} from '~components/documents/describeDocument';
 import DetailHeader from '~components/documents/DetailHeader';
 import DocumentSummary from '~components/documents/DocumentSummary';
+import LineItemsCard from '~components/documents/LineItemsCard';
 import MailFailureNotice from '~components/documents/MailFailureNotice';
 import RelatedDocument from '~components/documents/RelatedDocument';
 import {useDiscardAction} from '~components/documents/useDiscardAction';
 import {useSendFlow} from '~components/documents/useSendFlow';
+import SignatureCard from '~components/signatures/SignatureCard';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatLocalDate} from '~domain/documents/formatting';
 import {
@@ -20,7 +22,6 @@ import {useBusiness} from '~hooks/useBusiness';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOpenDocument} from '~hooks/useOpenDocument';
 import {useToday} from '~hooks/useTime';
-import ApprovalCard from './ApprovalCard';
 import QuoteActivity from './QuoteActivity';
 import RevisionNotice from './RevisionNotice';
 import {useInvoiceConversion} from './useInvoiceConversion';
@@ -117,13 +118,20 @@ const QuoteDetail = ({quote}) => {
           message={quote.declineReason || 'No reason given'}
         />
       )}
-      {quote.approvalSignatureUrl ? <ApprovalCard quote={quote} /> : null}
+      {quote.approvalSignatureUrl ? (
+        <SignatureCard
+          signerName={quote.approvedName}
+          signedAt={quote.approvedAt}
+          url={quote.approvalSignatureUrl}
+        />
+      ) : null}
       <QuoteActivity quote={quote} />
       <RelatedDocument
         label="Invoice"
         kind="invoice"
         documentId={quote.invoiceId}
       />
+      <LineItemsCard document={quote} />
       {sendFlow.sendSheet}
     </Screen>
   );

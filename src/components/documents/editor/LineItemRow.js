@@ -1,32 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 import {Icon, Pressable, Text} from '~components/common';
-import {isDiscount} from '~domain/documents/lineItems';
-import {formatMoney, formatQuantity} from '~domain/money/format';
-import {calculateLineTotal} from '~domain/money/totals';
-import {joinDetails} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
 import {createThemedStyles, SPACING} from '~theme';
+import {describeLineItem} from '../describeLineItem';
 import {ReorderHandle} from './Reorder';
-
-function describeLineItem(lineItem, {business, hasTax}) {
-  const {qty, unitPrice, taxable} = lineItem;
-  if (isDiscount(lineItem) && qty === 1) {
-    return joinDetails(
-      'Discount',
-      hasTax && (taxable ? 'Before tax' : 'After tax'),
-    );
-  }
-  return joinDetails(
-    `${formatQuantity(qty, business)} × ${formatMoney(unitPrice, business)}`,
-    hasTax && (taxable ? 'Taxable' : 'No tax'),
-  );
-}
 
 /** Each text has one line, because dragging needs rows of equal height. */
 const LineItemRow = ({lineItem, index, hasTax, onPress}) => {
   const styles = useStyles();
   const business = useBusiness();
+  const {detail, amount} = describeLineItem(lineItem, {business, hasTax});
 
   return (
     <View style={styles.row}>
@@ -38,11 +22,11 @@ const LineItemRow = ({lineItem, index, hasTax, onPress}) => {
             {lineItem.description}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {describeLineItem(lineItem, {business, hasTax})}
+            {detail}
           </Text>
         </View>
         <Text variant="bodyStrong" numberOfLines={1}>
-          {formatMoney(calculateLineTotal(lineItem), business)}
+          {amount}
         </Text>
         <Icon icon={ChevronRight} size={18} color="textSecondary" />
       </Pressable>
@@ -67,7 +51,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: SPACING.md,
     paddingRight: SPACING.sm,
   },
-  texts: {flex: 1},
+  texts: {flex: 1, marginRight: SPACING.sm},
 }));
 
 export default LineItemRow;

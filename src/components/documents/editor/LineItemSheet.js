@@ -7,8 +7,7 @@ import {
   Notice,
   useConfirm,
 } from '~components/common';
-import {useSchemaForm} from '~components/form';
-import {useFormSheet} from '~components/form/useFormSheet';
+import {useFormSheet, useSchemaForm} from '~components/form';
 import {removeLineItem, upsertLineItem} from '~domain/documents/lineItems';
 import {calculateDocumentTotals} from '~domain/documents/pricing';
 import {formatMoney} from '~domain/money/format';
