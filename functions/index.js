@@ -43,6 +43,7 @@ export const {
   archiveInvoice,
   deliverMailJob,
   handleHttpRequest,
+  notify,
   runOperation,
   runScheduledJobs,
 } = createFunctions({

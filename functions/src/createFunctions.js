@@ -11,6 +11,7 @@ import {onSchedule} from 'firebase-functions/scheduler';
 import {handleInvoiceUpdate} from './archive/handleInvoiceUpdate.js';
 import {createHttpApp} from './http/createHttpApp.js';
 import {deliverMailJob} from './mail/deliverMailJob.js';
+import {createNotificationTriggers} from './notifications/createNotificationTriggers.js';
 import {handleOperationRequest} from './operations/handleOperationRequest.js';
 import {runScheduledJobs} from './scheduled/runScheduledJobs.js';
 
@@ -44,6 +45,7 @@ export function createFunctions({createAdapters, secrets = []}) {
       {...options, document: 'invoices/{id}'},
       event => handleInvoiceUpdate(context, event),
     ),
+    notify: createNotificationTriggers(options, () => context),
     runScheduledJobs: onSchedule(
       {...options, schedule: '0 * * * *', timeoutSeconds: 540},
       () => runScheduledJobs(context),

@@ -3,6 +3,7 @@ import {
   limit,
   orderBy,
   query,
+  startAfter,
   Timestamp,
   where,
 } from 'firebase/firestore';
@@ -18,23 +19,34 @@ export function convertSnapshotToRecord(snapshot) {
   };
 }
 
+function convertFieldValue(field, value) {
+  return field === 'syncedAt' ? Timestamp.fromMillis(value) : value;
+}
+
 function buildFilter([field, operator, value]) {
-  return where(
-    field,
-    operator,
-    field === 'syncedAt' ? Timestamp.fromMillis(value) : value,
-  );
+  return where(field, operator, convertFieldValue(field, value));
+}
+
+function buildPageConstraints({field, tieBreakField, count, before}) {
+  const fields = tieBreakField ? [field, tieBreakField] : [field];
+  const getCursorValue = name => convertFieldValue(name, before[name]);
+  return [
+    ...fields.map(name => orderBy(name, 'desc')),
+    ...(before ? [startAfter(...fields.map(getCursorValue))] : []),
+    limit(count),
+  ];
 }
 
 /**
  * `filters` are `[field, operator, value]` triples. `newest` is
- * `{field, count}`, and keeps the `count` records with the highest `field`.
+ * `{field, tieBreakField, count, before}`, and keeps the `count` records with the
+ * highest `field`; with `before`, a record, only those that precede it.
  */
 export function buildQuery(db, {table, businessId, filters = [], newest}) {
   return query(
     collection(db, table),
     where('businessId', '==', businessId),
     ...filters.map(buildFilter),
-    ...(newest ? [orderBy(newest.field, 'desc'), limit(newest.count)] : []),
+    ...(newest ? buildPageConstraints(newest) : []),
   );
 }

@@ -2,6 +2,7 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  getDocsFromServer,
   runTransaction,
   serverTimestamp,
 } from 'firebase/firestore';
@@ -51,6 +52,13 @@ export function createRecordService({db}) {
           isCurrent: !snapshot.metadata.fromCache,
         });
       });
+    },
+
+    /** Reads a query once, from the server. */
+    async listRecords(recordQuery) {
+      const request = getDocsFromServer(buildQuery(db, recordQuery));
+      const {docs} = await rejectOnTimeout(request.catch(throwFirestoreError));
+      return docs.map(convertSnapshotToRecord);
     },
 
     /**

@@ -42,7 +42,7 @@ function assertNoIssue(issue) {
 export async function applyContentOp(
   {db, member},
   syncOp,
-  {schema, initialFields, findIssue, prepareUpdate},
+  {schema, initialFields, ownerField = 'ownerId', findIssue, prepareUpdate},
 ) {
   const {businessId} = member;
   const {createdAt, updatedAt} = syncOp.payload;
@@ -57,7 +57,7 @@ export async function applyContentOp(
         ...initialContent,
         ...initialFields,
         businessId,
-        ownerId: member.id,
+        [ownerField]: member.id,
         createdAt,
         updatedAt,
       });

@@ -1,4 +1,5 @@
 import {applyBusinessOp} from '../businesses/applyBusinessOp.js';
+import {applyMessageOp} from '../chat/applyMessageOp.js';
 import {applyClientOp} from '../clients/applyClientOp.js';
 import {applyInvoiceOp} from '../invoices/applyInvoiceOp.js';
 import {applyPaymentOp} from '../payments/applyPaymentOp.js';
@@ -15,6 +16,7 @@ export const SYNC_HANDLERS = {
   businesses: {access: 'owner', handler: applyBusinessOp},
   clients: {access: 'owner', handler: applyClientOp},
   invoices: {access: 'owner', handler: applyInvoiceOp},
+  messages: {access: 'member', handler: applyMessageOp},
   payments: {access: 'owner', handler: applyPaymentOp},
   photos: {access: 'member', handler: applyPhotoOp},
   quotes: {access: 'owner', handler: applyQuoteOp},

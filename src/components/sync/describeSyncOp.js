@@ -8,6 +8,7 @@ const RECORD_LABELS = {
   businesses: 'Business settings',
   clients: 'Client',
   invoices: 'Invoice',
+  messages: 'Message',
   payments: 'Payment',
   photos: 'Photo',
   quotes: 'Quote',
@@ -17,6 +18,7 @@ const RECORD_LABELS = {
 const TEXT_FIELDS = [
   'name',
   'title',
+  'body',
   'caption',
   'email',
   'phone',

@@ -18,10 +18,11 @@ import {TABLES} from './tables';
 
 const MAX_ATTEMPT_COUNT = 5;
 
-function isDirectWrite(state, {table, recordId}, member) {
+function isDirectWrite(state, syncOp, member) {
+  const {table, recordId} = syncOp;
   const {ownerField, isOwnerWritable} = TABLES[table];
   const record = selectUnsyncedRecords(state)[table]?.[recordId];
-  return record?.[ownerField] === member.id && isOwnerWritable(record);
+  return record?.[ownerField] === member.id && isOwnerWritable(record, syncOp);
 }
 
 /** Returns the leading ops of the queue that take the same route. */

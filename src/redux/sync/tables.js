@@ -16,7 +16,7 @@ const TABLE_DEFAULTS = {
   pulledBy: ['owner'],
   /** The field that holds the uid of the record's owner. */
   ownerField: 'ownerId',
-  /** Whether the rules let its owner write `record` without the server. */
+  /** Whether the owner of `record` writes `syncOp` without the server. */
   isOwnerWritable: () => false,
   /** Whether `syncOp` may merge with a neighbouring op for the same record. */
   isMergeable: isContentOp,
@@ -56,6 +56,13 @@ export const TABLES = {
     isOwnerWritable: invoice => invoice.status === 'draft',
   }),
   members: defineTable({pulledBy: ['owner', 'crew']}),
+  messages: defineTable({
+    // `startChat` pulls only the newest messages.
+    pulledBy: [],
+    ownerField: 'senderId',
+    // A repeated direct write would change `syncedAt`, which orders a channel.
+    isOwnerWritable: (_message, syncOp) => isCreateOp(syncOp) && !syncOp.isSent,
+  }),
   payments: defineTable({
     ownerField: 'recordedBy',
     getRelatedChange: getPaidInvoiceChange,
