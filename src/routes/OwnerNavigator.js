@@ -1,6 +1,7 @@
 import {usePurchaseRecovery} from '~hooks/usePurchaseSync';
 import ArchiveItemScreen from '~screens/archive/ArchiveItemScreen';
 import ClientScreen from '~screens/clients/ClientScreen';
+import CrewScreen from '~screens/crew/CrewScreen';
 import DocumentPreviewScreen from '~screens/documents/DocumentPreviewScreen';
 import InvoiceScreen from '~screens/invoices/InvoiceScreen';
 import QuoteScreen from '~screens/quotes/QuoteScreen';
@@ -29,6 +30,7 @@ const OwnerNavigator = () => {
       {SHARED_SCREENS}
       <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
       <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
+      <Stack.Screen name="Crew" component={CrewScreen} />
       <Stack.Screen
         name="DocumentSettings"
         component={DocumentSettingsScreen}

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Archive from 'lucide-react-native/icons/archive';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -12,6 +13,7 @@ import ClientsScreen from '~screens/clients/ClientsScreen';
 import HomeScreen from '~screens/home/HomeScreen';
 import InvoicesScreen from '~screens/invoices/InvoicesScreen';
 import QuotesScreen from '~screens/quotes/QuotesScreen';
+import ScheduleScreen from '~screens/schedule/ScheduleScreen';
 import SettingsScreen from '~screens/settings/SettingsScreen';
 import WorkOrdersScreen from '~screens/workOrders/WorkOrdersScreen';
 import MainTabBar from './MainTabBar';
@@ -23,6 +25,7 @@ const OwnerTabBar = props => {
   const tabs = [
     {name: 'Home', label: 'Home', icon: House},
     {name: 'Quotes', label: 'Quotes', icon: FileText},
+    {name: 'Schedule', label: 'Schedule', icon: CalendarDays},
   ];
   const drawerItems = [
     {
@@ -60,6 +63,7 @@ const OwnerTabs = () => (
     tabBar={renderTabBar}>
     <Tab.Screen name="Home" component={HomeScreen} />
     <Tab.Screen name="Quotes" component={QuotesScreen} />
+    <Tab.Screen name="Schedule" component={ScheduleScreen} />
     <Tab.Screen name="Invoices" component={InvoicesScreen} />
     <Tab.Screen name="WorkOrders" component={WorkOrdersScreen} />
     <Tab.Screen name="Clients" component={ClientsScreen} />

@@ -2,19 +2,26 @@ import {NavigationContainer} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useAdapters} from '~context/AdaptersContext';
 import {useSession} from '~context/SessionContext';
-import DeactivatedScreen from '~screens/session/DeactivatedScreen';
+import InviteGate from '~screens/crew/InviteGate';
 import LoadingAccountScreen from '~screens/session/LoadingAccountScreen';
 import StorageErrorScreen from '~screens/session/StorageErrorScreen';
+import DeactivatedNavigator from './DeactivatedNavigator';
 import MemberNavigator from './MemberNavigator';
 import SetupNavigator from './SetupNavigator';
 import SignInNavigator from './SignInNavigator';
 import {useNavigationTheme} from './useNavigationTheme';
 
+const NewUserFlow = () => (
+  <InviteGate>
+    <SetupNavigator />
+  </InviteGate>
+);
+
 const CONTENT_BY_STATUS = {
   active: MemberNavigator,
-  deactivated: DeactivatedScreen,
+  deactivated: DeactivatedNavigator,
   loadingMember: LoadingAccountScreen,
-  noBusiness: SetupNavigator,
+  noBusiness: NewUserFlow,
   signedOut: SignInNavigator,
   storageError: StorageErrorScreen,
 };

@@ -5,16 +5,23 @@ const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /**
  * The base of every control. A button ignores the second press of a double
- * tap, and any press while the promise returned by `onPress` is pending.
+ * tap, unless `isRepeatable`, and any press while the promise returned by
+ * `onPress` is pending.
  */
-const Pressable = ({role = 'button', onPress, style, ...props}) => {
+const Pressable = ({
+  role = 'button',
+  isRepeatable,
+  onPress,
+  style,
+  ...props
+}) => {
   const lastPressTimeRef = useRef(-Infinity);
   const isPendingRef = useRef(false);
 
   const handleButtonPress = event => {
     const elapsedMs = event?.timeStamp - lastPressTimeRef.current;
     const isDoubleTap = elapsedMs > 0 && elapsedMs < DOUBLE_TAP_INTERVAL_MS;
-    if (isDoubleTap || isPendingRef.current) {
+    if ((isDoubleTap && !isRepeatable) || isPendingRef.current) {
       return;
     }
     lastPressTimeRef.current = event?.timeStamp;

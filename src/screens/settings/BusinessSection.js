@@ -6,6 +6,7 @@ import Percent from 'lucide-react-native/icons/percent';
 import BusinessLogo from '~components/business/BusinessLogo';
 import {describeBilling} from '~components/business/describeBilling';
 import {ListRow, SectionCard} from '~components/common';
+import CrewSettingsRow from '~components/crew/CrewSettingsRow';
 import {describeSubscription} from '~components/subscription/describeSubscription';
 import {TEMPLATE_STYLES} from '~domain/templates/templateStyles';
 import {formatCount, joinDetails} from '~domain/text';
@@ -48,6 +49,7 @@ const BusinessSection = () => {
         }
         onPress={() => navigate('ReminderSettings')}
       />
+      <CrewSettingsRow />
       <ListRow
         icon={BadgeCheck}
         title="Subscription"

@@ -10,6 +10,9 @@ const ProfileStep = ({navigation, form}) => {
   const {user, signOut} = useSession();
   const confirm = useConfirm();
   const logoUpload = useLogoUpload(form);
+  // A former member returns to DeactivatedScreen, whose sign-out warns about
+  // their unsynced work.
+  const canGoBack = Boolean(navigation.getParent());
 
   const confirmSignOut = async () => {
     const isConfirmed = await confirm({
@@ -27,13 +30,16 @@ const ProfileStep = ({navigation, form}) => {
     <SetupStep
       stepIndex={0}
       subtitle={user.email}
+      onBack={canGoBack ? navigation.goBack : undefined}
       actions={
-        <IconButton
-          variant="header"
-          icon={LogOut}
-          label="Sign out"
-          onPress={confirmSignOut}
-        />
+        !canGoBack && (
+          <IconButton
+            variant="header"
+            icon={LogOut}
+            label="Sign out"
+            onPress={confirmSignOut}
+          />
+        )
       }
       heading="Tell us about your business"
       description="Clients see this on everything you send."
