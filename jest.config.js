@@ -2,7 +2,7 @@ const [moduleResolverPlugin] = require('./babel.config').plugins;
 
 // These dependencies of the server are published only as ES modules.
 const SERVER_ESM_PACKAGES =
-  'jose|fontkit|linebreak|brotli|dfa|unicode-properties|unicode-trie';
+  'jose|fontkit|linebreak|brotli|dfa|unicode-properties|unicode-trie|archiver|zip-stream|compress-commons|crc32-stream|is-stream';
 
 // These dependencies of the app are published as untransformed source.
 const APP_SOURCE_PACKAGES =

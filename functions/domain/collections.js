@@ -7,6 +7,10 @@ export function pickFields(object, keys) {
   );
 }
 
+export function indexById(records) {
+  return new Map(records.map(record => [record.id, record]));
+}
+
 export function sumBy(items, getValue) {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }

@@ -9,7 +9,7 @@ import {
   replaceFile,
   runWithTemporaryPath,
 } from './fileSystem';
-import {downloadInRanges, sendUploadRequest} from './fileTransfers';
+import {downloadToFile, sendUploadRequest} from './fileTransfers';
 
 function resolvePath(path) {
   return `${fs.DocumentDirectoryPath}/${path}`;
@@ -28,7 +28,7 @@ export const fileStore = {
 
   downloadFile({url, headers, path}) {
     return runWithTemporaryPath(async toFile => {
-      const response = await downloadInRanges({url, headers, toFile});
+      const response = await downloadToFile({url, headers, toFile});
       if (response.status === 200) {
         await replaceFile(toFile, resolvePath(path));
       }

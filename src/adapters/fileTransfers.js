@@ -1,14 +1,11 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {MINUTE_MS, SECOND_MS} from '~domain/dates/durations';
-import {MB} from '~domain/limits';
+import {downloadInRanges} from '~domain/downloadInRanges';
 import {AppError} from '~errors/AppError';
 import {runWithTemporaryPath} from './fileSystem';
 
 const DOWNLOAD_IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
-
-/** Cloud Functions limit a streamed response to 10 MB. */
-const RANGE_BYTES = 8 * MB;
 
 function createNetworkError(url, reason) {
   return new AppError(
@@ -38,46 +35,29 @@ function sendDownloadRequest({url, headers, toFile}) {
  * Resolves to `{status, body}`. With status 200, `toFile` is complete; with any
  * other, it can hold a part.
  */
-export async function downloadInRanges({url, headers, toFile}) {
-  function requestRange(start, rangePath) {
-    const range = `bytes=${start}-${start + RANGE_BYTES - 1}`;
-    return sendDownloadRequest({
+export function downloadToFile({url, headers, toFile}) {
+  async function requestRange(rangeHeader, rangePath) {
+    const {statusCode, bytesWritten, body} = await sendDownloadRequest({
       url,
-      headers: {...headers, Range: range},
+      headers: {...headers, Range: rangeHeader},
       toFile: rangePath,
     });
+    return {status: statusCode, byteLength: bytesWritten, body: body ?? ''};
   }
 
-  function appendRange(start) {
+  return downloadInRanges(({start, rangeHeader}) => {
+    if (start === 0) {
+      return requestRange(rangeHeader, toFile);
+    }
     return runWithTemporaryPath(async rangePath => {
-      const response = await requestRange(start, rangePath);
-      if (response.statusCode === 200) {
-        throw createNetworkError(url, `Range from byte ${start} was ignored`);
-      }
-      if (response.statusCode === 206) {
-        await fs.appendFile(
-          toFile,
-          await fs.readFile(rangePath, 'base64'),
-          'base64',
-        );
+      const response = await requestRange(rangeHeader, rangePath);
+      if (response.status === 206) {
+        const data = await fs.readFile(rangePath, 'base64');
+        await fs.appendFile(toFile, data, 'base64');
       }
       return response;
     });
-  }
-
-  let start = 0;
-  let response = await requestRange(start, toFile);
-  while (response.statusCode === 206 && response.bytesWritten === RANGE_BYTES) {
-    start += RANGE_BYTES;
-    response = await appendRange(start);
-  }
-  // 200 is the whole file at once; 416 follows a range that ended the file.
-  const isComplete = [206, start === 0 ? 200 : 416].includes(
-    response.statusCode,
-  );
-  return isComplete
-    ? {status: 200, body: ''}
-    : {status: response.statusCode, body: response.body ?? ''};
+  });
 }
 
 /** Uses XMLHttpRequest, because `fs.uploadFiles` has no timeout on Android. */

@@ -82,6 +82,10 @@ export function createMediaStore({config, backend, fileStore}) {
       return pendingLoads.get(url);
     },
 
+    evict(url) {
+      return fileStore.deletePath(getCachePath(url));
+    },
+
     clearCache() {
       return fileStore.deletePath(CACHE_DIRECTORY);
     },

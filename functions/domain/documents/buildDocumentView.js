@@ -14,6 +14,10 @@ const FIELD_BUILDERS = {quote: buildQuoteFields, invoice: buildInvoiceFields};
 
 const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'CL', 'CO', 'PH', 'PR'];
 
+export function getPaperSize({country}) {
+  return LETTER_COUNTRIES.includes(country) ? 'LETTER' : 'A4';
+}
+
 function createBadge(label, tone) {
   return {label, tone, colors: BADGE_COLORS[tone]};
 }
@@ -121,7 +125,7 @@ export function buildDocumentView({
     status: document.status,
     badge: STATUS_BADGES[document.status] ?? null,
     template: TEMPLATE_STYLES[business.template],
-    paperSize: LETTER_COUNTRIES.includes(business.country) ? 'LETTER' : 'A4',
+    paperSize: getPaperSize(business),
     publicUrl,
     business: {
       ...buildParty(business),

@@ -1,10 +1,8 @@
-import {randomBytes} from 'node:crypto';
 import {getLocalDate} from '../../domain/dates/calendar.js';
 import {DOCUMENT_KINDS} from '../../domain/documents/kinds.js';
 import {getTaxRatePct} from '../../domain/documents/pricing.js';
 import {createDocumentSnapshot} from '../../domain/documents/snapshot.js';
-
-const PUBLIC_TOKEN_BYTES = 16;
+import {createPublicToken} from '../pages/publicTokens.js';
 
 const NUMBERING = {
   quote: {counterField: 'nextQuoteNumber', getPrefix: () => 'Q-'},
@@ -50,7 +48,7 @@ export async function prepareFirstSend(
     documentChanges: {
       status: 'sent',
       number,
-      publicToken: randomBytes(PUBLIC_TOKEN_BYTES).toString('base64url'),
+      publicToken: createPublicToken(),
       issueDate: getLocalDate(sentAt, business.timeZone),
       sentAt,
       taxRatePct: getTaxRatePct(document, business),

@@ -8,6 +8,9 @@ const SCRIPT_DIRECTORY = fileURLToPath(new URL('assets', import.meta.url));
 const SIGNATURE_PAD_DIRECTORY = dirname(
   createRequire(import.meta.url).resolve('signature_pad'),
 );
+const RANGE_MODULE_PATH = fileURLToPath(
+  new URL('../../domain/downloadInRanges.js', import.meta.url),
+);
 const SCRIPT_CACHE_CONTROL = 'public, max-age=600';
 
 // The `maxAge` option does not replace the app's default `Cache-Control`.
@@ -28,6 +31,9 @@ export function createAssetRouter() {
   router.use(
     '/signature_pad',
     serveDirectory(SIGNATURE_PAD_DIRECTORY, SCRIPT_CACHE_CONTROL),
+  );
+  router.get('/domain/downloadInRanges.js', (request, response) =>
+    response.sendFile(RANGE_MODULE_PATH, {dotfiles: 'allow'}),
   );
   router.use(serveDirectory(SCRIPT_DIRECTORY, SCRIPT_CACHE_CONTROL));
   return router;

@@ -12,13 +12,18 @@ p { margin-top: 12px; }
 const MESSAGE_TEMPLATE =
   '<h1>{{title}}</h1>{{#paragraphs}}<p>{{.}}</p>{{/paragraphs}}';
 
-export function sendMessagePage(response, {status, title, paragraphs}) {
+/** `actionHtml` follows the paragraphs, and is not escaped. */
+export function sendMessagePage(
+  response,
+  {status, title, paragraphs, actionHtml = '', actionCss = ''},
+) {
   const {assetUrl, styleNonce} = response.locals;
   response.status(status).send(
     renderHtmlPage({
       title,
-      css: createFontFaceCss(assetUrl) + MESSAGE_CSS,
-      mainHtml: renderTemplate(MESSAGE_TEMPLATE, {title, paragraphs}),
+      css: createFontFaceCss(assetUrl) + MESSAGE_CSS + actionCss,
+      mainHtml:
+        renderTemplate(MESSAGE_TEMPLATE, {title, paragraphs}) + actionHtml,
       styleNonce,
     }),
   );

@@ -46,6 +46,7 @@ function getPaidInvoiceChange({recordId, payload}) {
 
 export const TABLES = {
   archiveItems: defineTable(),
+  archiveJobs: defineTable(),
   businesses: defineTable({
     pulledBy: ['owner', 'crew'],
     isOwnerWritable: () => true,
