@@ -1,5 +1,6 @@
 import {addDaysToDate, getEpochMs, getLocalDate} from '../dates/calendar.js';
 import {isInvoiceUnpaid} from '../invoices/status.js';
+import {MAX_REMINDER_OFFSET_DAYS} from '../limits.js';
 
 const REMINDER_TIME = '09:00';
 
@@ -20,4 +21,12 @@ export function getNextReminderAt(invoice, {now, timeZone}) {
     .map(date => getEpochMs(date, REMINDER_TIME, timeZone))
     .filter(reminderAt => reminderAt > now);
   return reminderTimes.length > 0 ? Math.min(...reminderTimes) : null;
+}
+
+/** Returns tomorrow's reminder instant, or null after the last possible offset. */
+export function getPostponedReminderAt(invoice, {now, timeZone}) {
+  const date = addDaysToDate(getLocalDate(now, timeZone), 1);
+  return date > addDaysToDate(invoice.dueDate, MAX_REMINDER_OFFSET_DAYS)
+    ? null
+    : getEpochMs(date, REMINDER_TIME, timeZone);
 }

@@ -1,0 +1,64 @@
+import {useConfirm} from '~components/common';
+import {getBalanceDue} from '~domain/invoices/status';
+import {formatMoney} from '~domain/money/format';
+import {findReminderBlocker} from '~domain/reminders/eligibility';
+import {getNextReminderAt} from '~domain/reminders/schedule';
+import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useBusiness} from '~hooks/useBusiness';
+import {useOfflineReason} from '~hooks/useIsOnline';
+import {useOperation} from '~hooks/useOperation';
+import {useIsUnsynced, useRecord} from '~hooks/useRecords';
+import {useNow} from '~hooks/useTime';
+import {showToast} from '~utils/toast';
+import {describeNextReminder} from './describeNextReminder';
+
+/**
+ * Returns the ActivityCard event of the next reminder, or of the reason for
+ * none, with "Remind now". Returns null if nothing is due.
+ */
+export function useReminderEvent(invoice) {
+  const business = useBusiness();
+  const client = useRecord('clients', invoice.clientId);
+  const confirm = useConfirm();
+  const now = useNow();
+  const offlineReason = useOfflineReason();
+  const sendReminder = useOperation('sendReminder', {afterReplay: true});
+  const {timeZone} = business;
+  // The stored `nextReminderAt` does not reflect a queued payment or due date.
+  const reminderAt = useIsUnsynced('invoices', invoice.id)
+    ? getNextReminderAt(invoice, {now, timeZone})
+    : invoice.nextReminderAt;
+  const blocker = findReminderBlocker({invoice, client, business}, now);
+
+  const {run, isPending} = useAsyncAction(async () => {
+    await sendReminder({invoiceId: invoice.id});
+    showToast('Reminder on its way');
+  });
+
+  async function confirmReminder() {
+    const balance = formatMoney(getBalanceDue(invoice), business);
+    const isConfirmed = await confirm({
+      title: 'Send a reminder now?',
+      message: `We’ll email ${client.email} about the ${balance} still to pay.`,
+      confirmLabel: 'Send reminder',
+    });
+    if (isConfirmed) {
+      await run();
+    }
+  }
+
+  if (blocker === 'nothing-due') {
+    return null;
+  }
+  return {
+    key: 'next-reminder',
+    tone: 'grey',
+    ...describeNextReminder(invoice, {blocker, reminderAt, timeZone}),
+    action: !blocker && {
+      label: 'Remind now',
+      isPending,
+      disabledReason: offlineReason,
+      onPress: confirmReminder,
+    },
+  };
+}
