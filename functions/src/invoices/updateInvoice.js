@@ -38,7 +38,8 @@ export function updateInvoice(
   }
   updateRecord(transaction, db.doc(`invoices/${invoice.id}`), fields);
 
-  if (isPaidOrVoid(updatedInvoice)) {
+  // An undelivered reminder states the previous balance.
+  if (fields.status === 'void' || fields.amountPaid !== invoice.amountPaid) {
     cancelUndeliveredMail(context, transaction, {
       table: 'invoices',
       record: invoice,

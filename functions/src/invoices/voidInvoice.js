@@ -1,5 +1,6 @@
 import {isPaymentActive} from '../../domain/invoices/payments.js';
 import {updateRecord} from '../firestore/records.js';
+import {expireStaleCheckouts} from '../onlinePayments/expireStaleCheckouts.js';
 import {OperationError} from '../operations/OperationError.js';
 import {assertNotVoid} from './assertNotVoid.js';
 import {createDuplicateDraft} from './createDuplicateDraft.js';
@@ -36,12 +37,7 @@ async function listOriginRefs({db}, transaction, invoice) {
     .map(snapshot => snapshot.ref);
 }
 
-/**
- * With `duplicateId`, a new draft takes over the invoice's payments, quote and
- * work order. An invoice has one duplicate at most: a repeated call returns the
- * first call's `{duplicateId}`.
- */
-export function voidInvoice(context, {invoiceId, duplicateId = null}) {
+function commitVoid(context, {invoiceId, duplicateId = null}) {
   const {db, clock} = context;
   return db.runTransaction(async transaction => {
     const {invoice, payments} = await getInvoiceWithPayments(
@@ -71,4 +67,15 @@ export function voidInvoice(context, {invoiceId, duplicateId = null}) {
     });
     return {duplicateId};
   });
+}
+
+/**
+ * With `duplicateId`, a new draft takes over the invoice's payments, quote and
+ * work order. An invoice has one duplicate at most: a repeated call returns the
+ * first call's `{duplicateId}`.
+ */
+export async function voidInvoice(context, input) {
+  const result = await commitVoid(context, input);
+  await expireStaleCheckouts(context, 'invoiceId', input.invoiceId);
+  return result;
 }

@@ -80,6 +80,9 @@ function recordAttempt({db, clock}, jobRef, job) {
     if (record) {
       updateRecord(transaction, recordRef, {
         emails: upsertEmailEntry(record.emails, job),
+        // A delayed reminder counts against the day of its delivery.
+        ...(job.kind === 'reminder' &&
+          status === 'sent' && {lastReminderAt: clock.now()}),
       });
     }
   });

@@ -43,9 +43,12 @@ export async function enqueueMail(
   }
 
   const queuedAt = clock.now();
-  const today = getLocalDate(queuedAt, business.timeZone);
-  const quota = incrementQuota(quotaSnapshot.data(), today);
-  transaction.set(quotaRef, {...quota, businessId: business.id});
+  // The limit must not prevent the recording of a card payment.
+  if (kind !== 'receipt') {
+    const today = getLocalDate(queuedAt, business.timeZone);
+    const quota = incrementQuota(quotaSnapshot.data(), today);
+    transaction.set(quotaRef, {...quota, businessId: business.id});
+  }
 
   const {to, subject, text, html, fromName = null, replyTo = null} = message;
   const job = {

@@ -2,6 +2,7 @@ import {manualPaymentSchema} from '../../domain/schemas/payment.js';
 import {isCreateOp} from '../../domain/sync/syncOps.js';
 import {requireRecord} from '../firestore/records.js';
 import {getInvoiceWithPayments} from '../invoices/getInvoiceWithPayments.js';
+import {expireStaleCheckouts} from '../onlinePayments/expireStaleCheckouts.js';
 import {OperationError} from '../operations/OperationError.js';
 import {parseInput} from '../operations/parseInput.js';
 import {recordPayment} from './recordPayment.js';
@@ -19,22 +20,32 @@ export async function applyPaymentOp(context, syncOp) {
   const content = parseInput(manualPaymentSchema, syncOp.payload);
   const paymentRef = db.doc(`payments/${paymentId}`);
 
-  const invoiceId = await db.runTransaction(async transaction => {
-    const snapshot = await transaction.get(paymentRef);
-    if (snapshot.exists) {
-      return requireRecord(snapshot, member.businessId).invoiceId;
-    }
-    const {invoice, payments} = await getInvoiceWithPayments(
-      context,
-      transaction,
-      content.invoiceId,
-    );
-    recordPayment(context, transaction, {
-      invoice,
-      payments,
-      payment: {...content, id: paymentId, recordedBy: member.id},
-    });
-    return invoice.id;
-  });
+  const {invoiceId, hasOpenCheckout} = await db.runTransaction(
+    async transaction => {
+      const snapshot = await transaction.get(paymentRef);
+      if (snapshot.exists) {
+        return {
+          invoiceId: requireRecord(snapshot, member.businessId).invoiceId,
+        };
+      }
+      const {invoice, payments} = await getInvoiceWithPayments(
+        context,
+        transaction,
+        content.invoiceId,
+      );
+      recordPayment(context, transaction, {
+        invoice,
+        payments,
+        payment: {...content, id: paymentId, recordedBy: member.id},
+      });
+      return {
+        invoiceId: invoice.id,
+        hasOpenCheckout: invoice.checkout?.status === 'open',
+      };
+    },
+  );
+  if (hasOpenCheckout) {
+    await expireStaleCheckouts(context, 'invoiceId', invoiceId);
+  }
   return [paymentRef, db.doc(`invoices/${invoiceId}`)];
 }

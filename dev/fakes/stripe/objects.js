@@ -1,0 +1,39 @@
+import {randomBytes} from 'node:crypto';
+
+export function createObjectId(prefix) {
+  return `${prefix}_${randomBytes(12).toString('hex')}`;
+}
+
+export function getEpochSeconds(epochMs) {
+  return Math.floor(epochMs / 1000);
+}
+
+/** The fake answers with `status` and a Stripe error body. */
+export function createApiError(status, code, message) {
+  return Object.assign(new Error(message), {status, code});
+}
+
+export function getSessionStatus(session, clock) {
+  const hasExpired = getEpochSeconds(clock.now()) >= session.expires_at;
+  return session.status === 'open' && hasExpired ? 'expired' : session.status;
+}
+
+export function assertSessionOpen(session, clock) {
+  const status = getSessionStatus(session, clock);
+  if (status !== 'open') {
+    throw createApiError(
+      400,
+      'invalid_state',
+      `This Checkout Session is ${status}.`,
+    );
+  }
+}
+
+export function getRefundedAmount({refunds}, paymentIntentId) {
+  return refunds
+    .filter(
+      refund =>
+        refund.payment_intent === paymentIntentId && refund.status !== 'failed',
+    )
+    .reduce((sum, {amount}) => sum + amount, 0);
+}
