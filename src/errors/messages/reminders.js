@@ -1,0 +1,5 @@
+export const REMINDER_ERROR_MESSAGES = {
+  'nothing-due': 'There’s nothing left to pay on this invoice.',
+  'payment-processing': 'The client’s card payment is already processing.',
+  'reminder-limit': 'This client has already had a reminder today.',
+};

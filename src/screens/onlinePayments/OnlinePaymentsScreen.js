@@ -1,0 +1,29 @@
+import {Screen, ScreenHeader} from '~components/common';
+import ClientFeeCard from '~components/onlinePayments/ClientFeeCard';
+import DisconnectButton from '~components/onlinePayments/DisconnectButton';
+import ProcessorCard from '~components/onlinePayments/ProcessorCard';
+import {useBusiness} from '~hooks/useBusiness';
+import {useForegroundRefresh} from '~hooks/useForegroundRefresh';
+import {useOperation} from '~hooks/useOperation';
+
+const OnlinePaymentsScreen = ({navigation}) => {
+  const isConnected = Boolean(useBusiness().processorAccountId);
+  // Onboarding runs in the browser, and ends with a return to this screen.
+  useForegroundRefresh(useOperation('refreshProcessorStatus'), isConnected);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Online payments"
+          onBack={() => navigation.goBack()}
+        />
+      }>
+      <ProcessorCard />
+      <ClientFeeCard />
+      {isConnected && <DisconnectButton />}
+    </Screen>
+  );
+};
+
+export default OnlinePaymentsScreen;
