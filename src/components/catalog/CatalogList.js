@@ -1,0 +1,36 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useState} from 'react';
+import {EmptyListPrompt, List, SearchInput} from '~components/common';
+import {useCatalogSearch} from '~hooks/useCatalog';
+
+/** A `List` of the price book under a search box. */
+const CatalogList = ({emptyPrompt, ...listProps}) => {
+  const [query, setQuery] = useState('');
+
+  return (
+    <List
+      toolbar={
+        <SearchInput
+          placeholder="Search price book"
+          value={query}
+          onChangeText={setQuery}
+        />
+      }
+      data={useCatalogSearch(query)}
+      ListEmptyComponent={
+        query === '' ? (
+          emptyPrompt
+        ) : (
+          <EmptyListPrompt
+            icon={SearchX}
+            title="No matching items"
+            message="Check the spelling or try fewer words."
+          />
+        )
+      }
+      {...listProps}
+    />
+  );
+};
+
+export default CatalogList;
