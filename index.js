@@ -8,6 +8,7 @@ import {createDeviceAdapters} from '~adapters/createDeviceAdapters';
 import {createBackend} from '~services/backend';
 import {createFirebase} from '~services/firebase';
 import {createMediaStore} from '~services/mediaStore';
+import {createPush} from '~services/push';
 import {name as appName} from './app.json';
 import App from './src/App';
 
@@ -26,6 +27,7 @@ const adapters = {
   backend,
   billing: createBilling(config),
   mediaStore: createMediaStore({config, backend, fileStore}),
+  push: createPush({backend}),
 };
 
 const Root = () => <App adapters={adapters} />;

@@ -1,6 +1,7 @@
 import {createEmulatorBackend} from './createEmulatorBackend';
 import {createFakeBilling} from './fakes/billing';
 import {createFakeMediaStore} from './fakes/mediaStore';
+import {createFakePush} from './fakes/push';
 
 /** Returns the adapters that connect the app to the local services. */
 export function createDevAdapters({addresses, authPersistence, fileStore}) {
@@ -15,5 +16,6 @@ export function createDevAdapters({addresses, authPersistence, fileStore}) {
     backend,
     billing: createFakeBilling(),
     mediaStore: createFakeMediaStore({config, backend, fileStore}),
+    push: createFakePush({backend}),
   };
 }

@@ -3,6 +3,7 @@ import {parseConfig} from '~adapters/config';
 import {createBackend} from '~services/backend';
 import {createFirebase} from '~services/firebase';
 import {createMediaStore} from '~services/mediaStore';
+import {createPush} from '~services/push';
 import {createBrowserAdapters} from './adapters';
 import {billing} from './adapters/billing';
 import {mountApp} from './mountApp';
@@ -19,5 +20,6 @@ const backend = createBackend(
   }),
 );
 const mediaStore = createMediaStore({...adapters, config, backend});
+const push = createPush({backend});
 
-mountApp({...adapters, config, backend, billing, mediaStore});
+mountApp({...adapters, config, backend, billing, mediaStore, push});

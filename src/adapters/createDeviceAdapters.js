@@ -8,6 +8,7 @@ import {device} from './device';
 import {documentPicker} from './documentPicker';
 import {fileStore} from './fileStore';
 import {imagePicker} from './imagePicker';
+import {createNotifier} from './notifier';
 import {sharing} from './sharing';
 
 /** Returns the adapters that release and debug builds have in common. */
@@ -21,6 +22,7 @@ export function createDeviceAdapters({serverUrl}) {
     imagePicker,
     documentPicker,
     fileStore,
+    notifier: createNotifier(),
     sharing,
     device,
     components: {DatePicker, HtmlView, PdfView, SignaturePad},

@@ -8,6 +8,7 @@ import {device} from './device';
 import {documentPicker} from './documentPicker';
 import {createFileStore} from './fileStore';
 import {imagePicker} from './imagePicker';
+import {createNotifier} from './notifier';
 import {sharing} from './sharing';
 
 /** Returns the adapters that are the same in production and development. */
@@ -21,6 +22,7 @@ export function createBrowserAdapters() {
     device,
     documentPicker,
     imagePicker,
+    notifier: createNotifier(),
     sharing,
     components: {DatePicker, HtmlView, PdfView, SignaturePad},
   };

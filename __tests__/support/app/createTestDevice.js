@@ -4,8 +4,10 @@ import {createEmulatorBackend} from '~dev/createEmulatorBackend';
 import {createFakeBilling} from '~dev/fakes/billing';
 import {createFakeClock} from '~dev/fakes/clock';
 import {createFakeMediaStore} from '~dev/fakes/mediaStore';
+import {createFakePush} from '~dev/fakes/push';
 import {createTestFileStore} from './createTestFileStore';
 import {createTestNetwork} from './createTestNetwork';
+import {createTestNotifier} from './createTestNotifier';
 import {createTestStorage} from './createTestStorage';
 import {TEST_COMPONENTS} from './testComponents';
 import {registerTestCleanup} from './testCleanup';
@@ -41,6 +43,7 @@ export async function createTestDevice() {
     billing: createFakeBilling(),
     clock: createFakeClock(),
     fileStore: createTestFileStore(),
+    notifier: createTestNotifier(),
     documentPicker: createAsyncMocks('pickTextFile'),
     imagePicker: createAsyncMocks('pickImages'),
     sharing: createAsyncMocks(
@@ -87,6 +90,7 @@ export function createTestAdapters({
       backend,
       fileStore: testDoubles.fileStore,
     }),
+    push: createFakePush({backend}),
   };
 }
 

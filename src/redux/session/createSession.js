@@ -27,7 +27,8 @@ function getSessionStatus({user, member}) {
  * `storageError` or a result of `getSessionStatus`.
  */
 export function createSession(adapters, onStateChange) {
-  const {backend, connectivity, fileStore, mediaStore, storage} = adapters;
+  const {backend, connectivity, fileStore, mediaStore, notifier, storage} =
+    adapters;
   let state = {status: 'starting'};
   let lastTransition = Promise.resolve();
   let stopWatchingIdentity;
@@ -64,6 +65,7 @@ export function createSession(adapters, onStateChange) {
       );
       if (removedKeyCount > 0) {
         await mediaStore.clearCache();
+        await notifier.clearNotifications();
       }
     }
     const account = activeMember && (await openAccount(adapters, activeMember));
@@ -91,6 +93,7 @@ export function createSession(adapters, onStateChange) {
         await removeUserData(storage, uid);
         await fileStore.deletePath(getUploadDirectory(uid));
         await mediaStore.clearCache();
+        await notifier.clearNotifications();
         await backend.signOut();
       });
     },
