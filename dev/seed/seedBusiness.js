@@ -6,6 +6,7 @@ import {
 import {MINUTE_MS} from '../../functions/domain/dates/durations.js';
 import {runScheduledJobs} from '../../functions/src/scheduled/runScheduledJobs.js';
 import {BUSINESS, BUSINESS_STEPS} from './business.js';
+import {CATALOG_STEPS} from './catalog.js';
 import {CLIENT_STEPS} from './clients.js';
 import {CREW_STEPS} from './crew.js';
 import {INVOICE_STEPS} from './invoices.js';
@@ -19,6 +20,7 @@ const SEED_STEPS = [
   ...BUSINESS_STEPS,
   ...CREW_STEPS,
   ...CLIENT_STEPS,
+  ...CATALOG_STEPS,
   ...QUOTE_STEPS,
   ...INVOICE_STEPS,
 ];

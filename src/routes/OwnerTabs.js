@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Archive from 'lucide-react-native/icons/archive';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
@@ -9,6 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import {useReceivables} from '~hooks/useReceivables';
 import {useUninvoicedWorkOrderCount} from '~hooks/useWorkOrders';
 import ArchiveScreen from '~screens/archive/ArchiveScreen';
+import CatalogScreen from '~screens/catalog/CatalogScreen';
 import ClientsScreen from '~screens/clients/ClientsScreen';
 import HomeScreen from '~screens/home/HomeScreen';
 import InvoicesScreen from '~screens/invoices/InvoicesScreen';
@@ -47,6 +49,7 @@ const OwnerTabBar = props => {
       },
     },
     {name: 'Clients', label: 'Clients', icon: Users},
+    {name: 'Catalog', label: 'Price book', icon: BookOpen},
     {name: 'Archive', label: 'Archive', icon: Archive},
     {name: 'Settings', label: 'Settings', icon: Settings},
   ];
@@ -67,6 +70,7 @@ const OwnerTabs = () => (
     <Tab.Screen name="Invoices" component={InvoicesScreen} />
     <Tab.Screen name="WorkOrders" component={WorkOrdersScreen} />
     <Tab.Screen name="Clients" component={ClientsScreen} />
+    <Tab.Screen name="Catalog" component={CatalogScreen} />
     <Tab.Screen name="Archive" component={ArchiveScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>

@@ -1,4 +1,5 @@
 import {applyBusinessOp} from '../businesses/applyBusinessOp.js';
+import {applyCatalogItemOp} from '../catalog/applyCatalogItemOp.js';
 import {applyMessageOp} from '../chat/applyMessageOp.js';
 import {applyClientOp} from '../clients/applyClientOp.js';
 import {applyInvoiceOp} from '../invoices/applyInvoiceOp.js';
@@ -14,6 +15,7 @@ import {applyWorkOrderOp} from '../workOrders/applyWorkOrderOp.js';
  */
 export const SYNC_HANDLERS = {
   businesses: {access: 'owner', handler: applyBusinessOp},
+  catalogItems: {access: 'owner', handler: applyCatalogItemOp},
   clients: {access: 'owner', handler: applyClientOp},
   invoices: {access: 'owner', handler: applyInvoiceOp},
   messages: {access: 'member', handler: applyMessageOp},

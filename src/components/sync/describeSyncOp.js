@@ -6,6 +6,7 @@ import {joinDetails} from '~domain/text';
 
 const RECORD_LABELS = {
   businesses: 'Business settings',
+  catalogItems: 'Price book item',
   clients: 'Client',
   invoices: 'Invoice',
   messages: 'Message',
@@ -18,6 +19,7 @@ const RECORD_LABELS = {
 const TEXT_FIELDS = [
   'name',
   'title',
+  'description',
   'body',
   'caption',
   'email',
@@ -46,16 +48,17 @@ function describeAction(syncOp) {
 /** Returns a title, and the lines of what the user typed. `record` may be null. */
 export function describeSyncOp(syncOp, record, business) {
   const content = syncOp.payload.pendingRevision ?? syncOp.payload;
-  const {lineItems = [], amount, dueDate, validUntil} = content;
+  const {lineItems = [], amount, unitPrice, dueDate, validUntil} = content;
 
   return {
     title: joinDetails(
       `${RECORD_LABELS[syncOp.table]} ${describeAction(syncOp)}`,
-      record?.number ?? record?.name ?? record?.title,
+      record?.number ?? record?.name ?? record?.title ?? record?.description,
     ),
     lines: [
       ...lineItems.map(lineItem => describeLineItem(lineItem, business)),
       amount && formatMoney(amount, business),
+      unitPrice && formatMoney(unitPrice, business),
       dueDate && `Due ${formatDate(dueDate, business)}`,
       validUntil && `Valid until ${formatDate(validUntil, business)}`,
       ...TEXT_FIELDS.map(field => content[field]),

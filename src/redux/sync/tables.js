@@ -51,6 +51,7 @@ export const TABLES = {
     pulledBy: ['owner', 'crew'],
     isOwnerWritable: () => true,
   }),
+  catalogItems: defineTable({isOwnerWritable: () => true}),
   clients: defineTable({isOwnerWritable: () => true}),
   invites: defineTable(),
   invoices: defineTable({
