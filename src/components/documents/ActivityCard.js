@@ -5,10 +5,12 @@ import {useToday} from '~hooks/useTime';
 import {createThemedStyles, SPACING} from '~theme';
 import {formatEventDate} from './describeDocument';
 
+const getSortTime = event => event.time ?? Number.MAX_SAFE_INTEGER;
+
 /**
  * A timeline of `events`, oldest first. An event is `{key, time, icon, tone,
  * title, detail, action}`, where `action` holds Button props. Falsy entries are
- * skipped.
+ * skipped, and an event without `time` is last.
  */
 const ActivityCard = ({events, action}) => {
   const styles = useStyles();
@@ -16,7 +18,7 @@ const ActivityCard = ({events, action}) => {
   const today = useToday();
   const sortedEvents = events
     .filter(Boolean)
-    .sort((first, second) => first.time - second.time);
+    .sort((first, second) => getSortTime(first) - getSortTime(second));
 
   return (
     <SectionCard title="Activity" action={action}>
@@ -36,7 +38,7 @@ const ActivityCard = ({events, action}) => {
                   variant="caption"
                   color="textSecondary"
                   style={styles.date}>
-                  {formatEventDate(event.time, {business, today})}
+                  {event.time && formatEventDate(event.time, {business, today})}
                 </Text>
               </Row>
               <Text variant="caption" color="textSecondary">

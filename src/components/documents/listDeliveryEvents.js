@@ -57,8 +57,8 @@ export function listDeliveryEvents({sentAt, viewedAt, emails = []}) {
         time: sentAt,
         icon: Link,
         tone: 'blue',
-        title: 'Link created',
-        detail: 'Issued without an email',
+        title: 'Issued',
+        detail: 'The client’s link is ready',
       },
     ...emails.map(buildEmailEvent),
     viewedAt && {

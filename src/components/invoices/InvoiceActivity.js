@@ -1,22 +1,18 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import ActivityCard from '~components/documents/ActivityCard';
 import {listDeliveryEvents} from '~components/documents/listDeliveryEvents';
+import {listRefundEvents} from '~components/onlinePayments/listRefundEvents';
 import {useReversalAction} from '~components/payments/useReversalAction';
-import {countDaysBetween, getLocalDate} from '~domain/dates/calendar';
+import {useReminderEvent} from '~components/reminders/useReminderEvent';
 import {isPaymentActive} from '~domain/invoices/payments';
 import {formatMoney} from '~domain/money/format';
-import {formatReminderOffset} from '~domain/reminders/format';
-import {getNextReminderAt} from '~domain/reminders/schedule';
 import {PAYMENT_METHOD_LABELS} from '~domain/schemas/payment';
 import {getFirstName, joinDetails} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
 import {useInvoicePayments} from '~hooks/useInvoicePayments';
-import {useIsUnsynced, useRecord, useRecords} from '~hooks/useRecords';
-import {useNow} from '~hooks/useTime';
+import {useRecords} from '~hooks/useRecords';
 
 function listPaymentEvents(payment, {business, members, action}) {
   const amount = formatMoney(payment.amount, business);
@@ -43,43 +39,16 @@ function listPaymentEvents(payment, {business, members, action}) {
       title: 'Payment reversed',
       detail: `${amount} no longer counts`,
     },
+    ...listRefundEvents(payment, business),
   ];
-}
-
-function buildReminderEvent(reminderAt, {invoice, client, timeZone}) {
-  const event = {key: 'next-reminder', time: reminderAt, tone: 'grey'};
-  if (!client?.email) {
-    return {
-      ...event,
-      icon: BellOff,
-      title: 'Reminder will be skipped',
-      detail: 'This client has no email',
-    };
-  }
-  const offsetDays = countDaysBetween(
-    invoice.dueDate,
-    getLocalDate(reminderAt, timeZone),
-  );
-  return {
-    ...event,
-    icon: Bell,
-    title: 'Reminder queued',
-    detail: formatReminderOffset(offsetDays),
-  };
 }
 
 const InvoiceActivity = ({invoice, action}) => {
   const business = useBusiness();
-  const now = useNow();
-  const client = useRecord('clients', invoice.clientId);
   const members = useRecords('members');
   const payments = useInvoicePayments(invoice);
   const getReversalAction = useReversalAction();
-  const {timeZone} = business;
-  // The stored `nextReminderAt` does not reflect a queued payment or due date.
-  const reminderAt = useIsUnsynced('invoices', invoice.id)
-    ? getNextReminderAt(invoice, {now, timeZone})
-    : invoice.nextReminderAt;
+  const reminderEvent = useReminderEvent(invoice);
 
   return (
     <ActivityCard
@@ -93,8 +62,7 @@ const InvoiceActivity = ({invoice, action}) => {
             action: getReversalAction(payment),
           }),
         ),
-        reminderAt &&
-          buildReminderEvent(reminderAt, {invoice, client, timeZone}),
+        reminderEvent,
         invoice.voidedAt && {
           key: 'voided',
           time: invoice.voidedAt,

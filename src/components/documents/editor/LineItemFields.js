@@ -15,6 +15,7 @@ const LineItemFields = ({
   isDiscount,
   hasQuantity,
   hasTax,
+  suggestions,
   onSubmit,
 }) => {
   const {currency, locale} = useBusiness();
@@ -30,6 +31,7 @@ const LineItemFields = ({
         autoFocus={isNew && !isDiscount}
         style={styles.description}
       />
+      {suggestions}
       <Columns>
         {hasQuantity && (
           <NumberField

@@ -1,7 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
+import AddFromCatalogButton from '~components/catalog/AddFromCatalogButton';
+import CatalogPickerSheet from '~components/catalog/CatalogPickerSheet';
 import {Button, FieldFrame, List, Row, Stack, Text} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {isDiscount, moveLineItem} from '~domain/documents/lineItems';
@@ -29,6 +31,7 @@ const LineItemList = ({
   const business = useBusiness();
   const requireSubscription = useSubscriptionGuard();
   const [sheetProps, setSheetProps] = useState(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {lineItems} = draft.document;
   const hasTax = getTaxRatePct(draft.document, business) > 0;
 
@@ -39,6 +42,21 @@ const LineItemList = ({
         lineItems: moveLineItem(lineItems, fromIndex, toIndex),
       }),
     );
+
+  // Stable, so that a keystroke in the notes renders no line.
+  const renderItem = useCallback(
+    ({item: lineItem, index}) => (
+      <LineItemRow
+        lineItem={lineItem}
+        index={index}
+        hasTax={hasTax}
+        onPress={() =>
+          setSheetProps({lineItem, isDiscount: isDiscount(lineItem)})
+        }
+      />
+    ),
+    [hasTax],
+  );
 
   const header = (
     <Stack>
@@ -77,6 +95,9 @@ const LineItemList = ({
               onPress={() => openSheet({isDiscount: false})}
             />
           </Row>
+          <AddFromCatalogButton
+            onPress={() => requireSubscription(() => setIsPickerOpen(true))}
+          />
         </View>
       </FieldFrame>
       {fieldsBelow}
@@ -89,22 +110,19 @@ const LineItemList = ({
         <List
           ref={ref}
           data={lineItems}
-          renderItem={({item: lineItem, index}) => (
-            <LineItemRow
-              lineItem={lineItem}
-              index={index}
-              hasTax={hasTax}
-              onPress={() =>
-                openSheet({lineItem, isDiscount: isDiscount(lineItem)})
-              }
-            />
-          )}
+          renderItem={renderItem}
           CellRendererComponent={ReorderCell}
           ItemSeparatorComponent={null}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
         />
       </ReorderProvider>
+      {isPickerOpen && (
+        <CatalogPickerSheet
+          draft={draft}
+          onClosed={() => setIsPickerOpen(false)}
+        />
+      )}
       {sheetProps && (
         <LineItemSheet
           {...sheetProps}

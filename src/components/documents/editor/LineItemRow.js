@@ -16,7 +16,10 @@ const LineItemRow = ({lineItem, index, hasTax, onPress}) => {
     <View style={styles.row}>
       <View style={styles.divider} />
       <ReorderHandle index={index} />
-      <Pressable style={styles.content} onPress={onPress}>
+      <Pressable
+        disabled={!business.subscriptionActive}
+        style={styles.content}
+        onPress={onPress}>
         <View style={styles.texts}>
           <Text variant="bodyMedium" numberOfLines={1}>
             {lineItem.description}

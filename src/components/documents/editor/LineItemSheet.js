@@ -1,5 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
+import CatalogSuggestions from '~components/catalog/CatalogSuggestions';
+import SaveToCatalogButton from '~components/catalog/SaveToCatalogButton';
 import {
   BottomSheet,
   Button,
@@ -139,8 +141,10 @@ const LineItemSheet = ({
         isDiscount={isDiscount}
         hasQuantity={!isDiscount || initialValues.qty !== 1}
         hasTax={hasTax}
+        suggestions={!isDiscount && <CatalogSuggestions form={form} />}
         onSubmit={finishEditing}
       />
+      {!isDiscount && <SaveToCatalogButton form={form} />}
       {lineItem && (
         <LinePositionRow
           lineItems={lineItems}

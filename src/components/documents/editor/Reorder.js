@@ -1,6 +1,13 @@
 // Drag to reorder for a FlashList whose rows have equal heights.
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import {createContext, useContext, useState} from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {Icon} from '~components/common';
@@ -11,11 +18,17 @@ const ReorderContext = createContext(null);
 /** Calls `onMove(fromIndex, toIndex)` when a row is dropped at another index. */
 export const ReorderProvider = ({rowCount, onMove, children}) => {
   const [drag, setDrag] = useState(null);
-  return (
-    <ReorderContext value={{drag, setDrag, rowCount, onMove}}>
-      {children}
-    </ReorderContext>
+  // A new `onMove` must not render every row.
+  const onMoveRef = useRef(onMove);
+  useLayoutEffect(() => {
+    onMoveRef.current = onMove;
+  });
+  const value = useMemo(
+    () => ({drag, setDrag, rowCount, onMoveRef}),
+    [drag, rowCount],
   );
+
+  return <ReorderContext value={value}>{children}</ReorderContext>;
 };
 
 function getRowOffset(index, {fromIndex, toIndex, offsetY, rowHeight}) {
@@ -49,7 +62,7 @@ export const ReorderCell = ({index, style, ...props}) => {
 /** Fills its row's height. Screen readers need another way to move the row. */
 export const ReorderHandle = ({index}) => {
   const styles = useStyles();
-  const {setDrag, rowCount, onMove} = useContext(ReorderContext);
+  const {setDrag, rowCount, onMoveRef} = useContext(ReorderContext);
   const [rowHeight, setRowHeight] = useState(SIZES.button);
 
   const getDrag = ({translationY}) => {
@@ -70,7 +83,7 @@ export const ReorderHandle = ({index}) => {
       const {toIndex} = getDrag(event);
       setDrag(null);
       if (!event.canceled && toIndex !== index) {
-        onMove(index, toIndex);
+        onMoveRef.current(index, toIndex);
       }
     },
   });
