@@ -1,26 +1,18 @@
 import {startProcess} from './startProcess.js';
 
-export function startBrowserBundler(session) {
+function startBundler(session, name, scriptPath) {
   return startProcess(session, {
-    name: 'web',
+    name,
     command: process.execPath,
-    args: ['dev/scripts/serveWeb.js'],
+    args: [scriptPath],
     readyText: 'Listening on port',
   });
 }
 
+export function startBrowserBundler(session) {
+  return startBundler(session, 'web', 'dev/scripts/serveWeb.js');
+}
+
 export function startPhoneBundler(session) {
-  const {host, ports} = session.addresses;
-  return startProcess(session, {
-    name: 'metro',
-    command: 'react-native',
-    args: [
-      'start',
-      '--no-interactive',
-      `--host=${host}`,
-      `--port=${ports.metro}`,
-    ],
-    // The last line of Metro's banner.
-    readyText: 'Fast - Scalable - Integrated',
-  });
+  return startBundler(session, 'metro', 'dev/scripts/servePhones.js');
 }

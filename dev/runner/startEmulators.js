@@ -1,4 +1,4 @@
-import {mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
+import {mkdir, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import {PROJECT_ID} from '../addresses.js';
@@ -61,6 +61,19 @@ async function writeEmulatorConfig({addresses, basePort, addCleanup}) {
   return configPath;
 }
 
+/**
+ * The CLI has no option for its message of the day, which it requests from the
+ * internet unless its configuration holds one that is less than a day old.
+ */
+async function writeCliConfig(configDirectory) {
+  const storeDirectory = path.join(configDirectory, 'configstore');
+  await mkdir(storeDirectory);
+  await writeFile(
+    path.join(storeDirectory, 'firebase-tools.json'),
+    JSON.stringify({motd: {fetched: Date.now()}}),
+  );
+}
+
 /** The CLI reports ready even when the functions' code failed to load. */
 async function assertFunctionsLoaded({serverUrl}, logPath) {
   const response = await fetch(new URL('runOperation', serverUrl), {
@@ -81,6 +94,7 @@ export async function startEmulators(session) {
   // so concurrent sessions each need their own TMPDIR.
   const tempDirectory = await mkdtemp(path.join(os.tmpdir(), 'crewslip-'));
   session.addCleanup(() => rm(tempDirectory, {recursive: true, force: true}));
+  await writeCliConfig(tempDirectory);
 
   const {logPath} = await startProcess(session, {
     name: 'emulators',
@@ -96,7 +110,11 @@ export async function startEmulators(session) {
     ],
     // The CLI writes its debug logs to the working directory.
     cwd: session.logDirectory,
-    env: {...CLI_ENVIRONMENT, TMPDIR: tempDirectory},
+    env: {
+      ...CLI_ENVIRONMENT,
+      TMPDIR: tempDirectory,
+      XDG_CONFIG_HOME: tempDirectory,
+    },
     readyText: 'All emulators ready',
   });
   await assertFunctionsLoaded(session.addresses, logPath);

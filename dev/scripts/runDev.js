@@ -3,6 +3,7 @@ import {setTimeout} from 'node:timers/promises';
 import {MINUTE_MS} from '../../functions/domain/dates/durations.js';
 import {resolveProjectPath} from '../runner/paths.js';
 import {printActivity, printInstructions} from '../runner/terminalOutput.js';
+import {restoreAuthSessions} from '../runner/restoreAuthSessions.js';
 import {runCommand} from '../runner/runCommand.js';
 import {runWithLocalServices} from '../runner/runWithLocalServices.js';
 import {seedEmulators} from '../runner/seedEmulators.js';
@@ -29,7 +30,9 @@ async function runScheduledJobsUntilAborted({signal}) {
 }
 
 async function runDev(session) {
-  if (!isSeeded) {
+  if (isSeeded) {
+    await restoreAuthSessions(session.addresses);
+  } else {
     await seedEmulators(session);
     isSeeded = true;
   }
