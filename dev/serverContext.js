@@ -5,6 +5,7 @@ import {createSmtpMailer} from '../functions/src/adapters/smtpMailer.js';
 import {getDevAddresses, PROJECT_ID} from './addresses.js';
 import {createFakeClock} from './fakes/clock.js';
 import {createFakePurchaseVerifiers} from './fakes/purchaseVerifier.js';
+import {createLocalStripeProcessor} from './fakes/stripe/client.js';
 
 /** Returns the server's adapters for the local services at CREWSLIP_BASE_PORT. */
 export function createDevServerAdapters() {
@@ -19,6 +20,7 @@ export function createDevServerAdapters() {
       smtpUrl: `smtp://${host}:${ports.smtp}`,
       fromAddress: 'crewslip@example.com',
     }),
+    paymentProcessor: createLocalStripeProcessor({host, port: ports.stripe}),
     purchaseVerifiers: createFakePurchaseVerifiers({clock}),
   };
 }

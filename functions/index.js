@@ -6,12 +6,15 @@ import {
 } from './src/adapters/purchaseVerifiers.js';
 import {readParams} from './src/adapters/readParams.js';
 import {createSmtpMailer} from './src/adapters/smtpMailer.js';
+import {createStripeProcessor} from './src/adapters/stripeProcessor.js';
 import {createFunctions} from './src/createFunctions.js';
 
 const PARAMS = {
   serverUrl: defineString('SERVER_URL'),
   fromAddress: defineString('MAIL_FROM_ADDRESS'),
   smtpUrl: defineSecret('SMTP_URL'),
+  stripeSecretKey: defineSecret('STRIPE_SECRET_KEY'),
+  stripeWebhookSecret: defineSecret('STRIPE_WEBHOOK_SECRET'),
 };
 
 const paramsSchema = z.object({
@@ -26,15 +29,33 @@ const paramsSchema = z.object({
     .string()
     .trim()
     .regex(/^smtps?:\/\/\S+$/, 'must be an smtp or smtps URL'),
+  stripeSecretKey: z
+    .string()
+    .trim()
+    .regex(/^[sr]k_\w+$/, 'must start with sk_ or rk_'),
+  stripeWebhookSecret: z
+    .string()
+    .trim()
+    .regex(/^whsec_\S+$/, 'must start with whsec_'),
 });
 
 function createAdapters() {
-  const {serverUrl, smtpUrl, fromAddress} = readParams(PARAMS, paramsSchema);
+  const {
+    serverUrl,
+    smtpUrl,
+    fromAddress,
+    stripeSecretKey,
+    stripeWebhookSecret,
+  } = readParams(PARAMS, paramsSchema);
   const clock = {now: Date.now};
   return {
     config: {serverUrl},
     clock,
     mailer: createSmtpMailer({smtpUrl, fromAddress}),
+    paymentProcessor: createStripeProcessor({
+      secretKey: stripeSecretKey,
+      webhookSecret: stripeWebhookSecret,
+    }),
     purchaseVerifiers: createPurchaseVerifiers({clock}),
   };
 }
@@ -48,5 +69,10 @@ export const {
   runScheduledJobs,
 } = createFunctions({
   createAdapters,
-  secrets: [PARAMS.smtpUrl, ...STORE_SECRETS],
+  secrets: [
+    PARAMS.smtpUrl,
+    PARAMS.stripeSecretKey,
+    PARAMS.stripeWebhookSecret,
+    ...STORE_SECRETS,
+  ],
 });

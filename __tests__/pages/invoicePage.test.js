@@ -297,7 +297,7 @@ describe('message page', () => {
         throw error;
       },
     };
-    const serverUrl = await startHttpServer({db, config: {}});
+    const serverUrl = await startHttpServer({...context, db, config: {}});
 
     const response = await fetch(`${serverUrl}/i/token`);
 

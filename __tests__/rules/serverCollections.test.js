@@ -12,6 +12,7 @@ describe.each([
   'mailJobs',
   'mailQuotas',
   'checkoutSessions',
+  'processorAccounts',
   'purchases',
   'unknownCollection',
 ])('%s', table => {

@@ -6,9 +6,10 @@ import {resolveProjectPath} from './paths.js';
 import {assertPortsFree, assertPrerequisites} from './prerequisites.js';
 import {startEmulators} from './startEmulators.js';
 import {startInbox} from './startInbox.js';
+import {startStripe} from './startStripe.js';
 import {StartupError} from './StartupError.js';
 
-const LOCAL_SERVICES = [startInbox, startEmulators];
+const LOCAL_SERVICES = [startInbox, startStripe, startEmulators];
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const INTERRUPTED_EXIT_CODE = 130;

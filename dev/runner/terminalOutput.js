@@ -32,6 +32,7 @@ ${logins.join('\n')}
 
 Services
   Inbox      http://${host}:${ports.inbox}
+  Stripe     http://${host}:${ports.stripe} (a local fake)
   Auth       ${host}:${ports.auth}
   Firestore  ${host}:${ports.firestore}
   Functions  ${host}:${ports.functions}

@@ -18,7 +18,7 @@ export const INVOICE_HISTORY = [
   {client: 'grace', job: 'heater', sent: 58, voided: 57},
   {client: 'grace', job: 'leak', sent: 57, paid: 51, method: 'transfer'},
   {client: 'oakline', job: 'lighting', sent: 51, paid: 42, method: 'transfer'},
-  {client: 'ben', job: 'charger', sent: 34, paid: 27, method: 'transfer'},
+  {client: 'ben', job: 'charger', sent: 34, paid: 27, method: 'online'},
   {client: 'priya', job: 'panel', sent: 27, paid: 17, method: 'check'},
   {client: 'sam', job: 'drain', sent: 17, viewed: 16},
   {client: 'ridgeway', job: 'faucet', sent: 16},

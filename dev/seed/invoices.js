@@ -8,6 +8,7 @@ import {BUSINESS} from './business.js';
 import {CLIENTS} from './clients.js';
 import {INVOICE_HISTORY} from './invoiceHistory.js';
 import {JOBS} from './jobs.js';
+import {payInvoiceOnline} from './onlinePayments.js';
 import {createOwnerRecord, runOwnerOperation} from './operations.js';
 
 function createDraft(context, {invoiceId, client, job}) {
@@ -55,7 +56,7 @@ function createInvoiceSteps(entry) {
     [entry.drafted ?? entry.sent, createDraft],
     [entry.sent, sendInvoice],
     [entry.viewed, markInvoiceViewed],
-    [entry.paid, recordPayment],
+    [entry.paid, entry.method === 'online' ? payInvoiceOnline : recordPayment],
     [entry.voided, voidInvoice],
   ]
     .filter(([daysAgo]) => daysAgo !== undefined)

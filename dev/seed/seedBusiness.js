@@ -10,6 +10,7 @@ import {CATALOG_STEPS} from './catalog.js';
 import {CLIENT_STEPS} from './clients.js';
 import {CREW_STEPS} from './crew.js';
 import {INVOICE_STEPS} from './invoices.js';
+import {ONLINE_PAYMENT_STEPS} from './onlinePayments.js';
 import {QUOTE_STEPS} from './quotes.js';
 
 /**
@@ -22,6 +23,7 @@ const SEED_STEPS = [
   ...CLIENT_STEPS,
   ...CATALOG_STEPS,
   ...QUOTE_STEPS,
+  ...ONLINE_PAYMENT_STEPS,
   ...INVOICE_STEPS,
 ];
 

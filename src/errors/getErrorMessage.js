@@ -5,7 +5,9 @@ import {INVOICE_ERROR_MESSAGES} from './messages/invoices';
 import {MAIL_ERROR_MESSAGES} from './messages/mail';
 import {MEDIA_ERROR_MESSAGES} from './messages/media';
 import {MEMBER_ERROR_MESSAGES} from './messages/members';
+import {ONLINE_PAYMENT_ERROR_MESSAGES} from './messages/onlinePayments';
 import {QUOTE_ERROR_MESSAGES} from './messages/quotes';
+import {REMINDER_ERROR_MESSAGES} from './messages/reminders';
 import {SIGN_IN_ERROR_MESSAGES} from './messages/signIn';
 import {SUBSCRIPTION_ERROR_MESSAGES} from './messages/subscription';
 import {WORK_ORDER_ERROR_MESSAGES} from './messages/workOrders';
@@ -21,7 +23,9 @@ const ERROR_MESSAGES = {
   ...MAIL_ERROR_MESSAGES,
   ...MEDIA_ERROR_MESSAGES,
   ...MEMBER_ERROR_MESSAGES,
+  ...ONLINE_PAYMENT_ERROR_MESSAGES,
   ...QUOTE_ERROR_MESSAGES,
+  ...REMINDER_ERROR_MESSAGES,
   ...SIGN_IN_ERROR_MESSAGES,
   ...SUBSCRIPTION_ERROR_MESSAGES,
   ...WORK_ORDER_ERROR_MESSAGES,

@@ -1,36 +1,21 @@
-import {useEffect} from 'react';
-import {AppState} from 'react-native';
+import {useCallback} from 'react';
 import {useAdapters} from '~context/AdaptersContext';
-import {reportError} from '~errors/reportError';
 import {useBusiness} from './useBusiness';
-import {useIsOnline} from './useIsOnline';
+import {useForegroundRefresh} from './useForegroundRefresh';
 import {useOperation} from './useOperation';
 
 /** Sends the store's purchase to the server on mount, reconnect and foreground. */
 function usePurchaseSync(isEnabled) {
   const {billing} = useAdapters();
-  const isOnline = useIsOnline();
   const verifyPurchase = useOperation('verifyPurchase');
 
-  useEffect(() => {
-    if (!isEnabled || !isOnline) {
-      return undefined;
+  const syncPurchase = useCallback(async () => {
+    const {purchase} = await billing.getStatus();
+    if (purchase) {
+      await verifyPurchase(purchase);
     }
-    function syncPurchase() {
-      billing
-        .getStatus()
-        .then(({purchase}) => purchase && verifyPurchase(purchase))
-        .catch(reportError);
-    }
-
-    syncPurchase();
-    const listener = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        syncPurchase();
-      }
-    });
-    return () => listener.remove();
-  }, [billing, isEnabled, isOnline, verifyPurchase]);
+  }, [billing, verifyPurchase]);
+  useForegroundRefresh(syncPurchase, isEnabled);
 }
 
 /**

@@ -4,6 +4,7 @@ import ClientScreen from '~screens/clients/ClientScreen';
 import CrewScreen from '~screens/crew/CrewScreen';
 import DocumentPreviewScreen from '~screens/documents/DocumentPreviewScreen';
 import InvoiceScreen from '~screens/invoices/InvoiceScreen';
+import OnlinePaymentsScreen from '~screens/onlinePayments/OnlinePaymentsScreen';
 import QuoteScreen from '~screens/quotes/QuoteScreen';
 import BillingSettingsScreen from '~screens/settings/BillingSettingsScreen';
 import BusinessProfileScreen from '~screens/settings/BusinessProfileScreen';
@@ -39,6 +40,7 @@ const OwnerNavigator = () => {
         name="ReminderSettings"
         component={ReminderSettingsScreen}
       />
+      <Stack.Screen name="OnlinePayments" component={OnlinePaymentsScreen} />
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
     </Stack.Navigator>
   );

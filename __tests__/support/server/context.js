@@ -5,7 +5,9 @@ import {deleteApp, initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {createFakeClock} from '~dev/fakes/clock';
+import {createLocalStripeProcessor} from '~dev/fakes/stripe/client';
 import {registerCleanup} from './cleanup';
+import {TEST_ADDRESSES} from './inbox';
 import {createRecordingMailer} from './recordingMailer';
 
 /** 10:00 on Monday 15 March in the time zone of `createTestBusiness`. */
@@ -52,6 +54,10 @@ export function createTestContext({projectId, ...adapters} = {}) {
     config: {serverUrl: 'https://crewslip.test'},
     clock: createFakeClock(projectId ? null : TEST_TIME),
     mailer: createRecordingMailer(),
+    paymentProcessor: createLocalStripeProcessor({
+      host: TEST_ADDRESSES.host,
+      port: TEST_ADDRESSES.ports.stripe,
+    }),
     ...adapters,
   };
 }

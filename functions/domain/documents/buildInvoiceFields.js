@@ -4,7 +4,11 @@ import {formatDate} from '../dates/format.js';
 import {isPaymentActive} from '../invoices/payments.js';
 import {getBalanceDue} from '../invoices/status.js';
 import {formatMoney} from '../money/format.js';
-import {calculateClientFee, CLIENT_FEE_PCT} from '../money/totals.js';
+import {CLIENT_FEE_PCT} from '../money/totals.js';
+import {
+  calculateOnlineCharge,
+  CLIENT_FEE_LABEL,
+} from '../onlinePayments/charge.js';
 import {formatCount} from '../text.js';
 import {
   describePaymentMethod,
@@ -44,15 +48,36 @@ function buildFeeRows(payments, business) {
   const feeAmount = sumBy(paymentsWithFee, payment => payment.feeAmount);
   return [
     {label: 'Card payment', value: formatMoney(amount, business)},
-    {
-      label: `Online payment fee (${CLIENT_FEE_PCT}%)`,
-      value: formatMoney(feeAmount, business),
-    },
+    {label: CLIENT_FEE_LABEL, value: formatMoney(feeAmount, business)},
     {
       label: 'Charged to your card',
       value: formatMoney(amount + feeAmount, business),
     },
   ];
+}
+
+/** A refund does not reopen the invoice, so it is printed below the balance. */
+function buildRefundRows(payments, business) {
+  return payments
+    .flatMap(payment => payment.refunds ?? [])
+    .map(({amount, feeAmount, refundedAt}) => ({
+      label: `Refunded to your card, ${formatLocalDate(refundedAt, business, 'monthDay')}`,
+      value: formatMoney(amount + feeAmount, business),
+    }));
+}
+
+function buildOnlineCharge(charge, business) {
+  const totalText = formatMoney(charge.total, business);
+  const rows = [
+    {label: 'Balance due', value: formatMoney(charge.amount, business)},
+    {label: CLIENT_FEE_LABEL, value: formatMoney(charge.feeAmount, business)},
+    {label: 'Total to pay', value: totalText},
+  ];
+  return {
+    total: charge.total,
+    totalText,
+    rows: charge.feeAmount > 0 ? rows : [],
+  };
 }
 
 function buildHeadline(invoice, payments, business) {
@@ -86,17 +111,14 @@ function buildHeadline(invoice, payments, business) {
   };
 }
 
-function buildHowToPay({balanceDue, business, publicUrl}) {
-  const hasClientFee =
-    business.processorStatus === 'active' && business.clientFeeEnabled;
-  const feeLines = [
-    `Online payments add a ${CLIENT_FEE_PCT}% fee (${formatMoney(calculateClientFee(balanceDue), business)}).`,
-    'No fee on cash, check or transfer.',
-  ];
-  const lines = [
-    ...(hasClientFee ? feeLines : []),
-    ...splitLines(business.paymentInstructions),
-  ];
+function buildHowToPay({balanceDue, charge, business, publicUrl}) {
+  const feeLines = charge?.feeAmount
+    ? [
+        `Online payments add a ${CLIENT_FEE_PCT}% fee (${formatMoney(charge.feeAmount, business)}).`,
+        'No fee on cash, check or transfer.',
+      ]
+    : [];
+  const lines = [...feeLines, ...splitLines(business.paymentInstructions)];
   if (balanceDue === 0 || (!publicUrl && lines.length === 0)) {
     return null;
   }
@@ -115,6 +137,7 @@ export function buildInvoiceFields({
     .sort((first, second) => first.paidAt - second.paidAt);
   const balanceDue = invoice.status === 'void' ? 0 : getBalanceDue(invoice);
   const dueDate = formatDate(invoice.dueDate, business);
+  const charge = calculateOnlineCharge(invoice, business);
 
   return {
     clientLabel: 'Bill to',
@@ -132,8 +155,12 @@ export function buildInvoiceFields({
       value: formatMoney(balanceDue, business),
       caption: balanceDue > 0 ? `by ${dueDate}` : '',
     },
-    feeRows: buildFeeRows(activePayments, business),
-    howToPay: buildHowToPay({balanceDue, business, publicUrl}),
+    feeRows: [
+      ...buildFeeRows(activePayments, business),
+      ...buildRefundRows(activePayments, business),
+    ],
+    onlineCharge: charge && buildOnlineCharge(charge, business),
+    howToPay: buildHowToPay({balanceDue, charge, business, publicUrl}),
     approval: null,
     closing: 'Thank you for your business.',
   };

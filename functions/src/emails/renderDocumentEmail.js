@@ -17,7 +17,7 @@ function describeQuote(quote, business) {
   };
 }
 
-function describeInvoice(invoice, business) {
+export function describeInvoice(invoice, business) {
   const balanceDue = getBalanceDue(invoice);
   if (balanceDue === 0) {
     return {
@@ -52,7 +52,7 @@ function describeContact({email, phone}) {
 /**
  * Returns `{subject, html, text, fromName, replyTo}` for an issued `document`.
  * The contact details are the current ones, so that a reply to a resent email
- * arrives.
+ * arrives. `buildContent` replaces the wording of a first send.
  */
 export function renderDocumentEmail({
   kind,
@@ -60,15 +60,18 @@ export function renderDocumentEmail({
   business: currentBusiness,
   senderName,
   serverUrl,
+  buildContent = CONTENT_BUILDERS[kind],
 }) {
   const business = getPrintedBusiness(document, currentBusiness);
   const {number, publicToken, snapshot} = document;
   const publicUrl = getPublicUrl({serverUrl, kind, publicToken});
-  const content = CONTENT_BUILDERS[kind](document, business);
+  const content = buildContent(document, business);
 
   return {
     ...renderEmail({
-      subject: `${DOCUMENT_KINDS[kind].label} ${number} from ${business.name}`,
+      subject:
+        content.subject ??
+        `${DOCUMENT_KINDS[kind].label} ${number} from ${business.name}`,
       sender: {
         name: business.name,
         address: business.address,

@@ -1,6 +1,7 @@
 import express from 'express';
 import {createMediaRouter} from '../files/createMediaRouter.js';
 import {MEDIA_PATH} from '../files/mediaUrls.js';
+import {createWebhookRouter} from '../onlinePayments/createWebhookRouter.js';
 import {createPageRouter} from '../pages/createPageRouter.js';
 import {handleHttpError} from './handleHttpError.js';
 import {SECURITY_MIDDLEWARE} from './securityHeaders.js';
@@ -10,6 +11,7 @@ export function createHttpApp(context) {
   const app = express();
   app.use(SECURITY_MIDDLEWARE);
   app.use(MEDIA_PATH, createMediaRouter(context), handleHttpError);
+  app.use(createWebhookRouter(context));
   app.use(createPageRouter(context));
   return app;
 }

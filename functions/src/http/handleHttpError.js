@@ -11,6 +11,7 @@ const STATUS_BY_CODE = {
   'file-too-large': 413,
   'invalid-image': 415,
   'invalid-range': 416,
+  'processor-unavailable': 503,
 };
 
 /** Every other OperationError is a conflict with the state of a record. */

@@ -9,13 +9,15 @@ import {isAwaitingView, markDocumentViewed} from './markDocumentViewed.js';
 import {renderDocumentPage} from './renderDocumentPage.js';
 import {sendMessagePage} from './sendMessagePage.js';
 
-function createVoidMessage(kind, {number, snapshot}) {
+function createVoidMessage(kind, {number, snapshot, checkout}) {
   const {name, phone, email} = snapshot.business;
   return {
     status: 410,
     title: `${DOCUMENT_KINDS[kind].label} ${number} is void`,
     paragraphs: [
       `${name} cancelled it, so there is nothing to pay on it.`,
+      ['paid', 'processing'].includes(checkout?.status) &&
+        'Your card payment was already on its way. Please contact them about it.',
       joinDetails(phone, email),
     ].filter(Boolean),
   };

@@ -5,8 +5,9 @@ import helmet from 'helmet';
 import {DOCUMENT_KINDS} from '../../domain/documents/kinds.js';
 import {getHttpStatus} from '../http/handleHttpError.js';
 import {CSP_DIRECTIVES} from '../http/securityHeaders.js';
+import {createOnboardingRouter} from '../onlinePayments/onboardingPages.js';
 import {createAssetRouter} from './createAssetRouter.js';
-import {createDocumentRouter} from './createDocumentRouter.js';
+import {createInvoiceRouter} from './invoice/createInvoiceRouter.js';
 import {createQuoteRouter} from './quote/createQuoteRouter.js';
 import {sendMessagePage} from './sendMessagePage.js';
 
@@ -27,14 +28,23 @@ const SERVER_ERROR_MESSAGE = {
   paragraphs: ['We couldn’t load this page. Reload it in a minute.'],
 };
 
-// A page carries its own style sheet, so that one request is enough to draw it.
-const allowStylesWithNonce = helmet.contentSecurityPolicy({
-  useDefaults: false,
-  directives: {
-    ...CSP_DIRECTIVES,
-    styleSrc: [(request, response) => `'nonce-${response.locals.styleNonce}'`],
-  },
-});
+function createPagePolicy({paymentProcessor}) {
+  return helmet.contentSecurityPolicy({
+    useDefaults: false,
+    directives: {
+      ...CSP_DIRECTIVES,
+      // Browsers apply `form-action` to the redirect that follows a POST too.
+      formAction: [
+        ...CSP_DIRECTIVES.formAction,
+        paymentProcessor.checkoutOrigin,
+      ],
+      // A page carries its own style sheet, so that one request is enough to draw it.
+      styleSrc: [
+        (request, response) => `'nonce-${response.locals.styleNonce}'`,
+      ],
+    },
+  });
+}
 
 function handlePageError(error, request, response, next) {
   if (response.headersSent) {
@@ -54,13 +64,11 @@ export function createPageRouter(context) {
     response.locals.assetUrl = `${context.config.serverUrl}${ASSET_PATH}`;
     response.locals.styleNonce = randomBytes(NONCE_BYTES).toString('hex');
     next();
-  }, allowStylesWithNonce);
+  }, createPagePolicy(context));
   router.use(ASSET_PATH, createAssetRouter());
-  router.use(
-    DOCUMENT_KINDS.invoice.publicPath,
-    createDocumentRouter(context, 'invoice'),
-  );
+  router.use(DOCUMENT_KINDS.invoice.publicPath, createInvoiceRouter(context));
   router.use(DOCUMENT_KINDS.quote.publicPath, createQuoteRouter(context));
+  router.use(createOnboardingRouter());
   router.use((request, response) =>
     sendMessagePage(response, NOT_FOUND_MESSAGE),
   );

@@ -1,7 +1,15 @@
 import {WIDE_MEDIA} from '../../domain/templates/documentCss.js';
 import {renderDocumentHtml} from '../../domain/templates/renderDocumentHtml.js';
 import {renderTemplate} from '../../domain/templates/renderTemplate.js';
+import {BADGE_COLORS} from '../../domain/templates/templateStyles.js';
 import {createFontFaceCss} from './fonts.js';
+
+const NOTICE_CSS = Object.entries(BADGE_COLORS)
+  .map(
+    ([tone, {text, fill}]) =>
+      `.notice-${tone} { --tone: ${text}; background: ${fill}; }`,
+  )
+  .join('\n');
 
 const HEAD_TEMPLATE = `
 <style nonce="{{styleNonce}}">
@@ -25,6 +33,16 @@ const HEAD_TEMPLATE = `
 .button:hover, .button:active { background: var(--band); }
 .button:focus-visible { outline: 2px solid var(--link); outline-offset: 2px; }
 .button svg { flex: none; width: 20px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+.button.primary { color: var(--paper); background: var(--navy); }
+button { font-family: inherit; cursor: pointer; }
+.primary:hover, button:active { opacity: 0.85; }
+[aria-busy] .button.primary { color: transparent; }
+[aria-busy] .primary::before { content: ''; position: absolute; width: 18px; height: 18px; border: 2px solid var(--paper); border-right-color: transparent; border-radius: 50%; animation: spin 1s linear infinite; }
+@keyframes spin { to { rotate: 1turn; } }
+.panel h2 { font-size: 1.0625rem; }
+.notice { display: grid; gap: 8px; padding: 14px 16px; border-radius: 8px; }
+.notice h2, .notice [role='alert'] { color: var(--tone); }
+${NOTICE_CSS}
 ${WIDE_MEDIA} { .panel { margin: 0 var(--gutter) 32px; border: 0; border-radius: 14px; } }
 @media print { .panel { display: none; } }
 </style>
@@ -64,7 +82,8 @@ export function renderDocumentPage(
     panelHtml: renderTemplate(PANEL_TEMPLATE, {
       ...view,
       actions,
-      lacksPaymentInstructions: view.howToPay?.lines.length === 0,
+      lacksPaymentInstructions:
+        !view.onlineCharge && view.howToPay?.lines.length === 0,
     }),
   });
 }

@@ -1,16 +1,23 @@
 import {archiveDueInvoices} from '../archive/archiveDueInvoices.js';
 import {deleteExpiredFiles} from '../files/deleteExpiredFiles.js';
 import {deliverDueMail} from '../mail/deliverDueMail.js';
+import {pollAccounts} from '../onlinePayments/pollAccounts.js';
+import {pollCheckouts} from '../onlinePayments/pollCheckouts.js';
+import {sendDueReminders} from '../reminders/sendDueReminders.js';
 import {checkDuePurchases} from '../subscriptions/checkDuePurchases.js';
 import {runIsolated} from './runIsolated.js';
 
+// `pollCheckouts` precedes the reminders, so that a paid invoice gets none.
 // `deliverDueMail` follows every job that queues mail, so that a new email
 // supersedes a failed one before that one is retried.
 const SCHEDULED_JOBS = [
   checkDuePurchases,
+  pollCheckouts,
+  sendDueReminders,
   deliverDueMail,
   archiveDueInvoices,
   deleteExpiredFiles,
+  pollAccounts,
 ];
 
 export async function runScheduledJobs(context) {

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bell from 'lucide-react-native/icons/bell';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Percent from 'lucide-react-native/icons/percent';
 import BusinessLogo from '~components/business/BusinessLogo';
 import {describeBilling} from '~components/business/describeBilling';
 import {ListRow, SectionCard} from '~components/common';
 import CrewSettingsRow from '~components/crew/CrewSettingsRow';
+import {PROCESSOR_STATUSES} from '~components/onlinePayments/processorStatuses';
 import {describeSubscription} from '~components/subscription/describeSubscription';
 import {TEMPLATE_STYLES} from '~domain/templates/templateStyles';
 import {formatCount, joinDetails} from '~domain/text';
@@ -38,6 +40,12 @@ const BusinessSection = () => {
           `Next is ${business.invoicePrefix}${business.nextNumber}`,
         )}
         onPress={() => navigate('DocumentSettings')}
+      />
+      <ListRow
+        icon={CreditCard}
+        title="Online payments"
+        subtitle={PROCESSOR_STATUSES[business.processorStatus].label}
+        onPress={() => navigate('OnlinePayments')}
       />
       <ListRow
         icon={Bell}
