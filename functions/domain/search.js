@@ -9,3 +9,14 @@ export function normalizeSearchText(text) {
 export function splitSearchWords(query) {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
+
+/** Returns a sorted copy. `localeCompare` would call native code for every comparison on Hermes. */
+export function sortByText(items, getText) {
+  return items
+    .map(item => ({
+      item,
+      sortKey: getText(item).normalize('NFD').toLowerCase(),
+    }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({item}) => item);
+}

@@ -1,5 +1,6 @@
 import Fuse from 'fuse.js';
 import {useDeferredValue, useMemo} from 'react';
+import {sortByText} from '~domain/search';
 
 const SEARCH_OPTIONS = {
   keys: [{name: 'name', weight: 3}, 'email', 'phone', 'address'],
@@ -7,17 +8,6 @@ const SEARCH_OPTIONS = {
   ignoreLocation: true,
   threshold: 0.3,
 };
-
-// `localeCompare` calls into native code for every comparison on Hermes.
-function sortByName(clients) {
-  return clients
-    .map(client => ({
-      client,
-      sortKey: client.name.normalize('NFD').toLowerCase(),
-    }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({client}) => client);
-}
 
 /** Returns the best matches of `query`, or all `clients` by name if it is empty. */
 export function useClientSearch(clients, query) {
@@ -32,7 +22,7 @@ export function useClientSearch(clients, query) {
     () =>
       index
         ? index.search(searchText).map(result => result.item)
-        : sortByName(clients),
+        : sortByText(clients, client => client.name),
     [clients, index, searchText],
   );
 }

@@ -8,10 +8,18 @@ import Stack from './Stack';
 import Text from './Text';
 
 /**
- * `action` holds Button props. The prompt fills a screen's body, or one row of
- * a SectionCard when `isCompact`.
+ * `action` and `secondaryAction` hold Button props. The prompt fills a screen's
+ * body, or one row of a SectionCard when `isCompact`.
  */
-const EmptyListPrompt = ({icon, tone, title, message, action, isCompact}) =>
+const EmptyListPrompt = ({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isCompact,
+}) =>
   isCompact ? (
     <Row gap="lg" style={styles.compact}>
       <IconTile icon={icon} tone={tone} size={56} isRound />
@@ -42,6 +50,7 @@ const EmptyListPrompt = ({icon, tone, title, message, action, isCompact}) =>
         </Text>
       </Stack>
       {action && <Button icon={Plus} style={styles.action} {...action} />}
+      {secondaryAction && <Button variant="link" {...secondaryAction} />}
     </Stack>
   );
 
