@@ -1,0 +1,18 @@
+const PAGE_SIZE = 100;
+
+export function queryByBusiness(db, collection, businessId) {
+  return db.collection(collection).where('businessId', '==', businessId);
+}
+
+/** Reads only ids, a page at a time, and passes each to `deleteDocument(ref)`. */
+export async function deleteQueryResults(
+  query,
+  deleteDocument = ref => ref.delete(),
+) {
+  const pageQuery = query.select().limit(PAGE_SIZE);
+  let page;
+  do {
+    page = await pageQuery.get();
+    await Promise.all(page.docs.map(({ref}) => deleteDocument(ref)));
+  } while (page.size === PAGE_SIZE);
+}
