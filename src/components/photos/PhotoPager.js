@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {
   FlatList,
   ScrollView,
@@ -16,12 +16,12 @@ const UNAVAILABLE_MESSAGES = {
   failed: 'This photo couldn’t be uploaded.',
 };
 
-const PhotoPage = ({photo, width}) => {
+const PhotoPage = ({photo, width, height}) => {
   const source = usePhotoSource(photo);
   return (
     <ScrollView
       maximumZoomScale={MAX_ZOOM_SCALE}
-      style={{width}}
+      style={{width, height}}
       contentContainerStyle={styles.content}>
       <PhotoImage
         alt={photo.caption || 'Photo'}
@@ -37,6 +37,7 @@ const PhotoPage = ({photo, width}) => {
 /** Shows `photos[index]`, and reports a swipe through `onChangeIndex`. */
 const PhotoPager = ({photos, index, onChangeIndex}) => {
   const {width} = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const listRef = useRef(null);
   const pageOffsetRef = useRef(index * width);
 
@@ -70,8 +71,11 @@ const PhotoPager = ({photos, index, onChangeIndex}) => {
         length: width,
         offset: pageIndex * width,
       })}
-      renderItem={({item}) => <PhotoPage photo={item} width={width} />}
+      renderItem={({item}) => (
+        <PhotoPage photo={item} width={width} height={height} />
+      )}
       scrollEventThrottle={16}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
       onScroll={handleScroll}
     />
   );

@@ -10,7 +10,9 @@ import MailFailureNotice from '~components/documents/MailFailureNotice';
 import RelatedDocument from '~components/documents/RelatedDocument';
 import {useDiscardAction} from '~components/documents/useDiscardAction';
 import {useSendFlow} from '~components/documents/useSendFlow';
+import {useInvoiceAction} from '~components/invoices/useInvoiceAction';
 import SignatureCard from '~components/signatures/SignatureCard';
+import {useWorkOrderConversion} from '~components/workOrders/useWorkOrderConversion';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatLocalDate} from '~domain/documents/formatting';
 import {
@@ -24,8 +26,15 @@ import {useOpenDocument} from '~hooks/useOpenDocument';
 import {useToday} from '~hooks/useTime';
 import QuoteActivity from './QuoteActivity';
 import RevisionNotice from './RevisionNotice';
-import {useInvoiceConversion} from './useInvoiceConversion';
 import {useManualApproval} from './useManualApproval';
+
+const NOT_APPROVED_REASON = 'Needs the client’s approval';
+const UNCONVERTIBLE_REASONS = {
+  sent: NOT_APPROVED_REASON,
+  viewed: NOT_APPROVED_REASON,
+  declined: 'This quote was declined',
+  expired: 'This quote has expired',
+};
 
 const QuoteDetail = ({quote}) => {
   const business = useBusiness();
@@ -35,7 +44,14 @@ const QuoteDetail = ({quote}) => {
   const openDocument = useOpenDocument();
   const requireSubscription = useSubscriptionGuard();
   const approveQuote = useManualApproval();
-  const invoiceAction = useInvoiceConversion(quote, status);
+  const invoiceAction = useInvoiceAction({
+    invoiceId: quote.invoiceId,
+    operationName: 'convertQuoteToInvoice',
+    input: {quoteId: quote.id},
+    label: 'Convert to invoice',
+    disabledReason: UNCONVERTIBLE_REASONS[status],
+  });
+  const workOrderAction = useWorkOrderConversion(quote);
   const sendFlow = useSendFlow({kind: 'quote', document: quote});
   const discardAction = useDiscardAction({kind: 'quote', document: quote});
   const isApproved = isQuoteApproved(quote);
@@ -90,6 +106,7 @@ const QuoteDetail = ({quote}) => {
               />
             </Columns>
           )}
+          {isApproved && <Button variant="outline" {...workOrderAction} />}
           <Button {...invoiceAction} />
         </>
       }>

@@ -1,3 +1,4 @@
+import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -10,11 +11,14 @@ import {getGreeting} from '~components/home/getGreeting';
 import QuickActions from '~components/home/QuickActions';
 import ReceivableMetrics from '~components/home/ReceivableMetrics';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
+import TodaysJobsCard from '~components/workOrders/TodaysJobsCard';
+import TodaysJobsMetric from '~components/workOrders/TodaysJobsMetric';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {useBusiness} from '~hooks/useBusiness';
 import {useCreateDocument} from '~hooks/useCreateDocument';
 import {useMember} from '~hooks/useMember';
 import {useNow} from '~hooks/useTime';
+import {useOpenWorkOrderForm} from '~hooks/useWorkOrders';
 
 const HomeScreen = ({navigation}) => {
   const greeting = getGreeting({
@@ -23,6 +27,7 @@ const HomeScreen = ({navigation}) => {
     now: useNow(),
   });
   const createDocument = useCreateDocument();
+  const openWorkOrderForm = useOpenWorkOrderForm();
   const requireSubscription = useSubscriptionGuard();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isAddingClient, setIsAddingClient] = useState(false);
@@ -38,6 +43,7 @@ const HomeScreen = ({navigation}) => {
       icon: Receipt,
       onPress: () => createDocument('invoice'),
     },
+    {label: 'New work order', icon: ClipboardPlus, onPress: openWorkOrderForm},
   ];
   const clientAction = {
     label: 'New client',
@@ -55,9 +61,11 @@ const HomeScreen = ({navigation}) => {
       }>
       <ReceivableMetrics />
       <Columns gap="md">
+        <TodaysJobsMetric />
         <AwaitingReplyMetric />
       </Columns>
       <QuickActions actions={quickActions} />
+      <TodaysJobsCard />
       <AwaitingQuotesCard />
       <ActionSheet
         title="Create"

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, useWindowDimensions} from 'react-native';
 import {
   Button,
   Icon,
@@ -20,6 +20,9 @@ import {useRecordWriter} from '~hooks/useRecordWriter';
 import {useGetNow} from '~hooks/useTime';
 import {showToast} from '~utils/toast';
 
+/** In a shorter window the summary goes last, so that the whole pad is visible. */
+const TALL_WINDOW_HEIGHT = 780;
+
 /** Stays usable if an unassignment removes the work order while the client signs. */
 const SignOffScreen = ({navigation, route}) => {
   const {workOrderId} = route.params;
@@ -33,6 +36,8 @@ const SignOffScreen = ({navigation, route}) => {
     signature: '',
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
+  const isWindowTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const summary = workOrder && <SignOffSummary workOrder={workOrder} />;
 
   const completeWorkOrder = handleSubmit(signOff => {
     updateRecord('workOrders', workOrderId, {
@@ -72,7 +77,7 @@ const SignOffScreen = ({navigation, route}) => {
           />
         </>
       }>
-      {workOrder && <SignOffSummary workOrder={workOrder} />}
+      {isWindowTall && summary}
       <TextField
         control={control}
         name="signerName"
@@ -87,6 +92,7 @@ const SignOffScreen = ({navigation, route}) => {
         onDrawingChange={setIsDrawing}
       />
       <Text color="onMuted">By signing, I confirm this work is complete.</Text>
+      {!isWindowTall && summary}
     </Screen>
   );
 };
