@@ -6,8 +6,10 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#10375c" />
     <title>Crewslip</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/favicon.png" />
     <style>
       @font-face {
         font-family: Poppins-Regular;
@@ -37,11 +39,18 @@
       #root {
         display: flex;
       }
+      /* The stack navigator hides a covered screen with display: none, where
+         FlashList measures rows as empty and renders all of them. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script id="settings" type="application/json"></script>
     <script src="/app.js" defer></script>
   </head>
   <body>
+    <noscript>Turn on JavaScript to use Crewslip.</noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -5,6 +5,9 @@ import {resolveProjectPath} from '../runner/paths.js';
 
 const BUNDLE_URL = '/dev/web.bundle?platform=web&dev=true';
 
+// Every URL of Metro that the page requests has a file extension.
+const SCREEN_PATH_PATTERN = /^[^.]*$/;
+
 async function serveWeb({host, ports}) {
   const config = await Metro.loadConfig({
     config: resolveProjectPath('metro.web.config.js'),
@@ -12,7 +15,8 @@ async function serveWeb({host, ports}) {
   const {middleware} = await Metro.createConnectMiddleware(config);
 
   express()
-    .get('/', (request, response) =>
+    .use(express.static(resolveProjectPath('web/public')))
+    .get(SCREEN_PATH_PATTERN, (request, response) =>
       response.sendFile('index.html', {root: resolveProjectPath('web')}),
     )
     .get('/app.js', (request, response) => response.redirect(BUNDLE_URL))

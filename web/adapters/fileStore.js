@@ -1,4 +1,5 @@
 import {createStore, delMany, get, keys, set} from 'idb-keyval';
+import {downloadInRanges} from '~domain/downloadInRanges';
 import {AppError} from '~errors/AppError';
 
 export async function readBlob(uri) {
@@ -68,12 +69,21 @@ export function createFileStore() {
     },
 
     async downloadFile({url, headers, path}) {
-      const {ok, status, blob} = await sendRequest(url, {headers});
-      if (!ok) {
-        return {status, body: await blob.text()};
+      const parts = [];
+      const response = await downloadInRanges(async ({rangeHeader}) => {
+        const {ok, status, blob} = await sendRequest(url, {
+          headers: {...headers, Range: rangeHeader},
+        });
+        if (!ok) {
+          return {status, body: await blob.text()};
+        }
+        parts.push(blob);
+        return {status, byteLength: blob.size};
+      });
+      if (response.status === 200) {
+        await writeBlob(path, new Blob(parts, {type: parts[0].type}));
       }
-      await writeBlob(path, blob);
-      return {status, body: ''};
+      return response;
     },
 
     async uploadFile({url, headers, uri}) {
