@@ -1,5 +1,5 @@
-import {addDaysToDate, getEpochMs} from '../dates/calendar.js';
 import {isBookedDuring} from '../schedule/conflicts.js';
+import {getDayRange} from '../schedule/ranges.js';
 import {normalizeSearchText, splitSearchWords} from '../search.js';
 
 export function isWorkOrderOpen({status}) {
@@ -18,10 +18,7 @@ export function sortWorkOrders(workOrders) {
 }
 
 export function filterWorkOrdersByDate(workOrders, date, timeZone) {
-  const interval = {
-    start: getEpochMs(date, '00:00', timeZone),
-    end: getEpochMs(addDaysToDate(date, 1), '00:00', timeZone),
-  };
+  const interval = getDayRange(date, timeZone);
   return workOrders.filter(workOrder => isBookedDuring(workOrder, interval));
 }
 

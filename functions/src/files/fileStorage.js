@@ -72,10 +72,17 @@ export function writeSmallFile(db, writer, {id, ...metadata}, data) {
   });
 }
 
-/** Returns the file that the read functions take, or null if it is missing. */
+/** Returns the files that the read functions take, with null for a missing one. */
+export async function getFiles(db, fileIds) {
+  const snapshots = await db.getAll(...fileIds.map(id => getFileRef(db, id)));
+  return snapshots.map(snapshot =>
+    snapshot.exists ? {...snapshot.data(), id: snapshot.id} : null,
+  );
+}
+
 export async function getFile(db, fileId) {
-  const snapshot = await getFileRef(db, fileId).get();
-  return snapshot.exists ? {...snapshot.data(), id: fileId} : null;
+  const [file] = await getFiles(db, [fileId]);
+  return file;
 }
 
 /** Yields the bytes from `start` to `end`, both inclusive, a chunk at a time. */

@@ -1,11 +1,13 @@
 import {DAY_MS} from '../../domain/dates/durations.js';
 import {idSchema} from '../../domain/schemas/fields.js';
+import {authorizeMessageUpload} from '../chat/authorizeMessageUpload.js';
 import {readRecord} from '../firestore/records.js';
 import {authorizeCaller} from '../operations/authorizeCaller.js';
 import {parseInput} from '../operations/parseInput.js';
 import {requireSubmittableWorkOrder} from '../workOrders/requireWorkOrder.js';
 
 const UNCLAIMED_LOGO_TTL_MS = 7 * DAY_MS;
+const PHOTO_OPTIONS = {maxDimension: 2048, jpegOptions: {quality: 80}};
 
 async function authorizeLogoUpload(context, user) {
   const {db, clock} = context;
@@ -52,8 +54,12 @@ export const UPLOAD_PURPOSES = {
       jpegOptions: {quality: 90, chromaSubsampling: '4:4:4'},
     },
   },
+  message: {
+    authorizeUpload: authorizeMessageUpload,
+    imageOptions: PHOTO_OPTIONS,
+  },
   photo: {
     authorizeUpload: authorizePhotoUpload,
-    imageOptions: {maxDimension: 2048, jpegOptions: {quality: 80}},
+    imageOptions: PHOTO_OPTIONS,
   },
 };

@@ -22,15 +22,16 @@ function validateWorkOrder(workOrder) {
 
 /** `content` has passed `newWorkOrderSchema`. */
 export function prepareNewWorkOrder({member}, content, {createdAt, updatedAt}) {
-  return validateWorkOrder(
-    buildWorkOrder({
+  return validateWorkOrder({
+    ...buildWorkOrder({
       ...setNoteAuthor(content, member),
       businessId: member.businessId,
       ownerId: member.id,
       createdAt,
       updatedAt,
     }),
-  );
+    updatedBy: member.id,
+  });
 }
 
 /** Returns the fields to store after `edit` is merged into `workOrder`. */
@@ -40,6 +41,7 @@ export function prepareWorkOrderUpdate({member, clock}, workOrder, edit) {
   );
   return {
     ...fields,
+    updatedBy: member.id,
     unassignedAt: getUnassignedAt(workOrder, fields.assigneeIds, clock.now()),
   };
 }

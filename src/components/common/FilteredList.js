@@ -1,5 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
+import {useEffect, useRef} from 'react';
 import EmptyListPrompt from './EmptyListPrompt';
 import FilterChips from './FilterChips';
 import List from './List';
@@ -20,6 +21,11 @@ const FilteredList = ({
 }) => {
   const navigation = useNavigation();
   const {filter = 'all'} = useRoute().params ?? {};
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToTop();
+  }, [filter, query]);
 
   const setFilter = value => navigation.setParams({filter: value});
   const showAll = () => {
@@ -29,6 +35,7 @@ const FilteredList = ({
 
   return (
     <List
+      ref={listRef}
       toolbar={
         <>
           <SearchInput

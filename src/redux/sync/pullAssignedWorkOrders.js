@@ -1,6 +1,7 @@
 import {cursorAdvanced} from '../reducers/cursorsSlice';
 import {recordsReceived, recordsRemoved} from '../reducers/recordsSlice';
 import {listTableRecords} from '../store/shards';
+import {createListenerSet} from './createListenerSet';
 
 /** Bounds the reads of a launch, because this pull has no cursor. */
 const MAX_WORK_ORDER_COUNT = 1000;
@@ -30,7 +31,7 @@ function removeUnassignedRecords(store, assignedIds) {
   }
 }
 
-function listNearestWorkOrderIds(state, now) {
+export function listNearestWorkOrderIds(state, now) {
   const getDistanceMs = ({start, end}) => Math.max(start - now, now - end, 0);
   return listTableRecords(state.records.workOrders)
     .sort((first, second) => getDistanceMs(first) - getDistanceMs(second))
@@ -44,21 +45,9 @@ function listNearestWorkOrderIds(state, now) {
  */
 export function pullAssignedWorkOrders({store, adapters, member}) {
   const table = 'workOrders';
-  const photoListeners = new Map();
-
-  function setPhotoListeners(workOrderIds) {
-    photoListeners.forEach((unsubscribe, id) => {
-      if (!workOrderIds.includes(id)) {
-        unsubscribe();
-        photoListeners.delete(id);
-      }
-    });
-    for (const id of workOrderIds) {
-      if (!photoListeners.has(id)) {
-        photoListeners.set(id, store.dispatch(pullWorkOrderPhotos(id)));
-      }
-    }
-  }
+  const setPhotoListeners = createListenerSet(id =>
+    store.dispatch(pullWorkOrderPhotos(id)),
+  );
 
   const unsubscribeFromWorkOrders = adapters.backend.subscribeToRecords(
     {

@@ -15,6 +15,7 @@ import {createRecord, deleteRecord, updateRecord} from '../sync/enqueue';
  * `{uploadState, url}` to the fields that the record stores.
  */
 const UPLOAD_TARGETS = {
+  message: {table: 'messages', getFields: ({url}) => ({photoUrl: url})},
   photo: {table: 'photos', getFields: progress => progress},
 };
 
@@ -44,7 +45,13 @@ function removeUpload({id, path}) {
  * Creates a record with `fields` and queues the upload of a picked `image`. The
  * picker's file is temporary, so it is copied first.
  */
-export function enqueueUpload({image, purpose, workOrderId, fields}) {
+export function enqueueUpload({
+  id = createId(),
+  image,
+  purpose,
+  workOrderId,
+  fields,
+}) {
   return async (dispatch, _getState, {adapters, member}) => {
     const {uri, contentType, byteLength} = image;
     if (byteLength > MAX_IMAGE_BYTES) {
@@ -54,7 +61,6 @@ export function enqueueUpload({image, purpose, workOrderId, fields}) {
         {maxBytes: MAX_IMAGE_BYTES},
       );
     }
-    const id = createId();
     const path = `${getUploadDirectory(member.id)}/${id}`;
     await adapters.fileStore.importFile({uri, path});
 
