@@ -14,9 +14,10 @@ export function buildColumns({workOrders, activeMembers, viewer}) {
   const activeIds = ['crew', 'owner'].flatMap(role =>
     activeMembers.filter(member => member.role === role).map(({id}) => id),
   );
-  const otherIds = [...new Set(workOrders.flatMap(listColumnIds))]
-    .filter(id => !activeIds.includes(id))
-    .sort();
+  const bookedIds = workOrders.flatMap(listColumnIds).sort();
+  const otherIds = [...new Set([UNASSIGNED_COLUMN_ID, ...bookedIds])].filter(
+    id => bookedIds.includes(id) && !activeIds.includes(id),
+  );
   const columnIds =
     viewer.role === 'owner' ? [...otherIds, ...activeIds] : [viewer.id];
 

@@ -5,7 +5,14 @@ import {scheduleOnRN} from 'react-native-worklets';
 const LONG_PRESS_MS = 300;
 
 /** Starts a drag on a long press. `onDrop` receives `{columnIndex, offsetY}`. */
-const DragHandle = ({blockKey, frame, controller, onDrop, children}) => {
+const DragHandle = ({
+  blockKey,
+  frame,
+  hitSlop,
+  controller,
+  onDrop,
+  children,
+}) => {
   const {getTarget, setDraggedKey, setDragTarget, startTracking, trackPointer} =
     controller;
 
@@ -30,7 +37,7 @@ const DragHandle = ({blockKey, frame, controller, onDrop, children}) => {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.handle}>
+      <View collapsable={false} hitSlop={hitSlop} style={styles.handle}>
         {children}
       </View>
     </GestureDetector>

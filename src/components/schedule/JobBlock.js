@@ -10,9 +10,6 @@ import GridText from './GridText';
 import {getBlockFrame} from './metrics';
 import StickyContent, {MIN_STICKY_BLOCK_HEIGHT} from './StickyContent';
 
-// Brings the shortest block up to the minimum touch target.
-const HIT_SLOP = {top: 8, bottom: 8};
-
 /** `grid` holds the values that every block shares; see ScheduleGrid. */
 const JobBlock = ({block, columnName, hasConflict, isDragged, grid}) => {
   const styles = useStyles();
@@ -24,6 +21,8 @@ const JobBlock = ({block, columnName, hasConflict, isDragged, grid}) => {
   const timeText = formatBlockTime(workOrder, {dayRange, view}, business);
   const isMovable = grid.isEditable && isWorkOrderOpen(workOrder);
   const hasOutline = hasConflict || block.laneCount > 1;
+  // A touch area ends at its parent's, so the wrappers need the same hitSlop.
+  const hitSlop = Math.max(0, (SIZES.touchTarget - frame.height) / 2);
   const content = (
     <BlockContent
       workOrder={workOrder}
@@ -45,7 +44,7 @@ const JobBlock = ({block, columnName, hasConflict, isDragged, grid}) => {
       accessibilityActions={
         isMovable ? [{name: 'reschedule', label: 'Reschedule'}] : []
       }
-      hitSlop={frame.height < SIZES.touchTarget ? HIT_SLOP : undefined}
+      hitSlop={hitSlop}
       disabled={isDragged}
       style={[
         styles.button,
@@ -64,9 +63,10 @@ const JobBlock = ({block, columnName, hasConflict, isDragged, grid}) => {
   );
 
   return (
-    <View style={[styles.block, frame]}>
+    <View hitSlop={hitSlop} style={[styles.block, frame]}>
       {isMovable || isDragged ? (
         <DragHandle
+          hitSlop={hitSlop}
           blockKey={block.key}
           frame={frame}
           controller={controller}
