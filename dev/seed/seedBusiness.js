@@ -12,6 +12,7 @@ import {CREW_STEPS} from './crew.js';
 import {INVOICE_STEPS} from './invoices.js';
 import {ONLINE_PAYMENT_STEPS} from './onlinePayments.js';
 import {QUOTE_STEPS} from './quotes.js';
+import {WORK_ORDER_STEPS} from './workOrders.js';
 
 /**
  * A step is `{daysAgo, run(context)}`. `daysAgo` is at least 1, so that no
@@ -25,6 +26,7 @@ const SEED_STEPS = [
   ...QUOTE_STEPS,
   ...ONLINE_PAYMENT_STEPS,
   ...INVOICE_STEPS,
+  ...WORK_ORDER_STEPS,
 ];
 
 const FIRST_STEP_TIME = '10:00';
