@@ -1,0 +1,91 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Send from 'lucide-react-native/icons/send';
+import {useState} from 'react';
+import {TextInput} from 'react-native';
+import {FieldFrame, IconButton, Row} from '~components/common';
+import PhotoSourceSheet from '~components/photos/PhotoSourceSheet';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {useComposer} from '~hooks/useComposer';
+import {
+  createThemedStyles,
+  RADII,
+  SIZES,
+  SPACING,
+  TYPOGRAPHY,
+  useTheme,
+} from '~theme';
+import AttachmentList from './AttachmentList';
+
+const MAX_VISIBLE_LINE_COUNT = 5;
+
+const Composer = ({channel}) => {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const requireSubscription = useSubscriptionGuard();
+  const composer = useComposer(channel);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <FieldFrame error={composer.error}>
+      {composer.images.length > 0 && (
+        <AttachmentList
+          images={composer.images}
+          onRemove={composer.removeImage}
+        />
+      )}
+      <Row align="flex-end">
+        <IconButton
+          icon={Camera}
+          label="Add photo"
+          isDisabled={!composer.canAttach}
+          onPress={() => requireSubscription(() => setIsSheetOpen(true))}
+        />
+        <TextInput
+          multiline
+          aria-label="Message"
+          placeholder="Message"
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          value={composer.text}
+          style={[styles.input, composer.error && styles.invalid]}
+          onChangeText={composer.setText}
+        />
+        <IconButton
+          icon={Send}
+          label="Send"
+          variant="accent"
+          isDisabled={!composer.canSend}
+          onPress={() => requireSubscription(composer.send)}
+        />
+      </Row>
+      <PhotoSourceSheet
+        isVisible={isSheetOpen}
+        onSelect={composer.attachImages}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </FieldFrame>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  input: {
+    ...TYPOGRAPHY.large,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    maxHeight: (MAX_VISIBLE_LINE_COUNT + 1) * TYPOGRAPHY.large.lineHeight,
+    // A browser's textarea needs this to grow with its text, as a phone's input does.
+    fieldSizing: 'content',
+    paddingHorizontal: SPACING.card,
+    paddingTop: 10,
+    paddingBottom: 10,
+    borderWidth: 1,
+    borderColor: colors.inputOutline,
+    borderRadius: RADII.input,
+    includeFontPadding: false,
+    color: colors.text,
+  },
+  invalid: {borderColor: colors.error},
+}));
+
+export default Composer;

@@ -1,0 +1,115 @@
+import {useNavigation} from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Users from 'lucide-react-native/icons/users';
+import {View} from 'react-native';
+import {Card, IconTile, Row, Stack, Text} from '~components/common';
+import {
+  getMessageTime,
+  MESSAGE_PAGE_SIZE,
+  summarizeMessage,
+} from '~domain/chat/messages';
+import {getFirstName, joinDetails} from '~domain/text';
+import {useBusiness} from '~hooks/useBusiness';
+import {useMessageDraft} from '~hooks/useComposer';
+import {useUnreadMessageCount} from '~hooks/useConversations';
+import {useMember} from '~hooks/useMember';
+import {useGetMemberName} from '~hooks/useMembers';
+import {createThemedStyles, RADII, SPACING} from '~theme';
+import {formatRecentTime} from './formatRecentTime';
+
+function usePreview({channel, workOrder, lastMessage}, timeOptions) {
+  const member = useMember();
+  const getMemberName = useGetMemberName();
+  const draft = useMessageDraft(channel).trim();
+
+  if (draft) {
+    return `Draft: ${draft}`;
+  }
+  if (lastMessage) {
+    const {senderId} = lastMessage;
+    const sender =
+      senderId === member.id ? 'You' : getFirstName(getMemberName(senderId));
+    return `${sender}: ${summarizeMessage(lastMessage)}`;
+  }
+  return workOrder
+    ? joinDetails(
+        workOrder.clientName,
+        formatRecentTime(workOrder.start, timeOptions),
+      )
+    : 'Message everyone on the team';
+}
+
+const ConversationCard = ({conversation, today}) => {
+  const {channel, title, workOrder, lastMessage} = conversation;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const timeOptions = {business: useBusiness(), today};
+  const preview = usePreview(conversation, timeOptions);
+  const unreadCount = useUnreadMessageCount(channel);
+  const isUnread = unreadCount > 0;
+  // The phone may hold only one page of the unread messages.
+  const countLabel =
+    unreadCount < MESSAGE_PAGE_SIZE ? unreadCount : `${MESSAGE_PAGE_SIZE}+`;
+  const time =
+    lastMessage && formatRecentTime(getMessageTime(lastMessage), timeOptions);
+
+  return (
+    <Card
+      aria-label={joinDetails(
+        title,
+        isUnread && `${countLabel} unread`,
+        preview,
+        time,
+      )}
+      onPress={() => navigation.navigate('Thread', {channel})}>
+      <Row gap="md">
+        <IconTile
+          icon={workOrder ? ClipboardList : Users}
+          tone={workOrder ? undefined : 'orange'}
+        />
+        <Stack gap="xxs" style={styles.fill}>
+          <Row>
+            <Text
+              variant={isUnread ? 'bodyStrong' : 'bodyMedium'}
+              numberOfLines={1}
+              style={styles.fill}>
+              {title}
+            </Text>
+            <Text variant="small" color={isUnread ? 'link' : 'textSecondary'}>
+              {time}
+            </Text>
+          </Row>
+          <Row>
+            <Text
+              variant="caption"
+              color={isUnread ? 'text' : 'textSecondary'}
+              numberOfLines={1}
+              style={styles.fill}>
+              {preview}
+            </Text>
+            {isUnread && (
+              <View style={styles.count}>
+                <Text variant="smallStrong" color="onAccent" align="center">
+                  {countLabel}
+                </Text>
+              </View>
+            )}
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  fill: {flex: 1},
+  count: {
+    minWidth: SPACING.xl,
+    paddingHorizontal: 6,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accent,
+  },
+}));
+
+export default ConversationCard;

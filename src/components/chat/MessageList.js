@@ -1,0 +1,82 @@
+import {FlashList} from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {IconButton} from '~components/common';
+import PhotoViewer from '~components/photos/PhotoViewer';
+import {buildThreadRows} from '~domain/chat/threadRows';
+import {useBusiness} from '~hooks/useBusiness';
+import {useToday} from '~hooks/useTime';
+import {RADII, SPACING} from '~theme';
+import HistoryStatus from './HistoryStatus';
+import MessageRow from './MessageRow';
+
+/** Beyond this offset the user is reading history, and a received message does not scroll. */
+const AUTOSCROLL_THRESHOLD = 120;
+
+const getRowKey = row => row.message.id;
+
+/** The list is inverted, so the newest message stays in place when the keyboard opens. */
+const MessageList = ({messages, history}) => {
+  const {timeZone} = useBusiness();
+  const today = useToday();
+  const listRef = useRef(null);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const [openPhoto, setOpenPhoto] = useState(null);
+  const rows = useMemo(
+    () => buildThreadRows(messages, timeZone).reverse(),
+    [messages, timeZone],
+  );
+  const newestMessage = messages.at(-1);
+  const queuedMessageId = newestMessage.syncedAt ? null : newestMessage.id;
+
+  useEffect(() => {
+    if (queuedMessageId) {
+      listRef.current.scrollToOffset({offset: 0});
+    }
+  }, [queuedMessageId]);
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        inverted
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={({item}) => (
+          <MessageRow row={item} today={today} onOpenPhoto={setOpenPhoto} />
+        )}
+        ListFooterComponent={<HistoryStatus history={history} />}
+        maintainVisibleContentPosition={{disabled: !isScrolledBack}}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={history.hasOlder ? history.loadOlder : undefined}
+        onScroll={({nativeEvent}) =>
+          setIsScrolledBack(nativeEvent.contentOffset.y > AUTOSCROLL_THRESHOLD)
+        }
+      />
+      {isScrolledBack && (
+        <IconButton
+          icon={ArrowDown}
+          label="Jump to latest"
+          variant="accent"
+          style={styles.jumpButton}
+          onPress={() => listRef.current.scrollToOffset({offset: 0})}
+        />
+      )}
+      {openPhoto && (
+        <PhotoViewer photos={[openPhoto]} onClose={() => setOpenPhoto(null)} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  jumpButton: {
+    position: 'absolute',
+    right: SPACING.gutter,
+    bottom: SPACING.md,
+    borderRadius: RADII.pill,
+  },
+});
+
+export default MessageList;

@@ -1,0 +1,37 @@
+import {
+  compareMessages,
+  MESSAGE_PAGE_SIZE,
+  TEAM_CHANNEL,
+} from '~domain/chat/messages';
+import {chatStarted} from '../reducers/chatSlice';
+import {selectStoredMessagesByChannel} from '../selectors/chat';
+import {pullAssignedThreads} from './pullAssignedThreads';
+import {pullChannel, pullMessageFeed, removeMessages} from './pullMessages';
+
+const MAX_STORED_MESSAGE_COUNT = 2000;
+
+/** Keeps each channel's newest page. Removing only the oldest leaves no gap. */
+function pruneMessages(store) {
+  const keptMessages = new Set(
+    [...selectStoredMessagesByChannel(store.getState()).values()]
+      .flatMap(messages => messages.slice(-MESSAGE_PAGE_SIZE))
+      .sort(compareMessages)
+      .slice(-MAX_STORED_MESSAGE_COUNT),
+  );
+  store.dispatch(removeMessages(message => !keptMessages.has(message)));
+}
+
+/** Starts the listeners behind the Chat tab. Returns the function that stops them. */
+export function startChat(syncContext) {
+  const {store, adapters, member} = syncContext;
+  store.dispatch(chatStarted({now: adapters.clock.now()}));
+  pruneMessages(store);
+
+  const stopFunctions = [
+    store.dispatch(pullChannel(TEAM_CHANNEL)),
+    member.role === 'owner'
+      ? store.dispatch(pullMessageFeed())
+      : pullAssignedThreads(syncContext),
+  ];
+  return () => stopFunctions.forEach(stop => stop());
+}
