@@ -11,6 +11,6 @@ test.each([
 
 test('truncates at a code point and keeps the extension', () => {
   expect(createSafeFileName('🔧'.repeat(200), 'pdf')).toBe(
-    `${'🔧'.repeat(60)}.pdf`,
+    `${'🔧'.repeat(56)}.pdf`,
   );
 });

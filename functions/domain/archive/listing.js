@@ -1,5 +1,6 @@
 import {groupBy} from '../collections.js';
 import {normalizeSearchText, splitSearchWords} from '../search.js';
+import {findPack} from './yearClose.js';
 
 function compareNewestFirst(first, second) {
   if (first.paidDate === second.paidDate) {
@@ -15,16 +16,29 @@ export function listPdfItems(archiveItems) {
     .sort(compareNewestFirst);
 }
 
-/** Returns `{year, pdfCount, months}` groups, where a month is `{month, items}`. */
-export function groupArchiveItems(archiveItems) {
-  const itemsByYear = groupBy(listPdfItems(archiveItems), item => item.year);
-  return [...itemsByYear].map(([year, yearItems]) => ({
-    year,
-    pdfCount: yearItems.length,
-    months: [...groupBy(yearItems, item => item.month)].map(
-      ([month, items]) => ({month, items}),
-    ),
-  }));
+/**
+ * Returns `{year, pack, pdfCount, months}` for each year that has an item or is
+ * one of `endedYears`, newest first. A month is `{month, items}`.
+ */
+export function groupArchiveItems(archiveItems, endedYears) {
+  const pdfsByYear = groupBy(listPdfItems(archiveItems), item => item.year);
+  const years = new Set([
+    ...archiveItems.map(item => item.year),
+    ...endedYears,
+  ]);
+  return [...years]
+    .sort((first, second) => second - first)
+    .map(year => {
+      const pdfItems = pdfsByYear.get(year) ?? [];
+      return {
+        year,
+        pack: findPack(archiveItems, year),
+        pdfCount: pdfItems.length,
+        months: [...groupBy(pdfItems, item => item.month)].map(
+          ([month, items]) => ({month, items}),
+        ),
+      };
+    });
 }
 
 /** Returns the PDF items whose number and client name contain every word of `query`. */

@@ -5,8 +5,9 @@ import {getDecimalCount} from '../money/currencies.js';
 const BYTE_ORDER_MARK = '\uFEFF';
 
 // Unlike Papa's default, this matches multi-line text and leading whitespace,
-// and leaves a negative amount a number.
-const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)(\s*[=+\-@]|[\t\r])/;
+// and leaves a negative amount a number. It also matches text that looks escaped
+// already, so that an import can always remove exactly one apostrophe.
+const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*(\s*[=+\-@]|[\t\r])/;
 
 /** Formats minor units as a plain decimal: 124950 becomes `1249.50`. */
 export function formatCsvAmount(amount, {currency}) {

@@ -1,0 +1,3 @@
+export function queryBusinessRecords({db, business}, table) {
+  return db.collection(table).where('businessId', '==', business.id);
+}
