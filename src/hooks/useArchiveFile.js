@@ -4,26 +4,30 @@ import {useAsyncAction} from './useAsyncAction';
 
 /**
  * Returns the async actions `{download, share}` for the file of an archive item
- * or an export. Both work offline once the file is cached.
+ * or an export. A PDF stays cached for offline use; a ZIP is too large to keep.
  */
 export function useArchiveFile({kind, fileUrl, fileName}) {
   const {mediaStore, sharing} = useAdapters();
   const isPdf = kind === 'invoice_pdf';
 
-  async function loadFile() {
-    return {
-      uri: await mediaStore.get(fileUrl),
-      fileName,
-      contentType: isPdf ? 'application/pdf' : 'application/zip',
-    };
+  async function runWithFile(runAction) {
+    const uri = await mediaStore.get(fileUrl);
+    const contentType = isPdf ? 'application/pdf' : 'application/zip';
+    try {
+      return await runAction({uri, fileName, contentType});
+    } finally {
+      if (!isPdf) {
+        await mediaStore.evict(fileUrl);
+      }
+    }
   }
 
   const download = useAsyncAction(async () => {
-    if (await sharing.saveFile(await loadFile())) {
+    if (await runWithFile(sharing.saveFile)) {
       showToast(isPdf ? 'PDF saved' : 'ZIP saved');
     }
   });
-  const share = useAsyncAction(async () => sharing.shareFile(await loadFile()));
+  const share = useAsyncAction(() => runWithFile(sharing.shareFile));
 
   return {download, share};
 }

@@ -1,22 +1,33 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card, Text} from '~components/common';
-import {formatCount} from '~domain/text';
+import {hasYearEnded} from '~domain/archive/yearClose';
+import {formatCount, joinDetails} from '~domain/text';
+import {useToday} from '~hooks/useTime';
+import {SPACING} from '~theme';
 import DisclosureRow from './DisclosureRow';
 import MonthSection from './MonthSection';
+import YearCloseStatus from './YearCloseStatus';
 
-const YearCard = ({group: {year, pdfCount, months}, isInitiallyExpanded}) => {
+const YearCard = ({group, isInitiallyExpanded}) => {
+  const {year, pack, pdfCount, months} = group;
+  const today = useToday();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
   return (
     <Card style={styles.card}>
       <DisclosureRow
         label={year}
-        detail={formatCount(pdfCount, 'PDF')}
+        detail={joinDetails(formatCount(pdfCount, 'PDF'), pack && '1 pack')}
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}>
         <Text variant="subheading">{year}</Text>
       </DisclosureRow>
+      {isExpanded && hasYearEnded(year, today) && (
+        <View style={styles.yearClose}>
+          <YearCloseStatus year={year} pack={pack} />
+        </View>
+      )}
       {isExpanded &&
         months.map(({month, items}) => (
           <MonthSection key={month} items={items} />
@@ -27,6 +38,7 @@ const YearCard = ({group: {year, pdfCount, months}, isInitiallyExpanded}) => {
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 0},
+  yearClose: {paddingBottom: SPACING.md},
 });
 
 export default YearCard;

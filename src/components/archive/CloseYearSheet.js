@@ -1,0 +1,72 @@
+import {useMemo, useState} from 'react';
+import {
+  BottomSheet,
+  Button,
+  ErrorNotice,
+  Notice,
+  Row,
+  Text,
+} from '~components/common';
+import {formatMoney} from '~domain/money/format';
+import {listYearTotals, summarizeYear} from '~domain/reports/yearSummary';
+import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useBusiness} from '~hooks/useBusiness';
+import {useOfflineReason} from '~hooks/useIsOnline';
+import {useRecords} from '~hooks/useRecords';
+
+const CloseYearSheet = ({year, onConfirm, onClosed}) => {
+  const business = useBusiness();
+  const invoices = useRecords('invoices');
+  const payments = useRecords('payments');
+  const offlineReason = useOfflineReason();
+  const [isVisible, setIsVisible] = useState(true);
+  const {timeZone} = business;
+  const totals = useMemo(
+    () => listYearTotals(summarizeYear({year, invoices, payments, timeZone})),
+    [year, invoices, payments, timeZone],
+  );
+  const {run, isPending, error} = useAsyncAction(
+    async () => {
+      await onConfirm();
+      setIsVisible(false);
+    },
+    {onError: null},
+  );
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={`Close ${year}?`}
+      subtitle="Your accountant gets one ZIP with a summary, the payments and every paid invoice."
+      footer={
+        <>
+          {error && <ErrorNotice error={error} />}
+          <Button
+            label="Close the year"
+            isPending={isPending}
+            disabledReason={offlineReason}
+            onPress={run}
+          />
+        </>
+      }
+      onClose={() => setIsVisible(false)}
+      onClosed={onClosed}>
+      {totals.map(({label, amount}) => (
+        <Row
+          key={label}
+          accessible
+          aria-label={`${label}, ${formatMoney(amount, business)}`}
+          justify="space-between">
+          <Text color="textSecondary">{label}</Text>
+          <Text variant="largeStrong">{formatMoney(amount, business)}</Text>
+        </Row>
+      ))}
+      <Notice
+        title="A year closes only once"
+        message={`The pack can’t be changed, so record any missing ${year} payments first.`}
+      />
+    </BottomSheet>
+  );
+};
+
+export default CloseYearSheet;

@@ -1,0 +1,21 @@
+import {useWatch} from 'react-hook-form';
+import {Notice} from '~components/common';
+import {findPack} from '~domain/archive/yearClose';
+import {splitDate} from '~domain/dates/calendar';
+import {useRecords} from '~hooks/useRecords';
+
+/** Shown while the payment date in the form's `name` field is in a closed year. */
+const ClosedYearNotice = ({control, name}) => {
+  const {year} = splitDate(useWatch({control, name}));
+  const pack = findPack(useRecords('archiveItems'), year);
+
+  return pack ? (
+    <Notice
+      tone="orange"
+      title={`${year} is closed`}
+      message="Reports will count this payment, but the year-close pack won’t include it."
+    />
+  ) : null;
+};
+
+export default ClosedYearNotice;

@@ -1,0 +1,57 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import {useState} from 'react';
+import {ActionSheet, PickerInput} from '~components/common';
+import {
+  formatDateRange,
+  getPresetRange,
+  RANGE_PRESETS,
+} from '~domain/reports/dateRanges';
+import {useBusiness} from '~hooks/useBusiness';
+import {useToday} from '~hooks/useTime';
+import CustomRangeSheet from './CustomRangeSheet';
+
+/** `onChange` receives `{preset}` or `{customRange}`. */
+const DateRangeField = ({range, onChange}) => {
+  const business = useBusiness();
+  const today = useToday();
+  const [openSheet, setOpenSheet] = useState(null);
+  const presetActions = Object.entries(RANGE_PRESETS).map(
+    ([preset, {label}]) => ({
+      label,
+      description: formatDateRange(getPresetRange(preset, today), business),
+      onPress: () => onChange({preset}),
+    }),
+  );
+
+  return (
+    <>
+      <PickerInput
+        icon={CalendarRange}
+        text={formatDateRange(range, business)}
+        onPress={() => setOpenSheet('presets')}
+      />
+      <ActionSheet
+        isVisible={openSheet === 'presets'}
+        title="Date range"
+        actions={[
+          ...presetActions,
+          {
+            label: 'Custom range',
+            description: 'Choose the first and last day',
+            onPress: () => setOpenSheet('custom'),
+          },
+        ]}
+        onClose={() => setOpenSheet(null)}
+      />
+      {openSheet === 'custom' && (
+        <CustomRangeSheet
+          range={range}
+          onSubmit={customRange => onChange({customRange})}
+          onClosed={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default DateRangeField;
