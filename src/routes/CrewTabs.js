@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Settings from 'lucide-react-native/icons/settings';
+import ChatScreen from '~screens/chat/ChatScreen';
 import ScheduleScreen from '~screens/schedule/ScheduleScreen';
 import SettingsScreen from '~screens/settings/SettingsScreen';
 import WorkOrdersScreen from '~screens/workOrders/WorkOrdersScreen';
@@ -24,6 +25,7 @@ const CrewTabs = () => (
     tabBar={renderTabBar}>
     <Tab.Screen name="Schedule" component={ScheduleScreen} />
     <Tab.Screen name="WorkOrders" component={WorkOrdersScreen} />
+    <Tab.Screen name="Chat" component={ChatScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );

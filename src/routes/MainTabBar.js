@@ -1,20 +1,25 @@
 import Menu from 'lucide-react-native/icons/menu';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useState} from 'react';
 import {AppTabBar, MoreDrawer} from '~components/navigation';
 import {describeSyncStatus} from '~components/sync/describeSyncStatus';
 import {ROLE_LABELS} from '~domain/members/roles';
+import {useTotalUnreadMessageCount} from '~hooks/useConversations';
 import {useMember} from '~hooks/useMember';
 import {useSyncStatus} from '~hooks/useSyncStatus';
 
+const CHAT_TAB = {name: 'Chat', label: 'Chat', icon: MessageCircle};
 const MORE_TAB = {name: 'More', label: 'More', icon: Menu};
 
-/** Shows `tabs` and More, which opens a drawer of `drawerItems`. */
+/** Shows `tabs`, Chat and More, which opens a drawer of `drawerItems`. */
 const MainTabBar = ({state, navigation, tabs, drawerItems}) => {
   const member = useMember();
   const syncStatus = useSyncStatus();
+  const unreadCount = useTotalUnreadMessageCount();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const routeName = state.routes[state.index].name;
-  const activeTab = tabs.find(tab => tab.name === routeName) ?? MORE_TAB;
+  const screenTabs = [...tabs, {...CHAT_TAB, badgeCount: unreadCount}];
+  const activeTab = screenTabs.find(tab => tab.name === routeName) ?? MORE_TAB;
 
   const selectRoute = name => {
     setIsDrawerOpen(name === MORE_TAB.name);
@@ -26,7 +31,7 @@ const MainTabBar = ({state, navigation, tabs, drawerItems}) => {
   return (
     <>
       <AppTabBar
-        tabs={[...tabs, MORE_TAB]}
+        tabs={[...screenTabs, MORE_TAB]}
         activeName={activeTab.name}
         onSelect={selectRoute}
       />

@@ -1,3 +1,4 @@
+import DeviceNotifications from '~components/notifications/DeviceNotifications';
 import {SubscriptionGuardProvider} from '~context/SubscriptionGuardContext';
 import {useIsOwner} from '~hooks/useMember';
 import {useRejectedOpToast} from '~hooks/useRejectedOps';
@@ -17,6 +18,7 @@ const MemberNavigator = () => {
   return (
     <SubscriptionGuardProvider>
       {isOwner ? <OwnerNavigator /> : <CrewNavigator />}
+      <DeviceNotifications />
     </SubscriptionGuardProvider>
   );
 };

@@ -11,6 +11,7 @@ import {useReceivables} from '~hooks/useReceivables';
 import {useUninvoicedWorkOrderCount} from '~hooks/useWorkOrders';
 import ArchiveScreen from '~screens/archive/ArchiveScreen';
 import CatalogScreen from '~screens/catalog/CatalogScreen';
+import ChatScreen from '~screens/chat/ChatScreen';
 import ClientsScreen from '~screens/clients/ClientsScreen';
 import HomeScreen from '~screens/home/HomeScreen';
 import InvoicesScreen from '~screens/invoices/InvoicesScreen';
@@ -67,6 +68,7 @@ const OwnerTabs = () => (
     <Tab.Screen name="Home" component={HomeScreen} />
     <Tab.Screen name="Quotes" component={QuotesScreen} />
     <Tab.Screen name="Schedule" component={ScheduleScreen} />
+    <Tab.Screen name="Chat" component={ChatScreen} />
     <Tab.Screen name="Invoices" component={InvoicesScreen} />
     <Tab.Screen name="WorkOrders" component={WorkOrdersScreen} />
     <Tab.Screen name="Clients" component={ClientsScreen} />

@@ -1,3 +1,5 @@
+import ThreadScreen from '~screens/chat/ThreadScreen';
+import NotificationsScreen from '~screens/notifications/NotificationsScreen';
 import PaywallScreen from '~screens/subscription/PaywallScreen';
 import RejectedChangesScreen from '~screens/sync/RejectedChangesScreen';
 import SignOffScreen from '~screens/workOrders/SignOffScreen';
@@ -14,6 +16,8 @@ export const SHARED_SCREENS = (
       // On iOS a stroke to the right would otherwise start the back gesture.
       options={{animation: 'slide_from_bottom', gestureEnabled: false}}
     />
+    <Stack.Screen name="Thread" component={ThreadScreen} />
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
     <Stack.Screen
       name="Paywall"

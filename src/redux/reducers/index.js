@@ -1,8 +1,16 @@
 import {combineReducers} from '@reduxjs/toolkit';
+import chat from './chatSlice';
 import cursors from './cursorsSlice';
 import device from './deviceSlice';
 import outbox from './outboxSlice';
 import records from './recordsSlice';
 import uploads from './uploadsSlice';
 
-export default combineReducers({cursors, device, outbox, records, uploads});
+export default combineReducers({
+  chat,
+  cursors,
+  device,
+  outbox,
+  records,
+  uploads,
+});

@@ -1,3 +1,5 @@
+import {startChat} from '../chat/startChat';
+import {pullNotifications} from '../notifications/pullNotifications';
 import {startUploads} from '../uploads/startUploads';
 import {pullAssignedWorkOrders} from './pullAssignedWorkOrders';
 import {pullTable} from './pullTable';
@@ -19,6 +21,8 @@ export function startSync(syncContext) {
     ...listPulledTables(syncContext.member.role).map(table =>
       startPull(syncContext, table),
     ),
+    startChat(syncContext),
+    pullNotifications(syncContext),
   ];
 
   return {
