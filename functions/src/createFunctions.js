@@ -9,6 +9,8 @@ import {
 import {onCall, onRequest} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
 import {handleInvoiceUpdate} from './archive/handleInvoiceUpdate.js';
+import {JOB_TIMEOUT_SECONDS} from './archiveJobs/jobRecords.js';
+import {runArchiveJob} from './archiveJobs/runArchiveJob.js';
 import {createHttpApp} from './http/createHttpApp.js';
 import {deliverMailJob} from './mail/deliverMailJob.js';
 import {createNotificationTriggers} from './notifications/createNotificationTriggers.js';
@@ -46,6 +48,15 @@ export function createFunctions({createAdapters, secrets = []}) {
       event => handleInvoiceUpdate(context, event),
     ),
     notify: createNotificationTriggers(options, () => context),
+    runArchiveJob: onDocumentCreated(
+      {
+        ...options,
+        document: 'archiveJobs/{id}',
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
+        concurrency: 1,
+      },
+      event => runArchiveJob(context, event.params),
+    ),
     runScheduledJobs: onSchedule(
       {...options, schedule: '0 * * * *', timeoutSeconds: 540},
       () => runScheduledJobs(context),

@@ -1,3 +1,4 @@
+import {ARCHIVE_ERROR_MESSAGES} from './messages/archive';
 import {BUSINESS_ERROR_MESSAGES} from './messages/businesses';
 import {CLIENT_ERROR_MESSAGES} from './messages/clients';
 import {COMMON_ERROR_MESSAGES} from './messages/common';
@@ -16,6 +17,7 @@ const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
 
 /** Error code → the user's text, or a function of the error's `details`. */
 const ERROR_MESSAGES = {
+  ...ARCHIVE_ERROR_MESSAGES,
   ...BUSINESS_ERROR_MESSAGES,
   ...CLIENT_ERROR_MESSAGES,
   ...COMMON_ERROR_MESSAGES,

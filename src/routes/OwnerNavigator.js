@@ -6,6 +6,9 @@ import DocumentPreviewScreen from '~screens/documents/DocumentPreviewScreen';
 import InvoiceScreen from '~screens/invoices/InvoiceScreen';
 import OnlinePaymentsScreen from '~screens/onlinePayments/OnlinePaymentsScreen';
 import QuoteScreen from '~screens/quotes/QuoteScreen';
+import QuoteReportScreen from '~screens/reports/QuoteReportScreen';
+import ReceivablesReportScreen from '~screens/reports/ReceivablesReportScreen';
+import RevenueReportScreen from '~screens/reports/RevenueReportScreen';
 import BillingSettingsScreen from '~screens/settings/BillingSettingsScreen';
 import BusinessProfileScreen from '~screens/settings/BusinessProfileScreen';
 import DocumentSettingsScreen from '~screens/settings/DocumentSettingsScreen';
@@ -27,6 +30,12 @@ const OwnerNavigator = () => {
       <Stack.Screen name="Invoice" component={InvoiceScreen} />
       <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />
       <Stack.Screen name="WorkOrderForm" component={WorkOrderFormScreen} />
+      <Stack.Screen name="RevenueReport" component={RevenueReportScreen} />
+      <Stack.Screen
+        name="ReceivablesReport"
+        component={ReceivablesReportScreen}
+      />
+      <Stack.Screen name="QuoteReport" component={QuoteReportScreen} />
       <Stack.Screen name="ArchiveItem" component={ArchiveItemScreen} />
       {SHARED_SCREENS}
       <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />

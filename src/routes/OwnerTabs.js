@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
@@ -16,6 +17,7 @@ import ClientsScreen from '~screens/clients/ClientsScreen';
 import HomeScreen from '~screens/home/HomeScreen';
 import InvoicesScreen from '~screens/invoices/InvoicesScreen';
 import QuotesScreen from '~screens/quotes/QuotesScreen';
+import ReportsScreen from '~screens/reports/ReportsScreen';
 import ScheduleScreen from '~screens/schedule/ScheduleScreen';
 import SettingsScreen from '~screens/settings/SettingsScreen';
 import WorkOrdersScreen from '~screens/workOrders/WorkOrdersScreen';
@@ -51,6 +53,7 @@ const OwnerTabBar = props => {
     },
     {name: 'Clients', label: 'Clients', icon: Users},
     {name: 'Catalog', label: 'Price book', icon: BookOpen},
+    {name: 'Reports', label: 'Reports', icon: ChartColumn},
     {name: 'Archive', label: 'Archive', icon: Archive},
     {name: 'Settings', label: 'Settings', icon: Settings},
   ];
@@ -73,6 +76,7 @@ const OwnerTabs = () => (
     <Tab.Screen name="WorkOrders" component={WorkOrdersScreen} />
     <Tab.Screen name="Clients" component={ClientsScreen} />
     <Tab.Screen name="Catalog" component={CatalogScreen} />
+    <Tab.Screen name="Reports" component={ReportsScreen} />
     <Tab.Screen name="Archive" component={ArchiveScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>

@@ -1,3 +1,4 @@
+import {ARCHIVE_OPERATIONS} from '../archiveJobs/operations.js';
 import {BUSINESS_OPERATIONS} from '../businesses/operations.js';
 import {CLIENT_OPERATIONS} from '../clients/operations.js';
 import {INVITE_OPERATIONS} from '../invites/operations.js';
@@ -15,6 +16,7 @@ import {WORK_ORDER_OPERATIONS} from '../workOrders/operations.js';
 
 /** Operation name → `{schema, access, requiresSubscription, handler}`. */
 export const OPERATIONS = {
+  ...ARCHIVE_OPERATIONS,
   ...BUSINESS_OPERATIONS,
   ...CLIENT_OPERATIONS,
   ...INVITE_OPERATIONS,

@@ -2,11 +2,13 @@ import {randomBytes} from 'node:crypto';
 import express from 'express';
 import * as logger from 'firebase-functions/logger';
 import helmet from 'helmet';
+import {EXPORT_PATH} from '../../domain/archive/jobs.js';
 import {DOCUMENT_KINDS} from '../../domain/documents/kinds.js';
 import {getHttpStatus} from '../http/handleHttpError.js';
 import {CSP_DIRECTIVES} from '../http/securityHeaders.js';
 import {createOnboardingRouter} from '../onlinePayments/onboardingPages.js';
 import {createAssetRouter} from './createAssetRouter.js';
+import {createExportRouter} from './export/createExportRouter.js';
 import {createInvoiceRouter} from './invoice/createInvoiceRouter.js';
 import {createQuoteRouter} from './quote/createQuoteRouter.js';
 import {sendMessagePage} from './sendMessagePage.js';
@@ -69,6 +71,7 @@ export function createPageRouter(context) {
   router.use(DOCUMENT_KINDS.invoice.publicPath, createInvoiceRouter(context));
   router.use(DOCUMENT_KINDS.quote.publicPath, createQuoteRouter(context));
   router.use(createOnboardingRouter());
+  router.use(EXPORT_PATH, createExportRouter(context));
   router.use((request, response) =>
     sendMessagePage(response, NOT_FOUND_MESSAGE),
   );

@@ -1,4 +1,5 @@
 import {archiveDueInvoices} from '../archive/archiveDueInvoices.js';
+import {failOverdueJobs} from '../archiveJobs/failOverdueJobs.js';
 import {deleteExpiredFiles} from '../files/deleteExpiredFiles.js';
 import {deliverDueMail} from '../mail/deliverDueMail.js';
 import {pollAccounts} from '../onlinePayments/pollAccounts.js';
@@ -16,6 +17,7 @@ const SCHEDULED_JOBS = [
   sendDueReminders,
   deliverDueMail,
   archiveDueInvoices,
+  failOverdueJobs,
   deleteExpiredFiles,
   pollAccounts,
 ];
