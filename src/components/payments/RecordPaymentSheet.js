@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import ClosedYearNotice from '~components/archive/ClosedYearNotice';
 import {BottomSheet, Button, Columns, useConfirm} from '~components/common';
 import {
   AmountField,
@@ -111,6 +112,7 @@ const RecordPaymentSheet = ({invoice, onClosed}) => {
           locale={business.locale}
         />
       </Columns>
+      <ClosedYearNotice control={control} name="date" />
       <PaymentMethodField control={control} name="method" />
       <TextField
         control={control}
