@@ -109,20 +109,20 @@ async function describeNotifications() {
 
 describe('events with an amount notify the owner and no crew member', () => {
   test.each([
-    [{status: 'viewed'}, 'viewed your quote | Q-1001 · $480.00'],
+    [{status: 'viewed'}, 'viewed | Grace Lin · Q-1001 · $480.00'],
     [
       {status: 'approved', approvalMethod: 'link'},
-      'approved your quote | Q-1001 · $480.00',
+      'approved | Grace Lin · Q-1001 · $480.00',
     ],
     [
       {status: 'declined', declineReason: 'Too soon'},
-      'declined your quote | Q-1001 · $480.00 · Too soon',
+      'declined | Grace Lin · Q-1001 · $480.00 · Too soon',
     ],
   ])('a quote changes to %j', async (changes, expectedText) => {
     await updateSentQuote(changes);
 
     expect(await describeNotifications()).toEqual([
-      `owner: Grace Lin ${expectedText}`,
+      `owner: Quote ${expectedText}`,
     ]);
   });
 
@@ -130,7 +130,7 @@ describe('events with an amount notify the owner and no crew member', () => {
     await payInvoice();
 
     expect(await describeNotifications()).toEqual([
-      'owner: Grace Lin paid $125.00 | Online payment for INV-1001',
+      'owner: Payment received | Grace Lin paid $125.00 online for INV-1001',
     ]);
   });
 
@@ -138,7 +138,7 @@ describe('events with an amount notify the owner and no crew member', () => {
     await payInvoice({status: 'void'});
 
     expect(await describeNotifications()).toEqual([
-      'owner: Grace Lin paid $125.00 on a void invoice | INV-1001 was voided before the payment arrived. Refund it in Stripe if it isn’t owed.',
+      'owner: Payment on a void invoice | Grace Lin paid $125.00 online for INV-1001. Refund it in Stripe if it isn’t owed.',
     ]);
   });
 });

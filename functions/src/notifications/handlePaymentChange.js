@@ -4,18 +4,18 @@ import {loadBusinessWithMembers} from './loadBusinessWithMembers.js';
 import {saveNotification} from './saveNotification.js';
 
 function describePayment(payment, {number, status, snapshot}) {
-  const summary = `${snapshot.client.name} paid ${formatMoney(payment.amount, snapshot.business)}`;
+  const summary = `${snapshot.client.name} paid ${formatMoney(payment.amount, snapshot.business)} online for ${number}`;
   // An invoice with an online payment cannot be voided, so it was void already.
   return status === 'void'
     ? {
         kind: 'void_invoice_paid',
-        title: `${summary} on a void invoice`,
-        body: `${number} was voided before the payment arrived. Refund it in Stripe if it isn’t owed.`,
+        title: 'Payment on a void invoice',
+        body: `${summary}. Refund it in Stripe if it isn’t owed.`,
       }
     : {
         kind: 'payment_received',
-        title: summary,
-        body: `Online payment for ${number}`,
+        title: 'Payment received',
+        body: summary,
       };
 }
 

@@ -25,8 +25,9 @@ export async function handleQuoteChange(
     key: `quotes/${id}`,
     changedAt,
     kind: `quote_${status}`,
-    title: `${snapshot.client.name} ${status} your quote`,
+    title: `Quote ${status}`,
     body: joinDetails(
+      snapshot.client.name,
       quote.number,
       formatMoney(quote.total, snapshot.business),
       status === 'declined' && quote.declineReason,

@@ -22,7 +22,7 @@ const EmptyThread = ({workOrder, hasFirstPage}) => {
       title="No messages yet"
       message={
         workOrder
-          ? 'Ask a question or send a photo. It stays with this job.'
+          ? 'Ask a question or send a photo of this job.'
           : 'Write the first one. Everyone on the team sees it.'
       }
     />

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {IconButton, ScreenHeader} from '~components/common';
+import NotificationBell from '~components/notifications/NotificationBell';
 
 /** The header of a tab or drawer screen. `createAction` is `{label, onPress}`. */
 const TabScreenHeader = ({title, subtitle, actions, createAction}) => (
@@ -9,6 +10,7 @@ const TabScreenHeader = ({title, subtitle, actions, createAction}) => (
     actions={
       <>
         {actions}
+        <NotificationBell />
         {createAction && (
           <IconButton icon={Plus} variant="accent" {...createAction} />
         )}

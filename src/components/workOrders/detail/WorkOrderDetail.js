@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import ThreadButton from '~components/chat/ThreadButton';
 import {Button, Columns, Screen, ScreenHeader} from '~components/common';
 import DocumentHeader from '~components/documents/DocumentHeader';
 import RelatedDocument from '~components/documents/RelatedDocument';
@@ -14,15 +15,19 @@ const WorkOrderDetail = ({workOrder}) => {
   const navigation = useNavigation();
   const {footerActions, menuActions, editWorkOrder} =
     useWorkOrderActions(workOrder);
-  const titles = {title: workOrder.title, subtitle: workOrder.clientName};
+  const headerProps = {
+    title: workOrder.title,
+    subtitle: workOrder.clientName,
+    actions: <ThreadButton workOrderId={workOrder.id} />,
+  };
 
   return (
     <Screen
       header={
         menuActions ? (
-          <DocumentHeader {...titles} menuActions={menuActions} />
+          <DocumentHeader {...headerProps} menuActions={menuActions} />
         ) : (
-          <ScreenHeader {...titles} onBack={navigation.goBack} />
+          <ScreenHeader {...headerProps} onBack={navigation.goBack} />
         )
       }
       footer={

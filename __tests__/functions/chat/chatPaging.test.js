@@ -1,0 +1,156 @@
+// Runs the phone's listeners against a project without triggers, because each of
+// these thousands of messages would start one.
+import {configureStore} from '@reduxjs/toolkit';
+import {deleteApp, initializeApp} from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
+  getFirestore,
+} from 'firebase/firestore';
+import {randomUUID} from 'node:crypto';
+import {splitIntoChunks} from '~domain/collections';
+import {loadMessagePage, pullChannel} from '~redux/chat/pullMessages';
+import {startChat} from '~redux/chat/startChat';
+import rootReducer from '~redux/reducers';
+import {selectMessages} from '~redux/selectors/chat';
+import {createRecord} from '~server/firestore/records';
+import {createRecordService} from '~services/recordService';
+import {createTestContext, TEST_ADDRESSES} from '~support/server';
+
+const context = createTestContext();
+const firebaseApp = initializeApp({
+  projectId: context.auth.app.options.projectId,
+});
+const phoneDb = getFirestore(firebaseApp);
+// The `owner` token is the emulator's administrator; the rules have their own tests.
+connectFirestoreEmulator(
+  phoneDb,
+  TEST_ADDRESSES.host,
+  TEST_ADDRESSES.ports.firestore,
+  {mockUserToken: 'owner'},
+);
+
+let syncContext;
+let store;
+let stopListeners;
+
+beforeEach(() => {
+  const extraArgument = {
+    adapters: {backend: createRecordService({db: phoneDb}), clock: Date},
+    member: {id: 'reader', businessId: randomUUID(), role: 'owner'},
+  };
+  store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument},
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  syncContext = {...extraArgument, store};
+});
+
+afterEach(() => stopListeners());
+afterAll(() => deleteApp(firebaseApp));
+
+const listRange = (first, last) =>
+  Array.from({length: last - first + 1}, (_, index) => first + index);
+
+/** A commit holds more than a page, so page boundaries fall within one `syncedAt`. */
+async function storeMessages(channel, numbers) {
+  for (const chunk of splitIntoChunks(numbers, 500)) {
+    const batch = context.db.batch();
+    for (const sentAt of chunk) {
+      createRecord(batch, context.db.doc(`messages/${randomUUID()}`), {
+        businessId: syncContext.member.businessId,
+        channel,
+        body: `Message ${sentAt}`,
+        sentAt,
+        createdAt: sentAt,
+      });
+    }
+    await batch.commit();
+  }
+}
+
+const listNumbers = channel =>
+  selectMessages(store.getState(), channel).map(message => message.sentAt);
+
+/** Resolves at the first store update after which `isSatisfied()` is true. */
+function waitUntil(isSatisfied) {
+  return new Promise(resolve => {
+    const unsubscribe = store.subscribe(() => {
+      if (isSatisfied()) {
+        unsubscribe();
+        resolve();
+      }
+    });
+  });
+}
+
+const waitForMessage = (channel, number) =>
+  waitUntil(() => listNumbers(channel).includes(number));
+
+const loadOlderPage = channel =>
+  store.dispatch(
+    loadMessagePage(channel, selectMessages(store.getState(), channel)[0]),
+  );
+
+describe('after a connection loss of more than one page', () => {
+  beforeEach(async () => {
+    await storeMessages('team', listRange(1, 10));
+    stopListeners = store.dispatch(pullChannel('team'));
+    await waitForMessage('team', 10);
+    await disableNetwork(phoneDb);
+    await storeMessages('team', listRange(11, 130));
+    await enableNetwork(phoneDb);
+    await waitUntil(() => listNumbers('team')[0] > 10);
+  });
+
+  test('shows the newest page without the messages before the gap', () => {
+    expect(listNumbers('team')).toEqual(listRange(81, 130));
+  });
+
+  test('pages back through every message once', async () => {
+    await loadOlderPage('team');
+    await loadOlderPage('team');
+
+    expect(listNumbers('team')).toEqual(listRange(1, 130));
+  });
+});
+
+describe('the owner’s feed', () => {
+  beforeEach(async () => {
+    await storeMessages('order-1', listRange(1, 60));
+    stopListeners = startChat(syncContext);
+    await waitUntil(() => store.getState().cursors.messages);
+    stopListeners();
+  });
+
+  test('keeps one page of a thread at the next launch', () => {
+    stopListeners = startChat(syncContext);
+
+    expect(listNumbers('order-1')).toEqual(listRange(11, 60));
+  });
+
+  test('shows no gap after missing more than 500 messages', async () => {
+    const {messages: previousCursor} = store.getState().cursors;
+    await storeMessages('order-1', listRange(61, 600));
+
+    stopListeners = startChat(syncContext);
+    await waitUntil(() => store.getState().cursors.messages > previousCursor);
+
+    expect(listNumbers('order-1')).toEqual(listRange(101, 600));
+  });
+});
+
+test('opening a channel of 10,000 messages reads one page', async () => {
+  await storeMessages('team', listRange(1, 10000));
+
+  stopListeners = store.dispatch(pullChannel('team'));
+  await waitForMessage('team', 10000);
+
+  expect(listNumbers('team')).toEqual(listRange(9951, 10000));
+}, 180000);
