@@ -2,6 +2,7 @@ import {ARCHIVE_ERROR_MESSAGES} from './messages/archive';
 import {BUSINESS_ERROR_MESSAGES} from './messages/businesses';
 import {CLIENT_ERROR_MESSAGES} from './messages/clients';
 import {COMMON_ERROR_MESSAGES} from './messages/common';
+import {CSV_ERROR_MESSAGES} from './messages/csv';
 import {INVOICE_ERROR_MESSAGES} from './messages/invoices';
 import {MAIL_ERROR_MESSAGES} from './messages/mail';
 import {MEDIA_ERROR_MESSAGES} from './messages/media';
@@ -21,6 +22,7 @@ const ERROR_MESSAGES = {
   ...BUSINESS_ERROR_MESSAGES,
   ...CLIENT_ERROR_MESSAGES,
   ...COMMON_ERROR_MESSAGES,
+  ...CSV_ERROR_MESSAGES,
   ...INVOICE_ERROR_MESSAGES,
   ...MAIL_ERROR_MESSAGES,
   ...MEDIA_ERROR_MESSAGES,

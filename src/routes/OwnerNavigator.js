@@ -2,6 +2,8 @@ import {usePurchaseRecovery} from '~hooks/usePurchaseSync';
 import ArchiveItemScreen from '~screens/archive/ArchiveItemScreen';
 import ClientScreen from '~screens/clients/ClientScreen';
 import CrewScreen from '~screens/crew/CrewScreen';
+import CsvImportScreen from '~screens/csv/CsvImportScreen';
+import ImportExportScreen from '~screens/csv/ImportExportScreen';
 import DocumentPreviewScreen from '~screens/documents/DocumentPreviewScreen';
 import InvoiceScreen from '~screens/invoices/InvoiceScreen';
 import OnlinePaymentsScreen from '~screens/onlinePayments/OnlinePaymentsScreen';
@@ -41,6 +43,8 @@ const OwnerNavigator = () => {
       <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
       <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
       <Stack.Screen name="Crew" component={CrewScreen} />
+      <Stack.Screen name="CsvImport" component={CsvImportScreen} />
+      <Stack.Screen name="ImportExport" component={ImportExportScreen} />
       <Stack.Screen
         name="DocumentSettings"
         component={DocumentSettingsScreen}

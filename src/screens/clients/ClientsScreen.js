@@ -10,6 +10,7 @@ import {
   Screen,
   SearchInput,
 } from '~components/common';
+import {useImportAction} from '~components/csv/useImportAction';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatCount} from '~domain/text';
@@ -19,6 +20,7 @@ import {useClientSearch} from '~hooks/useClientSearch';
 const ClientsScreen = ({navigation}) => {
   const {activeClients, archivedClients} = useClients();
   const getClientBalance = useGetClientBalance();
+  const importAction = useImportAction('clients');
   const requireSubscription = useSubscriptionGuard();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('active');
@@ -89,6 +91,7 @@ const ClientsScreen = ({navigation}) => {
               title="No clients yet"
               message="Add the people you work for, then quote and invoice them in a few taps."
               action={createAction}
+              secondaryAction={importAction}
             />
           ) : (
             <EmptyListPrompt

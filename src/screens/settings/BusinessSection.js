@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bell from 'lucide-react-native/icons/bell';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -58,6 +59,12 @@ const BusinessSection = () => {
         onPress={() => navigate('ReminderSettings')}
       />
       <CrewSettingsRow />
+      <ListRow
+        icon={ArrowDownUp}
+        title="Import and export"
+        subtitle="Clients, prices, invoices and payments"
+        onPress={() => navigate('ImportExport')}
+      />
       <ListRow
         icon={BadgeCheck}
         title="Subscription"
