@@ -65,6 +65,8 @@ export const {
   deliverMailJob,
   handleHttpRequest,
   notify,
+  runArchiveJob,
+  runBusinessDeletion,
   runOperation,
   runScheduledJobs,
 } = createFunctions({

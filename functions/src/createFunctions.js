@@ -8,6 +8,7 @@ import {
 } from 'firebase-functions/firestore';
 import {onCall, onRequest} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
+import {runBusinessDeletion} from './accounts/runBusinessDeletion.js';
 import {handleInvoiceUpdate} from './archive/handleInvoiceUpdate.js';
 import {JOB_TIMEOUT_SECONDS} from './archiveJobs/jobRecords.js';
 import {runArchiveJob} from './archiveJobs/runArchiveJob.js';
@@ -56,6 +57,10 @@ export function createFunctions({createAdapters, secrets = []}) {
         concurrency: 1,
       },
       event => runArchiveJob(context, event.params),
+    ),
+    runBusinessDeletion: onDocumentCreated(
+      {...options, document: 'businessDeletions/{id}', timeoutSeconds: 540},
+      event => runBusinessDeletion(context, event.params),
     ),
     runScheduledJobs: onSchedule(
       {...options, schedule: '0 * * * *', timeoutSeconds: 540},

@@ -1,4 +1,5 @@
 import {ARCHIVE_ERROR_MESSAGES} from './messages/archive';
+import {ACCOUNT_ERROR_MESSAGES} from './messages/accounts';
 import {BUSINESS_ERROR_MESSAGES} from './messages/businesses';
 import {CLIENT_ERROR_MESSAGES} from './messages/clients';
 import {COMMON_ERROR_MESSAGES} from './messages/common';
@@ -19,6 +20,7 @@ const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
 /** Error code → the user's text, or a function of the error's `details`. */
 const ERROR_MESSAGES = {
   ...ARCHIVE_ERROR_MESSAGES,
+  ...ACCOUNT_ERROR_MESSAGES,
   ...BUSINESS_ERROR_MESSAGES,
   ...CLIENT_ERROR_MESSAGES,
   ...COMMON_ERROR_MESSAGES,

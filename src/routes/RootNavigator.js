@@ -27,7 +27,7 @@ const CONTENT_BY_STATUS = {
 };
 
 const RootNavigator = () => {
-  const {device} = useAdapters();
+  const {device, navigation} = useAdapters();
   const {status} = useSession();
   const theme = useNavigationTheme();
   const Content = CONTENT_BY_STATUS[status];
@@ -40,7 +40,7 @@ const RootNavigator = () => {
   }, [device, hasStarted]);
 
   return (
-    <NavigationContainer key={status} theme={theme}>
+    <NavigationContainer key={status} theme={theme} {...navigation}>
       {Content && <Content />}
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import {ARCHIVE_OPERATIONS} from '../archiveJobs/operations.js';
+import {ACCOUNT_OPERATIONS} from '../accounts/operations.js';
 import {BUSINESS_OPERATIONS} from '../businesses/operations.js';
 import {CLIENT_OPERATIONS} from '../clients/operations.js';
 import {INVITE_OPERATIONS} from '../invites/operations.js';
@@ -17,6 +18,7 @@ import {WORK_ORDER_OPERATIONS} from '../workOrders/operations.js';
 /** Operation name → `{schema, access, requiresSubscription, handler}`. */
 export const OPERATIONS = {
   ...ARCHIVE_OPERATIONS,
+  ...ACCOUNT_OPERATIONS,
   ...BUSINESS_OPERATIONS,
   ...CLIENT_OPERATIONS,
   ...INVITE_OPERATIONS,

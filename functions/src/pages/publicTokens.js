@@ -14,6 +14,11 @@ export async function findByPublicToken(db, table, publicToken) {
     return null;
   }
   const query = db.collection(table).where('publicToken', '==', publicToken);
-  const [record = null] = readRecords(await query.limit(1).get());
-  return record;
+  const [record] = readRecords(await query.limit(1).get());
+  if (!record) {
+    return null;
+  }
+  // A deleted business's records remain until its deletion job has run.
+  const business = await db.doc(`businesses/${record.businessId}`).get();
+  return business.exists ? record : null;
 }

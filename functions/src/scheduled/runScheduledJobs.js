@@ -1,3 +1,5 @@
+import {purgeOldRecords} from '../accounts/purgeOldRecords.js';
+import {runDueBusinessDeletions} from '../accounts/runBusinessDeletion.js';
 import {archiveDueInvoices} from '../archive/archiveDueInvoices.js';
 import {failOverdueJobs} from '../archiveJobs/failOverdueJobs.js';
 import {deleteExpiredFiles} from '../files/deleteExpiredFiles.js';
@@ -20,6 +22,8 @@ const SCHEDULED_JOBS = [
   failOverdueJobs,
   deleteExpiredFiles,
   pollAccounts,
+  purgeOldRecords,
+  runDueBusinessDeletions,
 ];
 
 export async function runScheduledJobs(context) {

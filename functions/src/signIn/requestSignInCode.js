@@ -66,6 +66,7 @@ export async function requestSignInCode({db, clock, mailer}, {email}) {
         salt,
         expiresAt: now + CODE_TTL_MS,
       },
+      requestedAt: now,
       requestTimes: [...stored.requestTimes, now].slice(
         -MAX_HOURLY_REQUEST_COUNT,
       ),
