@@ -11,14 +11,14 @@ export function queryPendingInvites(db, email) {
 
 /** Anyone can register an unverified email through the Auth API. */
 export async function getVerifiedEmail({auth, user}) {
-  const {email, emailVerified} = await auth.getUser(user.uid);
-  if (!emailVerified) {
+  const [authUser] = (await auth.getUsers([{uid: user.uid}])).users;
+  if (!authUser?.emailVerified) {
     throw new OperationError(
       'unauthenticated',
       `uid ${user.uid} has no verified email`,
     );
   }
-  return email;
+  return authUser.email;
 }
 
 /** An invite for another email is reported as not found. */

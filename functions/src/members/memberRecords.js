@@ -57,7 +57,7 @@ export function removeFormerMemberName({db}, transaction, {id, businessId}) {
 
 /**
  * Makes the caller an active member of `businessId`. `memberSnapshot` is their
- * member document: missing, or inactive and moved from its previous business.
+ * member document: missing, a tombstone, or inactive in their previous business.
  */
 export function startMembership(
   context,
@@ -78,6 +78,7 @@ export function startMembership(
     role,
     active: true,
     leftAt: null,
+    deletedAt: null,
     createdAt: clock.now(),
   });
 }
