@@ -6,9 +6,12 @@ const SETUP_TITLE = 'Set up your business';
 const TAB_ROUTES = {
   Home: {path: '', title: 'Home'},
   Archive: {path: 'archive', title: 'Archive'},
+  Catalog: {path: 'price-book', title: 'Price book'},
+  Chat: {path: 'chat', title: 'Chat'},
   Clients: {path: 'clients', title: 'Clients'},
   Invoices: {path: 'invoices', title: 'Invoices'},
   Quotes: {path: 'quotes', title: 'Quotes'},
+  Reports: {path: 'reports', title: 'Reports'},
   Schedule: {path: 'schedule', title: 'Schedule'},
   Settings: {path: 'settings', title: 'Settings'},
   WorkOrders: {path: 'work-orders', title: 'Work orders'},
@@ -40,6 +43,8 @@ export const ROUTES = {
     title: 'Invoice',
     params: DOCUMENT_PARAMS,
   },
+  Notifications: {path: 'notifications', title: 'Notifications'},
+  OnlinePayments: {path: 'settings/online-payments', title: 'Online payments'},
   Paywall: {
     path: 'plan',
     title: 'Plan',
@@ -50,6 +55,7 @@ export const ROUTES = {
   ReminderSettings: {path: 'settings/reminders', title: 'Reminders'},
   SignOff: {path: 'work-orders/:workOrderId/sign-off', title: 'Sign-off'},
   Subscription: {path: 'settings/subscription', title: 'Subscription'},
+  Thread: {path: 'chat/:channel', title: 'Chat'},
   WorkOrder: {path: 'work-orders/:workOrderId', title: 'Work order'},
   WorkOrderForm: {
     path: 'work-orders/edit',

@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import UserX from 'lucide-react-native/icons/user-x';
+import {
+  Button,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  SectionCard,
+} from '~components/common';
+import {useBusiness} from '~hooks/useBusiness';
+import {useOfflineReason} from '~hooks/useIsOnline';
+import {useIsOwner, useMember} from '~hooks/useMember';
+import StoreRenewalNotice from './StoreRenewalNotice';
+
+/** `consequences` hold ListRow props, and `action` holds Button props. */
+const DeletionFrame = ({consequences, action, children}) => {
+  const navigation = useNavigation();
+  const {email} = useMember();
+  const isOwner = useIsOwner();
+  const {subscription} = useBusiness();
+  const offlineReason = useOfflineReason();
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Delete account"
+          subtitle={email}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <Button variant="danger" disabledReason={offlineReason} {...action} />
+      }>
+      <SectionCard title="What happens">
+        <ListRow
+          icon={UserX}
+          title="Your account is deleted"
+          subtitle="So is everything on this device, including unsynced work."
+        />
+        {consequences.map(row => (
+          <ListRow key={row.title} {...row} />
+        ))}
+      </SectionCard>
+      {isOwner && <StoreRenewalNotice subscription={subscription} />}
+      {children}
+    </Screen>
+  );
+};
+
+export default DeletionFrame;
