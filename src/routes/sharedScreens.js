@@ -1,3 +1,4 @@
+import DeleteAccountScreen from '~screens/account/DeleteAccountScreen';
 import ThreadScreen from '~screens/chat/ThreadScreen';
 import NotificationsScreen from '~screens/notifications/NotificationsScreen';
 import PaywallScreen from '~screens/subscription/PaywallScreen';
@@ -18,6 +19,7 @@ export const SHARED_SCREENS = (
     />
     <Stack.Screen name="Thread" component={ThreadScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
     <Stack.Screen
       name="Paywall"

@@ -57,10 +57,12 @@ export function createSession(adapters, onStateChange) {
     }
 
     await state.account?.close();
-    if (member !== undefined) {
+    // Auth drops the user by itself after a deletion on another device.
+    const droppedUser = user ? null : state.user;
+    if (member !== undefined || droppedUser) {
       const removedKeyCount = await removeOutdatedCaches(
         storage,
-        user.uid,
+        (user ?? droppedUser).uid,
         activeMember,
       );
       if (removedKeyCount > 0) {

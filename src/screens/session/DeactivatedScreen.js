@@ -1,4 +1,5 @@
 import UserX from 'lucide-react-native/icons/user-x';
+import DeleteAccountLink from '~components/account/DeleteAccountLink';
 import {Button, EmptyListPrompt, ErrorNotice, Text} from '~components/common';
 import ReceivedInviteCard from '~components/crew/ReceivedInviteCard';
 import {useSession} from '~context/SessionContext';
@@ -52,6 +53,7 @@ const DeactivatedScreen = ({navigation}) => {
         variant="outline"
         onPress={() => navigation.navigate('Setup')}
       />
+      <DeleteAccountLink />
     </SessionScreen>
   );
 };

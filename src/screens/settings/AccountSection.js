@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
+import UserX from 'lucide-react-native/icons/user-x';
 import {Avatar, IconTile, ListRow, SectionCard} from '~components/common';
 import LeaveBusinessRow from '~components/crew/LeaveBusinessRow';
 import {isLastOwner} from '~domain/members/roles';
@@ -8,6 +10,7 @@ import {useMembers} from '~hooks/useMembers';
 import {useSyncStatus} from '~hooks/useSyncStatus';
 
 const AccountSection = () => {
+  const {navigate} = useNavigation();
   const member = useMember();
   const {activeMembers} = useMembers();
   const {pendingOpCount, rejectedOpCount} = useSyncStatus();
@@ -30,6 +33,12 @@ const AccountSection = () => {
         titleColor="error"
         hasChevron={false}
         onPress={() => confirmSignOut(unsyncedCount)}
+      />
+      <ListRow
+        leading={<IconTile icon={UserX} tone="red" />}
+        title="Delete account"
+        titleColor="error"
+        onPress={() => navigate('DeleteAccount')}
       />
     </SectionCard>
   );

@@ -1,4 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import DeleteAccountLink from '~components/account/DeleteAccountLink';
 import ProfileFields from '~components/business/ProfileFields';
 import {useLogoUpload} from '~components/business/useLogoUpload';
 import {Button, IconButton, useConfirm} from '~components/common';
@@ -57,6 +58,7 @@ const ProfileStep = ({navigation, form}) => {
         type="name"
       />
       <ProfileFields control={form.control} logoUpload={logoUpload} />
+      <DeleteAccountLink />
     </SetupStep>
   );
 };
