@@ -1,11 +1,9 @@
 import {View} from 'react-native';
 import {BarChart as GiftedBarChart} from 'react-native-gifted-charts';
 
-/** The library draws its baseline this far above `height` plus `yAxisExtraHeight`. */
-const BASELINE_OFFSET = 10;
-
+/** Has no axes or margins, so that the baseline is the bottom edge of the view. */
 const BarChart = ({bars, height, barWidth, barRadius, gap}) => (
-  <View style={{height}}>
+  <View style={{height, paddingLeft: gap / 2}}>
     <GiftedBarChart
       data={bars.map(({ratio, color}) => ({
         value: ratio * height,
@@ -18,12 +16,12 @@ const BarChart = ({bars, height, barWidth, barRadius, gap}) => (
       barBorderTopLeftRadius={barRadius}
       barBorderTopRightRadius={barRadius}
       spacing={gap}
-      initialSpacing={gap / 2}
+      initialSpacing={0}
       endSpacing={0}
       xAxisThickness={0}
       yAxisThickness={0}
       yAxisLabelWidth={0}
-      yAxisExtraHeight={BASELINE_OFFSET}
+      yAxisExtraHeight={0}
       hideAxesAndRules
       disablePress
       disableScroll
