@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {ActionSheet, IconButton, ScreenHeader} from '~components/common';
 
 /** `menuActions` are those of an ActionSheet. */
-const DocumentHeader = ({title, subtitle, menuActions}) => {
+const DocumentHeader = ({title, subtitle, actions, menuActions}) => {
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -14,12 +14,15 @@ const DocumentHeader = ({title, subtitle, menuActions}) => {
         title={title}
         subtitle={subtitle}
         actions={
-          <IconButton
-            icon={Ellipsis}
-            label="More actions"
-            variant="header"
-            onPress={() => setIsMenuOpen(true)}
-          />
+          <>
+            {actions}
+            <IconButton
+              icon={Ellipsis}
+              label="More actions"
+              variant="header"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
         }
         onBack={navigation.goBack}
       />
