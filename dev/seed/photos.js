@@ -4,7 +4,7 @@ import {storeUpload} from '../../functions/src/files/storeUpload.js';
 import {applySeedOp} from './operations.js';
 
 /** Draws a sink trap. */
-function renderPhoto({wallColor, pipeColor, jointColor}) {
+export function renderPhoto({wallColor, pipeColor, jointColor}) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" viewBox="0 0 120 90">
     <rect width="120" height="90" fill="${wallColor}"/>
     <rect y="80" width="120" height="10" fill="#8a7355"/>
@@ -17,7 +17,7 @@ function renderPhoto({wallColor, pipeColor, jointColor}) {
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
 
-const PHOTOS = [
+export const PHOTOS = [
   {
     caption: 'Before: the trap is rusted through',
     wallColor: '#b8a78f',

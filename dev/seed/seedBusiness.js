@@ -7,6 +7,7 @@ import {MINUTE_MS} from '../../functions/domain/dates/durations.js';
 import {runScheduledJobs} from '../../functions/src/scheduled/runScheduledJobs.js';
 import {BUSINESS, BUSINESS_STEPS} from './business.js';
 import {CATALOG_STEPS} from './catalog.js';
+import {CHAT_STEPS} from './chat.js';
 import {CLIENT_STEPS} from './clients.js';
 import {CREW_STEPS} from './crew.js';
 import {INVOICE_STEPS} from './invoices.js';
@@ -27,6 +28,7 @@ const SEED_STEPS = [
   ...ONLINE_PAYMENT_STEPS,
   ...INVOICE_STEPS,
   ...WORK_ORDER_STEPS,
+  ...CHAT_STEPS,
 ];
 
 const FIRST_STEP_TIME = '10:00';
