@@ -6,7 +6,7 @@ import {createListenerSet} from './createListenerSet';
 /** Bounds the reads of a launch, because this pull has no cursor. */
 const MAX_WORK_ORDER_COUNT = 1000;
 
-export const MAX_PHOTO_LISTENER_COUNT = 20;
+const MAX_PHOTO_LISTENER_COUNT = 20;
 
 /** Rules let crew query photos only by work order. The thunk returns the unsubscribe function. */
 export function pullWorkOrderPhotos(workOrderId) {

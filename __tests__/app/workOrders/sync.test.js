@@ -1,0 +1,239 @@
+import {waitFor} from '@testing-library/react-native';
+import {describeSyncOp} from '~components/sync/describeSyncOp';
+import {
+  selectFailedUploads,
+  selectPendingChangeCount,
+} from '~redux/selectors/uploads';
+import {createRecord} from '~redux/sync/enqueue';
+import {discardUpload, enqueueUpload} from '~redux/uploads/uploadQueue';
+import {
+  launchSession,
+  launchSessionAs,
+  relaunchSession,
+} from '~support/app/launchSession';
+import {server} from '~support/app/server';
+import {createSentInvoice} from '~support/invoices';
+import {createApprovedQuote} from '~support/quotes';
+import {listTestRecords, runOperationAs} from '~support/server';
+import {
+  buildTestSignOff,
+  createPickedImage,
+  createTestJpeg,
+  createTestWorkOrder,
+  createWorkOrderFixture,
+  editTestWorkOrder,
+  reloadWorkOrder,
+  TEST_JOB_FIELDS,
+} from '~support/workOrders';
+
+let fixture, workOrderId, session, jpeg;
+
+beforeEach(async () => {
+  jpeg = await createTestJpeg();
+  fixture = await createWorkOrderFixture(server);
+  workOrderId = fixture.workOrder.id;
+  session = await launchSessionAs(fixture.assignee);
+});
+
+const applyOwnerEdit = payload =>
+  editTestWorkOrder(fixture, fixture.owner, payload);
+const setNetworkMode = mode => session.device.network.setMode(mode);
+const listServerPhotos = () =>
+  listTestRecords(server, 'photos', fixture.business.id);
+
+function addPhoto(bytes = jpeg) {
+  return session.dispatch(
+    enqueueUpload({
+      image: createPickedImage(session.device, bytes),
+      purpose: 'photo',
+      workOrderId,
+      fields: {workOrderId, caption: '', takenAt: 1},
+    }),
+  );
+}
+
+function waitForSync() {
+  setNetworkMode('online');
+  return waitFor(() =>
+    expect(selectPendingChangeCount(session.getState())).toBe(0),
+  );
+}
+
+describe('concurrent edits', () => {
+  beforeEach(() => setNetworkMode('offline'));
+
+  test('keeps an offline sign-off and a later reschedule', async () => {
+    session.updateRecord(
+      'workOrders',
+      workOrderId,
+      await buildTestSignOff(fixture),
+    );
+    await applyOwnerEdit({start: 1000, end: 2000});
+
+    await waitForSync();
+
+    expect(session.getRecord('workOrders', workOrderId)).toMatchObject({
+      status: 'completed',
+      signerName: 'Grace Lin',
+      start: 1000,
+      end: 2000,
+    });
+  });
+
+  test('keeps two members’ ticks of different items', async () => {
+    session.updateRecord('workOrders', workOrderId, {
+      checklistChanges: [{id: 'item-1', done: true}],
+    });
+    await applyOwnerEdit({checklistChanges: [{id: 'item-2', done: true}]});
+
+    await waitForSync();
+
+    expect((await reloadWorkOrder(fixture)).checklist).toMatchObject([
+      {done: true},
+      {done: true},
+    ]);
+  });
+
+  test('delivers the photo and sign-off of a reassigned work order', async () => {
+    await addPhoto();
+    session.updateRecord(
+      'workOrders',
+      workOrderId,
+      await buildTestSignOff(fixture),
+    );
+    await applyOwnerEdit({assigneeIds: []});
+
+    await waitForSync();
+
+    expect(session.getRejectedOps()).toEqual([]);
+    expect((await reloadWorkOrder(fixture)).status).toBe('completed');
+    expect(await listServerPhotos()).toMatchObject([{uploadState: 'uploaded'}]);
+  });
+
+  test('keeps the text of a note that is rejected after a reassignment', async () => {
+    const newNote = {id: 'note-1', text: 'Valve seized'};
+    session.updateRecord('workOrders', workOrderId, {newNote});
+    await applyOwnerEdit({assigneeIds: []});
+
+    await waitForSync();
+
+    const [rejectedOp] = session.getRejectedOps();
+    expect(describeSyncOp(rejectedOp, null, fixture.business)).toEqual({
+      title: 'Work order changed',
+      lines: ['Valve seized'],
+    });
+  });
+});
+
+describe('a crew phone’s pull', () => {
+  test('removes a work order and its photos that were unassigned while the app was closed', async () => {
+    await addPhoto();
+    await waitForSync();
+    await session.kill();
+    await applyOwnerEdit({assigneeIds: []});
+
+    session = await launchSession(session.device);
+
+    await waitFor(() => expect(session.getRecords('workOrders')).toEqual([]));
+    expect(session.getRecords('photos')).toEqual([]);
+  });
+
+  test('stores no amount and no other member’s work order', async () => {
+    await createSentInvoice(fixture);
+    await createTestWorkOrder(server, fixture.business, {title: 'Panel swap'});
+    await runOperationAs(server, fixture.owner, 'convertQuoteToWorkOrder', {
+      ...fixture.workOrder,
+      title: 'Quoted job',
+      quoteId: (await createApprovedQuote(fixture)).id,
+    });
+    const readStorage = () =>
+      [...session.device.storage.values.values()].join();
+
+    await waitFor(() => expect(readStorage()).toContain('Quoted job'));
+
+    expect(readStorage()).not.toMatch(
+      /unitPrice|total"|"amount|:2[02]000\b|Panel swap/,
+    );
+  });
+});
+
+describe('the upload queue', () => {
+  test('retries after a MediaStore failure', async () => {
+    const {mediaStore} = session.adapters;
+    const upload = jest.spyOn(mediaStore, 'upload');
+    mediaStore.setFailing(true);
+    await addPhoto();
+    await waitFor(() => expect(upload).toHaveBeenCalled());
+
+    mediaStore.setFailing(false);
+    await waitForSync();
+
+    expect(await listServerPhotos()).toMatchObject([{uploadState: 'uploaded'}]);
+  });
+
+  test('does not delay a sign-off behind a failing upload', async () => {
+    session.adapters.mediaStore.setFailing(true);
+    await addPhoto();
+    session.updateRecord(
+      'workOrders',
+      workOrderId,
+      await buildTestSignOff(fixture),
+    );
+
+    await session.waitForEmptyQueue();
+
+    expect((await reloadWorkOrder(fixture)).status).toBe('completed');
+    expect(selectPendingChangeCount(session.getState())).toBe(1);
+  });
+
+  test('resumes after a relaunch', async () => {
+    session.adapters.mediaStore.setFailing(true);
+    await addPhoto();
+    await session.waitForEmptyQueue();
+
+    session = await relaunchSession(session);
+    await waitForSync();
+
+    expect(await listServerPhotos()).toMatchObject([{uploadState: 'uploaded'}]);
+  });
+
+  test('uploads to a work order that was created offline', async () => {
+    session = await launchSessionAs(fixture.owner);
+    setNetworkMode('offline');
+    workOrderId = session.dispatch(
+      createRecord('workOrders', {...TEST_JOB_FIELDS, start: 1000, end: 2000}),
+    );
+    await addPhoto();
+
+    await waitForSync();
+
+    expect(await listServerPhotos()).toMatchObject([
+      {workOrderId, uploadState: 'uploaded'},
+    ]);
+  });
+
+  test('marks a file that is no image as failed, and uploads the next', async () => {
+    await addPhoto(Buffer.from('%PDF-1.7'));
+    await addPhoto();
+
+    await waitForSync();
+
+    const photos = await listServerPhotos();
+    expect(photos.map(photo => photo.uploadState).sort()).toEqual([
+      'failed',
+      'uploaded',
+    ]);
+  });
+
+  test('deletes the record and the local file of a discarded upload', async () => {
+    await addPhoto(Buffer.from('%PDF-1.7'));
+    await waitForSync();
+    const [upload] = selectFailedUploads(session.getState());
+
+    await session.dispatch(discardUpload(upload));
+    await waitForSync();
+
+    expect(session.getRecords('photos')).toEqual([]);
+    expect(await session.device.fileStore.getFileUri(upload.path)).toBeNull();
+  });
+});
