@@ -9,7 +9,7 @@ function describeReminder(invoice, business, today) {
   return {
     ...describeInvoice(invoice, business),
     subject: `Reminder: invoice ${number} from ${business.name} ${dueText}`,
-    message: `This is a friendly reminder that invoice ${number} ${dueText}. If you’ve just paid, thank you, and please ignore this email.`,
+    message: `This is a friendly reminder that your invoice ${dueText}. If you’ve just paid, thank you, and please ignore this email.`,
   };
 }
 

@@ -47,9 +47,21 @@ function sendDueReminder(context, {id}) {
 }
 
 export function sendDueReminders(context) {
+  const lastTasksByBusinessId = new Map();
+
+  // Concurrent transactions of one business abort each other on its mail quota.
+  function sendReminderSerially(_, invoice) {
+    const {businessId} = invoice;
+    const task = Promise.allSettled([
+      lastTasksByBusinessId.get(businessId),
+    ]).then(() => sendDueReminder(context, invoice));
+    lastTasksByBusinessId.set(businessId, task);
+    return task;
+  }
+
   return processDueRecords(
     context,
     {table: 'invoices', dueField: 'nextReminderAt'},
-    sendDueReminder,
+    sendReminderSerially,
   );
 }
