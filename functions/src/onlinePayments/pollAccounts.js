@@ -1,6 +1,7 @@
 import {DAY_MS, MINUTE_MS} from '../../domain/dates/durations.js';
 import {readRecord} from '../firestore/records.js';
 import {processDueRecords} from '../scheduled/processDueRecords.js';
+import {catchAccessDenied} from './catchAccessDenied.js';
 import {handleProcessorEvent} from './handleProcessorEvent.js';
 import {refreshProcessorStatus} from './refreshProcessorStatus.js';
 
@@ -22,19 +23,22 @@ async function pollAccount(context, account) {
     await refreshProcessorStatus({...context, business});
   }
 
-  const events = await paymentProcessor.listRefundEvents({
-    accountId: account.id,
-    since: account.polledAt - CURSOR_OVERLAP_MS,
-  });
-  for (const event of events) {
+  const events = await catchAccessDenied(
+    paymentProcessor.listRefundEvents({
+      accountId: account.id,
+      since: account.polledAt - CURSOR_OVERLAP_MS,
+    }),
+  );
+  for (const event of events ?? []) {
     await handleProcessorEvent(context, event);
   }
   const intervalMs = isConnected
     ? CONNECTED_INTERVAL_MS
     : DISCONNECTED_INTERVAL_MS;
-  await db
-    .doc(`processorAccounts/${account.id}`)
-    .update({polledAt, nextPollAt: polledAt + intervalMs});
+  await db.doc(`processorAccounts/${account.id}`).update({
+    polledAt: events ? polledAt : account.polledAt,
+    nextPollAt: polledAt + intervalMs,
+  });
 }
 
 /** Refreshes account statuses, and records the refunds whose webhook was lost. */

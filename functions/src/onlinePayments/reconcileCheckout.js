@@ -7,8 +7,20 @@ import {
 import {allocateRefunds} from '../../domain/onlinePayments/refunds.js';
 import {readRecord, updateRecord} from '../firestore/records.js';
 import {getInvoiceWithPayments} from '../invoices/getInvoiceWithPayments.js';
+import {catchAccessDenied} from './catchAccessDenied.js';
 import {getCheckoutRef, getInvoiceAndBusiness} from './checkoutRecords.js';
 import {recordOnlinePayment} from './recordOnlinePayment.js';
+
+/** A former account that is out of reach must not block a new checkout. */
+async function fetchCheckoutState(paymentProcessor, checkout, business) {
+  const request = paymentProcessor.getCheckoutState(checkout);
+  if (checkout.accountId === business.processorAccountId) {
+    return request;
+  }
+  return (
+    (await catchAccessDenied(request)) ?? {status: 'expired', payment: null}
+  );
+}
 
 async function applyCheckoutState(context, transaction, {checkoutId, state}) {
   const {db} = context;
@@ -60,7 +72,7 @@ export async function reconcileCheckout(context, checkout) {
   const {db, clock, paymentProcessor} = context;
   const {invoice, business} = await getInvoiceAndBusiness(db, checkout);
   const fetchedAt = clock.now();
-  let state = await paymentProcessor.getCheckoutState(checkout);
+  let state = await fetchCheckoutState(paymentProcessor, checkout, business);
   if (state.status === 'open') {
     if (!isCheckoutStale(checkout, {invoice, business})) {
       return;

@@ -1,16 +1,5 @@
 import {updateRecord} from '../firestore/records.js';
-
-async function getAccountStatus(paymentProcessor, accountId) {
-  try {
-    return await paymentProcessor.getAccountStatus(accountId);
-  } catch (error) {
-    // The account's holder can revoke the platform's access at the processor.
-    if (error.code === 'processor-access-denied') {
-      return 'restricted';
-    }
-    throw error;
-  }
-}
+import {catchAccessDenied} from './catchAccessDenied.js';
 
 /** Copies the status of the connected account, if any, to the business. */
 export async function refreshProcessorStatus({db, paymentProcessor, business}) {
@@ -18,7 +7,9 @@ export async function refreshProcessorStatus({db, paymentProcessor, business}) {
   if (!accountId) {
     return;
   }
-  const accountStatus = await getAccountStatus(paymentProcessor, accountId);
+  const accountStatus =
+    (await catchAccessDenied(paymentProcessor.getAccountStatus(accountId))) ??
+    'restricted';
   const businessRef = db.doc(`businesses/${business.id}`);
 
   await db.runTransaction(async transaction => {
