@@ -26,7 +26,7 @@ const ProcessorCard = () => {
   const offlineReason = useOfflineReason();
   const requireSubscription = useSubscriptionGuard();
   const connectProcessor = useOperation('connectProcessor');
-  const {label, tone, title, message, setupLabel} =
+  const {label, tone, title, message, setupLabel, hasDashboard} =
     PROCESSOR_STATUSES[processorStatus];
 
   const onboarding = useAsyncAction(
@@ -50,7 +50,7 @@ const ProcessorCard = () => {
           </Text>
           <Text color="textSecondary">{message}</Text>
         </Stack>
-        {setupLabel ? (
+        {setupLabel && (
           <>
             <ErrorNotice error={onboarding.error} />
             <Button
@@ -61,7 +61,8 @@ const ProcessorCard = () => {
               onPress={() => requireSubscription(onboarding.run)}
             />
           </>
-        ) : (
+        )}
+        {hasDashboard && (
           <Button
             variant="outline"
             icon={ExternalLink}

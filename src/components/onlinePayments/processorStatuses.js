@@ -22,6 +22,7 @@ export const PROCESSOR_STATUSES = {
     title: 'Clients can pay by card',
     message:
       'Your invoice links have a Pay button. Payouts and refunds are in your Stripe dashboard.',
+    hasDashboard: true,
   },
   restricted: {
     label: 'Restricted',
@@ -30,5 +31,6 @@ export const PROCESSOR_STATUSES = {
     message:
       'Stripe has restricted your account and can tell you why. For now, clients see your payment instructions.',
     setupLabel: 'Resolve with Stripe',
+    hasDashboard: true,
   },
 };

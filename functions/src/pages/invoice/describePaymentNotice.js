@@ -1,5 +1,5 @@
 const PROCESSING_NOTICE = {
-  tone: 'blue',
+  tone: 'grey',
   title: 'Your payment is processing',
   message:
     'There’s no need to pay again. We’ll email your receipt once it goes through.',
@@ -7,7 +7,7 @@ const PROCESSING_NOTICE = {
 };
 
 const UNCONFIRMED_NOTICE = {
-  tone: 'orange',
+  tone: 'grey',
   title: 'We can’t confirm your payment yet',
   message:
     'If you paid, there’s no need to pay again. We’ll email your receipt once it’s confirmed.',
@@ -23,7 +23,7 @@ const FAILED_NOTICE = {
 /** By the `notice` query parameter that a failed checkout request redirects to. */
 const REQUEST_NOTICES = {
   changed: {
-    tone: 'orange',
+    tone: 'grey',
     title: 'This invoice was just updated',
     message: 'Check the amount before you pay.',
   },

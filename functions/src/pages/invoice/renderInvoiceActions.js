@@ -1,6 +1,8 @@
+import {NARROW_MEDIA} from '../../../domain/templates/documentCss.js';
 import {renderTemplate} from '../../../domain/templates/renderTemplate.js';
 import {describePaymentNotice} from './describePaymentNotice.js';
 
+// On a phone the form stays in view while the invoice scrolls, unless a notice precedes it.
 const HEAD_TEMPLATE = `
 <style nonce="{{styleNonce}}">
 #notice { scroll-margin-top: 16px; }
@@ -8,6 +10,11 @@ const HEAD_TEMPLATE = `
 #pay .row { margin: 0; padding: 3px 0; border: 0; font-size: 0.875rem; }
 #pay .row:last-child { margin-top: 6px; padding-top: 8px; border-top: 1px solid var(--border); font-size: 1rem; }
 #pay p { color: var(--secondaryText); font-size: 0.75rem; text-align: center; }
+${NARROW_MEDIA} and (min-height: 600px) {
+  .panel:has(#pay:first-child) { display: contents; }
+  #pay:first-child { position: sticky; bottom: 0; padding: 12px var(--gutter); border-top: 1px solid var(--border); background: var(--panel); }
+  #pay:first-child + .button { margin: 16px var(--gutter); }
+}
 </style>
 {{#onlineCharge}}<script src="{{assetUrl}}/payInvoice.js" type="module"></script>{{/onlineCharge}}`;
 
