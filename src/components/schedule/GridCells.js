@@ -5,36 +5,52 @@ import {formatDate, formatTime} from '~domain/dates/format';
 import {createThemedStyles} from '~theme';
 
 /** Draws the grid lines. With `onBook`, the cells of bookable columns are buttons. */
-const GridCells = ({rows, columns, columnWidth, business, onBook}) => {
+const GridCells = ({
+  rows,
+  columns,
+  startIndex,
+  endIndex,
+  columnWidth,
+  business,
+  onBook,
+}) => {
   const styles = useStyles();
   return rows.map(row => {
     const rowLabel = `${formatDate(row.date, business, 'shortWeekday')}, ${formatTime(row.start, business)}`;
     const style = [styles.cell, {width: columnWidth, height: row.height}];
     return (
-      <View key={row.start} style={styles.row}>
-        {columns.map(column =>
-          onBook && column.isBookable ? (
-            <Pressable
-              key={column.id}
-              aria-label={`Book ${column.name}, ${rowLabel}`}
-              style={style}
-              onPress={() => onBook(column, row)}
-            />
-          ) : (
-            <View
-              key={column.id}
-              style={[style, !column.isBookable && styles.unavailable]}
-            />
-          ),
-        )}
+      <View
+        key={row.top}
+        style={[styles.row, {marginLeft: startIndex * columnWidth}]}>
+        {columns
+          .slice(startIndex, endIndex)
+          .map(column =>
+            onBook && column.isBookable ? (
+              <Pressable
+                key={column.id}
+                aria-label={`Book ${column.name}, ${rowLabel}`}
+                style={style}
+                onPress={() => onBook(column, row)}
+              />
+            ) : (
+              <View
+                key={column.id}
+                style={[style, !column.isBookable && styles.unavailable]}
+              />
+            ),
+          )}
       </View>
     );
   });
 };
 
 const useStyles = createThemedStyles(colors => ({
-  // Shows through a pressed cell.
-  row: {flexDirection: 'row', backgroundColor: colors.inputOutline},
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    // Shows through a pressed cell.
+    backgroundColor: colors.inputOutline,
+  },
   cell: {
     borderBottomWidth: 1,
     borderLeftWidth: 1,

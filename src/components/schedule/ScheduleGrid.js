@@ -14,6 +14,7 @@ import {getColumnWidth} from './metrics';
 import NowLine from './NowLine';
 import RowLabels from './RowLabels';
 import ScheduleNotices, {NOTICE_CLEARANCE} from './ScheduleNotices';
+import {useColumnWindow} from './useColumnWindow';
 import {useGridDrag} from './useGridDrag';
 import {useScrollAxis} from './useScrollAxis';
 
@@ -31,6 +32,14 @@ const ScheduleGrid = ({schedule, actions, lastMove, onOpenDay}) => {
     xAxis,
     yAxis,
   });
+
+  const {startIndex, endIndex} = useColumnWindow(xAxis.offset, columnWidth);
+  // Unmounting the dragged block would end its gesture.
+  const mountedBlocks = blocks.filter(
+    block =>
+      block === activeDrag?.block ||
+      (block.columnIndex >= startIndex && block.columnIndex < endIndex),
+  );
 
   const scrollToInitialOffset = useEffectEvent(() => {
     const y = Math.max(0, schedule.initialOffset - SPACING.lg);
@@ -77,8 +86,8 @@ const ScheduleGrid = ({schedule, actions, lastMove, onOpenDay}) => {
         contentContainerStyle={styles.content}>
         <RowLabels view={view} rows={rows} onOpenDay={onOpenDay} />
         <Animated.ScrollView {...xScrollProps} bounces={false}>
-          <View>
-            {blocks.map(block => (
+          <View style={{width: columns.length * columnWidth}}>
+            {mountedBlocks.map(block => (
               <JobBlock
                 key={block.key}
                 block={block}
@@ -89,6 +98,8 @@ const ScheduleGrid = ({schedule, actions, lastMove, onOpenDay}) => {
               />
             ))}
             <GridCells
+              startIndex={startIndex}
+              endIndex={endIndex}
               rows={rows}
               columns={columns}
               columnWidth={columnWidth}
