@@ -4,16 +4,12 @@ import {formatCount} from '../text.js';
 export const EXPORT_PATH = '/export';
 export const EXPORT_TTL_MS = DAY_MS;
 
-export function isJobUnfinished({status}) {
-  return status === 'queued' || status === 'running';
-}
-
 /**
  * Returns `running`, `completed`, `failed` or `expired`. An interrupted job
  * records nothing, so it reads as failed from its `deadlineAt`.
  */
 export function getJobStatus(job, now) {
-  if (isJobUnfinished(job)) {
+  if (job.status === 'queued' || job.status === 'running') {
     return now < job.deadlineAt ? 'running' : 'failed';
   }
   return job.expiresAt && now >= job.expiresAt ? 'expired' : job.status;

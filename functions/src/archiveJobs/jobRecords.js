@@ -1,6 +1,6 @@
 // A job's stored status goes from `queued` to `running` to `completed` or `failed`.
 import {randomUUID} from 'node:crypto';
-import {getJobStatus, isJobUnfinished} from '../../domain/archive/jobs.js';
+import {getJobStatus} from '../../domain/archive/jobs.js';
 import {MINUTE_MS, SECOND_MS} from '../../domain/dates/durations.js';
 import {deleteFile} from '../files/fileStorage.js';
 import {
@@ -79,17 +79,24 @@ export function claimJob({db, clock}, jobId) {
   });
 }
 
-/** Deletes whatever the job has written, unless it has completed. */
-export async function failJob({db}, {id: jobId}) {
+/**
+ * Deletes whatever the job has written, unless it has completed. The job stays
+ * overdue until the deletion succeeds, so the hourly run retries it.
+ */
+export async function failJob({db, clock}, {id: jobId}) {
   const jobRef = getJobRef(db, jobId);
-  const isCompleted = await db.runTransaction(async transaction => {
-    const job = readRecord(await transaction.get(jobRef));
-    if (job && isJobUnfinished(job)) {
-      updateRecord(transaction, jobRef, {status: 'failed', deadlineAt: null});
-    }
-    return job?.status === 'completed';
-  });
-  if (!isCompleted) {
+  const markFailed = deadlineAt =>
+    db.runTransaction(async transaction => {
+      const job = readRecord(await transaction.get(jobRef));
+      const hasFailed = job?.status !== 'completed';
+      if (job && hasFailed) {
+        updateRecord(transaction, jobRef, {status: 'failed', deadlineAt});
+      }
+      return hasFailed;
+    });
+
+  if (await markFailed(clock.now())) {
     await deleteFile(db, getJobFileId(jobId));
+    await markFailed(null);
   }
 }
