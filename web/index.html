@@ -39,6 +39,15 @@
       #root {
         display: flex;
       }
+      /* Focusing an invalid input also reveals the error under it. */
+      input,
+      textarea {
+        scroll-margin-block: 48px;
+      }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* The stack navigator hides a covered screen with display: none, where
          FlashList measures rows as empty and renders all of them. */
       [aria-hidden='true'][style*='display: none'] {

@@ -1,4 +1,4 @@
-import {JSON_PARAM, TRANSIENT_PARAM} from './paramTypes';
+import {DATE_RANGE_PARAM, JSON_PARAM, TRANSIENT_PARAM} from './paramTypes';
 
 const DOCUMENT_PARAMS = {newDraft: JSON_PARAM, isRevision: JSON_PARAM};
 const SETUP_TITLE = 'Set up your business';
@@ -31,6 +31,7 @@ export const ROUTES = {
   BusinessProfile: {path: 'settings/business', title: 'Business profile'},
   Client: {path: 'clients/:clientId', title: 'Client'},
   Crew: {path: 'settings/crew', title: 'Crew'},
+  CsvImport: {path: 'import/:table(clients|catalogItems)', title: 'Import'},
   DeleteAccount: {path: 'settings/delete-account', title: 'Delete account'},
   DocumentPreview: {
     path: 'preview/:kind(quote|invoice)/:documentId',
@@ -38,6 +39,7 @@ export const ROUTES = {
     params: DOCUMENT_PARAMS,
   },
   DocumentSettings: {path: 'settings/documents', title: 'Document settings'},
+  ImportExport: {path: 'settings/import-export', title: 'Import and export'},
   Invoice: {
     path: 'invoices/:invoiceId',
     title: 'Invoice',
@@ -51,8 +53,19 @@ export const ROUTES = {
     params: {hasInterruptedAction: TRANSIENT_PARAM},
   },
   Quote: {path: 'quotes/:quoteId', title: 'Quote', params: DOCUMENT_PARAMS},
+  QuoteReport: {
+    path: 'reports/quotes/:range',
+    title: 'Quote report',
+    params: {range: DATE_RANGE_PARAM},
+  },
+  ReceivablesReport: {path: 'reports/outstanding', title: 'Outstanding report'},
   RejectedChanges: {path: 'changes-not-saved', title: 'Changes not saved'},
   ReminderSettings: {path: 'settings/reminders', title: 'Reminders'},
+  RevenueReport: {
+    path: 'reports/revenue/:range',
+    title: 'Revenue report',
+    params: {range: DATE_RANGE_PARAM},
+  },
   SignOff: {path: 'work-orders/:workOrderId/sign-off', title: 'Sign-off'},
   Subscription: {path: 'settings/subscription', title: 'Subscription'},
   Thread: {path: 'chat/:channel', title: 'Chat'},

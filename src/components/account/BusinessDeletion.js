@@ -1,13 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
 import {z} from 'zod/v3';
-import ExportCard from '~components/archive/ExportCard';
-import {Stack, Text} from '~components/common';
 import {TextField, useSchemaForm} from '~components/form';
 import {matchesBusinessName} from '~domain/accounts/confirmation';
 import {useDeleteAccount} from '~hooks/useDeleteAccount';
-import {useRecords} from '~hooks/useRecords';
 import DeletionFrame from './DeletionFrame';
+import ExportOffer from './ExportOffer';
 
 function createConfirmationSchema(business) {
   return z.object({
@@ -15,22 +13,12 @@ function createConfirmationSchema(business) {
       .string()
       .refine(
         text => matchesBusinessName(text, business),
-        `Type “${business.name}” to confirm`,
+        'That doesn’t match the business’s name',
       ),
   });
 }
 
-const Instruction = ({title, text}) => (
-  <Stack gap="xxs">
-    <Text role="heading" variant="largeStrong">
-      {title}
-    </Text>
-    <Text color="textSecondary">{text}</Text>
-  </Stack>
-);
-
 const BusinessDeletion = ({business}) => {
-  const hasArchiveItems = useRecords('archiveItems').length > 0;
   const {control, handleSubmit} = useSchemaForm(
     createConfirmationSchema(business),
     {businessName: ''},
@@ -62,20 +50,11 @@ const BusinessDeletion = ({business}) => {
         isPending,
         onPress: submitForm,
       }}>
-      {hasArchiveItems && (
-        <>
-          <Instruction
-            title="Download your archive first"
-            text="You may need your paid invoices for taxes. Save the ZIP now, because its link stops working too."
-          />
-          <ExportCard />
-        </>
-      )}
-      <Instruction title="Confirm" text={`Type “${business.name}” below.`} />
+      <ExportOffer />
       <TextField
         control={control}
         name="businessName"
-        label="Business name"
+        label={`Type “${business.name}” to confirm`}
         autoComplete="off"
         autoCorrect={false}
         onSubmitEditing={submitForm}
