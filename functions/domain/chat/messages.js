@@ -33,3 +33,8 @@ export function getMessageTime(message) {
 export function summarizeMessage({body}) {
   return body.replace(/\s+/g, ' ') || 'Photo';
 }
+
+/** A phone may hold only one page of a channel's unread messages. */
+export function formatUnreadCount(count) {
+  return count < MESSAGE_PAGE_SIZE ? String(count) : `${MESSAGE_PAGE_SIZE}+`;
+}

@@ -74,8 +74,6 @@ const useStyles = createThemedStyles(colors => ({
     minWidth: 0,
     minHeight: SIZES.touchTarget,
     maxHeight: (MAX_VISIBLE_LINE_COUNT + 1) * TYPOGRAPHY.large.lineHeight,
-    // A browser's textarea needs this to grow with its text, as a phone's input does.
-    fieldSizing: 'content',
     paddingHorizontal: SPACING.card,
     paddingTop: 10,
     paddingBottom: 10,

@@ -4,8 +4,8 @@ import Users from 'lucide-react-native/icons/users';
 import {View} from 'react-native';
 import {Card, IconTile, Row, Stack, Text} from '~components/common';
 import {
+  formatUnreadCount,
   getMessageTime,
-  MESSAGE_PAGE_SIZE,
   summarizeMessage,
 } from '~domain/chat/messages';
 import {getFirstName, joinDetails} from '~domain/text';
@@ -47,9 +47,7 @@ const ConversationCard = ({conversation, today}) => {
   const preview = usePreview(conversation, timeOptions);
   const unreadCount = useUnreadMessageCount(channel);
   const isUnread = unreadCount > 0;
-  // The phone may hold only one page of the unread messages.
-  const countLabel =
-    unreadCount < MESSAGE_PAGE_SIZE ? unreadCount : `${MESSAGE_PAGE_SIZE}+`;
+  const countLabel = formatUnreadCount(unreadCount);
   const time =
     lastMessage && formatRecentTime(getMessageTime(lastMessage), timeOptions);
 

@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {IconButton} from '~components/common';
 import PhotoViewer from '~components/photos/PhotoViewer';
 import {buildThreadRows} from '~domain/chat/threadRows';
@@ -14,9 +13,17 @@ import MessageRow from './MessageRow';
 /** Beyond this offset the user is reading history, and a received message does not scroll. */
 const AUTOSCROLL_THRESHOLD = 120;
 
+const CONTENT_POSITION = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
+};
+
 const getRowKey = row => row.message.id;
 
-/** The list is inverted, so the newest message stays in place when the keyboard opens. */
+/**
+ * The list is inverted, so the newest message stays visible when the keyboard
+ * opens. It is a FlatList, because an inverted FlashList reverses a mouse wheel.
+ */
 const MessageList = ({messages, history}) => {
   const {timeZone} = useBusiness();
   const today = useToday();
@@ -38,7 +45,7 @@ const MessageList = ({messages, history}) => {
 
   return (
     <>
-      <FlashList
+      <FlatList
         ref={listRef}
         inverted
         data={rows}
@@ -47,7 +54,7 @@ const MessageList = ({messages, history}) => {
           <MessageRow row={item} today={today} onOpenPhoto={setOpenPhoto} />
         )}
         ListFooterComponent={<HistoryStatus history={history} />}
-        maintainVisibleContentPosition={{disabled: !isScrolledBack}}
+        maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardShouldPersistTaps="handled"
         onEndReached={history.hasOlder ? history.loadOlder : undefined}
         onScroll={({nativeEvent}) =>

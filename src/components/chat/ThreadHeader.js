@@ -17,7 +17,7 @@ const ThreadHeader = ({workOrder}) => {
   const openWorkOrder = () => {
     const previousRoute = navigation.getState().routes.at(-2);
     if (
-      previousRoute.name === 'WorkOrder' &&
+      previousRoute?.name === 'WorkOrder' &&
       previousRoute.params.workOrderId === workOrder.id
     ) {
       navigation.goBack();

@@ -4,7 +4,7 @@ import {useDeferredValue, useState} from 'react';
 import ConversationCard from '~components/chat/ConversationCard';
 import {EmptyListPrompt, List, Screen, SearchInput} from '~components/common';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
-import {formatCount} from '~domain/text';
+import {formatUnreadCount} from '~domain/chat/messages';
 import {
   useConversations,
   useTotalUnreadMessageCount,
@@ -29,7 +29,7 @@ const ChatScreen = () => {
           title="Chat"
           subtitle={
             unreadCount > 0
-              ? formatCount(unreadCount, 'unread message')
+              ? `${formatUnreadCount(unreadCount)} unread`
               : 'No unread messages'
           }
         />
