@@ -11,7 +11,10 @@ export function createPush({backend}) {
         {
           table: 'notifications',
           businessId: member.businessId,
-          filters: [['ownerId', '==', member.id]],
+          filters: [
+            ['ownerId', '==', member.id],
+            ['recipientRole', '==', member.role],
+          ],
           newest: {field: 'createdAt', count: MAX_NOTIFICATION_COUNT},
         },
         ({records}) => listeners.forEach(listener => listener(records)),

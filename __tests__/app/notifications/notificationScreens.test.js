@@ -33,6 +33,7 @@ function buildMessageNotification(channel, createdAt = Date.now()) {
     id: `${fixture.assignee.id}-${channel}`,
     businessId: fixture.business.id,
     ownerId: fixture.assignee.id,
+    recipientRole: 'crew',
     kind: 'message',
     title: 'Dana Reyes',
     body: 'On my way',
@@ -100,6 +101,20 @@ describe('a notification from before the launch', () => {
     await app.findByText('On my way');
     expect(listDisplayed(app)).toEqual([]);
     expect(app.device.notifier.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('is the only one listed when another has recipientRole owner', async () => {
+    await createTestRecord(server, 'notifications', {
+      ...buildMessageNotification('payment'),
+      recipientRole: 'owner',
+      body: 'Grace Lin paid $125.00',
+    });
+    const app = await launchCrewApp();
+
+    await app.press(/^Notifications/);
+
+    await app.findByText('On my way');
+    expect(app.queryByText(/\$125/)).toBeNull();
   });
 
   test('syncs a readAt that was set offline without a subscription', async () => {

@@ -8,11 +8,11 @@ export function getChannelKey(channel) {
   return `messages/${channel}`;
 }
 
-function getNotificationRef(db, recipient, key) {
-  const id = createHash('sha256')
-    .update(`${recipient.businessId}/${recipient.id}/${key}`)
+function getNotificationRef(db, {businessId, id, role}, key) {
+  const hash = createHash('sha256')
+    .update(`${businessId}/${id}/${role}/${key}`)
     .digest('hex');
-  return db.doc(`notifications/${id}`);
+  return db.doc(`notifications/${hash}`);
 }
 
 /**
@@ -38,8 +38,13 @@ export async function saveNotification(
         const ref = getNotificationRef(db, recipient, key);
         const stored = readRecord(await transaction.get(ref));
         if (!stored) {
-          const {id: ownerId, businessId} = recipient;
-          createRecord(transaction, ref, {...fields, ownerId, businessId});
+          createRecord(transaction, ref, {
+            ...fields,
+            businessId: recipient.businessId,
+            ownerId: recipient.id,
+            // Hides an owner's amounts from them if they become crew.
+            recipientRole: recipient.role,
+          });
         } else if (stored.createdAt < changedAt) {
           updateRecord(transaction, ref, fields);
         }
