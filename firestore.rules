@@ -328,7 +328,9 @@ service cloud.firestore {
     // Setting readAt is part of viewing, so it requires no subscription.
     match /notifications/{id} {
       function isRecipient(notification) {
-        return isMember(notification) && notification.ownerId == request.auth.uid;
+        return isMember(notification)
+          && notification.ownerId == request.auth.uid
+          && (getCaller().role == 'owner' || notification.recipientRole == 'crew');
       }
 
       allow read: if isRecipient(resource.data);

@@ -5,7 +5,6 @@ import {EPOCH_MS_CASES} from '~support/rules/fieldCases';
 import {ACTIVE_MEMBERS, UPDATED_AT} from '~support/rules/fixtures';
 import {
   BUSINESS_FILTER,
-  CURSOR_FILTER,
   describeReads,
   testQuery,
 } from '~support/rules/readSuites';
@@ -15,6 +14,7 @@ const driver = createTableDriver({
   table: 'notifications',
   ownerUid: 'assignedCrew',
   fields: {
+    recipientRole: 'crew',
     kind: 'message',
     title: 'Team',
     body: 'On my way',
@@ -32,6 +32,7 @@ describeUpdates(driver, {
   fieldCases: {readAt: EPOCH_MS_CASES},
   inactiveSubscriptionOutcome: 'allowed',
   serverFields: {
+    recipientRole: 'owner',
     kind: 'payment',
     title: 'Paid',
     body: 'Paid',
@@ -41,16 +42,17 @@ describeUpdates(driver, {
 });
 
 describe.each([
-  ['syncedAt', CURSOR_FILTER],
-  ['createdAt', orderBy('createdAt', 'desc')],
-])('ordered by %s', (field, constraint) => {
-  testQuery(`by ownerId and ${field}`, {
+  ['crew', ['assignedCrew']],
+  ['owner', []],
+])('with recipientRole %s', (recipientRole, expectedCallers) => {
+  testQuery('by the ownerId of a crew member', {
     table: 'notifications',
     constraints: [
       BUSINESS_FILTER,
       where('ownerId', '==', 'assignedCrew'),
-      constraint,
+      where('recipientRole', '==', recipientRole),
+      orderBy('createdAt', 'desc'),
     ],
-    expectedCallers: ['assignedCrew'],
+    expectedCallers,
   });
 });
