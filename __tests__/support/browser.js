@@ -6,6 +6,12 @@ import {registerCleanup} from './server/cleanup';
 const CHROMIUM_LOOKUP =
   'command -v chromium || command -v chromium-browser || command -v google-chrome || true';
 
+// After a dropped connection, the Firestore SDK probes an outside host.
+const LOOPBACK_ONLY_ARGS = [
+  '--no-proxy-server',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+];
+
 let browserPromise;
 
 function getChromiumPath() {
@@ -19,7 +25,10 @@ function getChromiumPath() {
 }
 
 async function launchBrowser() {
-  const browser = await chromium.launch({executablePath: getChromiumPath()});
+  const browser = await chromium.launch({
+    executablePath: getChromiumPath(),
+    args: LOOPBACK_ONLY_ARGS,
+  });
   registerCleanup(() => browser.close());
   return browser;
 }
