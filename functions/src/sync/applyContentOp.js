@@ -36,8 +36,8 @@ function assertNoIssue(issue) {
  *   op cannot create one.
  * - `findIssue(record)` returns a `{field, message}` that `schema` cannot
  *   detect in the resulting record, or null.
- * - `prepareUpdate(record, changes)` throws if `record` does not accept
- *   `changes`, and may return server fields to write with them.
+ * - `prepareUpdate(record, changes, transaction)` throws if `record` does not
+ *   accept `changes`, and may return server fields to write with them.
  */
 export async function applyContentOp(
   {db, member},
@@ -78,7 +78,7 @@ export async function applyContentOp(
       op: syncOp.op,
       payload: {...content, updatedAt},
     });
-    const serverFields = prepareUpdate?.(record, changes);
+    const serverFields = prepareUpdate?.(record, changes, transaction);
     if (syncOp.op !== 'delete') {
       assertNoIssue(findIssue?.({...record, ...changes}));
     }
