@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import BarChart from './components/BarChart';
 import DatePicker from './components/DatePicker';
 import HtmlView from './components/HtmlView';
 import PdfView from './components/PdfView';
@@ -24,6 +25,6 @@ export function createBrowserAdapters() {
     imagePicker,
     notifier: createNotifier(),
     sharing,
-    components: {DatePicker, HtmlView, PdfView, SignaturePad},
+    components: {BarChart, DatePicker, HtmlView, PdfView, SignaturePad},
   };
 }
