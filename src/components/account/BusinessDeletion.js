@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
 import {z} from 'zod/v3';
+import {Text} from '~components/common';
 import {TextField, useSchemaForm} from '~components/form';
 import {matchesBusinessName} from '~domain/accounts/confirmation';
 import {useDeleteAccount} from '~hooks/useDeleteAccount';
@@ -59,6 +60,9 @@ const BusinessDeletion = ({business}) => {
         autoCorrect={false}
         onSubmitEditing={submitForm}
       />
+      <Text variant="caption" color="textSecondary">
+        A deleted business can’t be restored.
+      </Text>
     </DeletionFrame>
   );
 };
