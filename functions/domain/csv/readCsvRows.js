@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import {CsvError} from './CsvError.js';
 
 /** The apostrophe that `createCsv` puts before a formula. */
-const FORMULA_ESCAPE = /^'(?='*\s*[=+\-@])/;
+const FORMULA_ESCAPE = /^'(?='*(?:\s*[=+\-@]|\t))/;
 
 /** Other products write `="07601"` to keep a leading zero. */
 const TEXT_FORMULA = /^="([^"]*)"$/;

@@ -51,7 +51,7 @@ const useStyles = createThemedStyles(colors => ({
   stepper: {borderRadius: RADII.button, backgroundColor: colors.band},
   input: {
     ...TYPOGRAPHY.bodyStrong,
-    width: SIZES.touchTarget,
+    width: SIZES.button,
     minHeight: SIZES.touchTarget,
     padding: 0,
     color: colors.text,

@@ -20,9 +20,8 @@ const ImportRowList = ({preview, labels}) => {
     new:
       unusedColumns.length > 0 &&
       `Columns left out: ${unusedColumns.join(', ')}`,
-    duplicate: 'These won’t be added again, and what you have won’t change.',
-    skipped:
-      'Import the rest now. You can fix these and import the file again.',
+    duplicate: 'These won’t be added or changed.',
+    skipped: 'You can fix these and import the file again.',
   }[outcome];
 
   if (groups.length === 0) {

@@ -34,7 +34,7 @@ export const IMPORT_LABELS = {
       ['Jo Park', '555-0142', '18 Oak St'],
       ['Lee Diaz', '555-0177', '4 Mill Rd'],
     ],
-    columnHint: 'Only Name is required. An Email column is imported too.',
+    columnHint: 'Only Name is required. You can add Email too.',
     describeContent: ({name, email, phone, address, archived}) => ({
       title: name,
       subtitle: joinDetails(archived && 'Archived', phone, email, address),

@@ -1,9 +1,11 @@
 import {groupBy, splitIntoChunks} from '~domain/collections';
+import {CsvError} from '~domain/csv/CsvError';
 import {findDuplicates} from '~domain/csv/findDuplicates';
 import {CATALOG_CSV_FORMAT} from '~domain/csv/parseCatalogCsv';
 import {CLIENT_CSV_FORMAT} from '~domain/csv/parseClientCsv';
 import {parseCsvRow} from '~domain/csv/parseCsv';
 import {readCsvTable} from '~domain/csv/readCsvTable';
+import {AppError} from '~errors/AppError';
 import {createId} from '~utils/createId';
 import {mapInChunks} from '~utils/mapInChunks';
 import {recordsReceived} from '../reducers/recordsSlice';
@@ -14,6 +16,17 @@ import {getShardKey} from '../store/shards';
 export const IMPORT_BATCH_SIZE = 250;
 
 const FORMATS = {catalogItems: CATALOG_CSV_FORMAT, clients: CLIENT_CSV_FORMAT};
+
+/** A refused file is an expected failure, which `reportError` does not log. */
+function readImportTable(text, format) {
+  try {
+    return readCsvTable(text, format);
+  } catch (error) {
+    throw error instanceof CsvError
+      ? new AppError(error.code, error.message, error.details)
+      : error;
+  }
+}
 
 async function compareWithStore(state, table, rows) {
   const storedKeys = await mapInChunks(
@@ -32,7 +45,7 @@ export function previewImport(table, text) {
   return async (_dispatch, getState, {member}) => {
     const format = FORMATS[table];
     const business = selectRecord(getState(), 'businesses', member.businessId);
-    const {header, rows, unusedColumns} = readCsvTable(text, format);
+    const {header, rows, unusedColumns} = readImportTable(text, format);
     const parsedRows = await mapInChunks(rows, csvRow => {
       const row = parseCsvRow(csvRow, {header, format, business});
       return row.content
@@ -54,10 +67,16 @@ export function previewImport(table, text) {
 /** Reads what the listener has yet to deliver, such as a batch whose response was lost. */
 function pullLatestRecords(table) {
   return async (dispatch, getState, {adapters, member}) => {
+    // An idle table's cursor is later than its latest record.
+    const latestSyncedAt = selectRecords(getState(), table).reduce(
+      (latest, record) => Math.max(latest, record.syncedAt ?? 0),
+      0,
+    );
+    const cursor = Math.min(getState().cursors[table], latestSyncedAt);
     const records = await adapters.backend.listRecords({
       table,
       businessId: member.businessId,
-      filters: [['syncedAt', '>', getState().cursors[table]]],
+      filters: [['syncedAt', '>', cursor]],
     });
     dispatch(recordsReceived({table, records}));
   };
