@@ -10,6 +10,7 @@ import {
   getTestRecord,
   runOperationAs,
 } from './server';
+import {createTestSignature} from './signatures';
 
 /** Returns the content fields of `quote` with `changes` and recalculated totals. */
 export function buildQuoteContent({business}, quote, changes) {
@@ -93,6 +94,18 @@ export function markTestQuoteApproved(fixture, quote, overrides) {
   });
 }
 
+/** Signs the content of `quote` in person. Returns the op's result. */
+export async function signTestQuote(fixture, quote, overrides) {
+  return markTestQuoteApproved(fixture, quote, {
+    approvalMethod: 'in_person',
+    approvedName: 'Maria Lopez',
+    signature: await createTestSignature(),
+    taxRatePct: 10,
+    termsText: '',
+    ...overrides,
+  });
+}
+
 export async function createApprovedQuote(fixture, contentOverrides) {
   const draft = await createDraftQuote(fixture, contentOverrides);
   await markTestQuoteApproved(fixture, draft);
@@ -101,4 +114,24 @@ export async function createApprovedQuote(fixture, contentOverrides) {
 
 export function convertTestQuote({context, owner}, {id}) {
   return runOperationAs(context, owner, 'convertQuoteToInvoice', {quoteId: id});
+}
+
+/** Returns the draft, which by default is for 25% of `quote`. */
+export async function createTestProgressInvoice(
+  {context, owner},
+  quote,
+  overrides,
+) {
+  const {invoiceId} = await runOperationAs(
+    context,
+    owner,
+    'createProgressInvoice',
+    {
+      quoteId: quote.id,
+      invoiceId: randomUUID(),
+      portion: {unit: 'percent', value: 25},
+      ...overrides,
+    },
+  );
+  return getTestRecord(context, 'invoices', invoiceId);
 }

@@ -43,6 +43,7 @@ const QUOTE_HISTORY = [
     sent: 8,
     viewed: 7,
     approved: 6,
+    depositInvoiced: 5,
   },
   {client: 'ben', job: 'drain', drafted: 5, sent: 5, viewed: 4, approved: 1},
   {client: 'nora', job: 'charger', drafted: 3, sent: 3, viewed: 2},
@@ -57,6 +58,25 @@ function createDraft(context, {quoteId, client, job}) {
     id: quoteId,
     clientId: CLIENTS[client].id,
     validUntil: addDaysToDate(today, VALIDITY_DAYS),
+  });
+}
+
+async function sendDepositInvoice(context, {quoteId}) {
+  const {invoiceId} = await runOwnerOperation(
+    context,
+    'createProgressInvoice',
+    {
+      quoteId,
+      invoiceId: randomUUID(),
+      portion: {unit: 'percent', value: 30},
+    },
+  );
+  const draft = await context.db.doc(`invoices/${invoiceId}`).get();
+  await runOwnerOperation(context, 'sendInvoice', {
+    invoiceId,
+    requestId: randomUUID(),
+    delivery: 'email',
+    expectedContent: draft.data(),
   });
 }
 
@@ -84,6 +104,7 @@ const QUOTE_ACTIONS = {
       name: CLIENTS[client].name,
       signature: await renderSignature(),
     }),
+  depositInvoiced: sendDepositInvoice,
   converted: (context, {quoteId}) =>
     runOwnerOperation(context, 'convertQuoteToInvoice', {quoteId}),
 };

@@ -2,8 +2,10 @@ import {createInvoiceFixture} from '~support/invoices';
 import {
   convertTestQuote,
   createApprovedQuote,
+  createTestProgressInvoice,
   markTestQuoteApproved,
   sendTestQuote,
+  signTestQuote,
 } from '~support/quotes';
 import {createTestBusiness, createTestMember} from '~support/server';
 
@@ -25,7 +27,9 @@ beforeAll(async () => {
 describe.each([
   ['sendQuote', sendTestQuote],
   ['convertQuoteToInvoice', convertTestQuote],
-  ['an approval SyncOp', markTestQuoteApproved],
+  ['createProgressInvoice', createTestProgressInvoice],
+  ['a manual approval SyncOp', markTestQuoteApproved],
+  ['an in-person approval SyncOp', signTestQuote],
 ])('%s', (_, sendRequest) => {
   test.each([
     ['crew', 'owner-only'],

@@ -1,44 +1,36 @@
 import {randomUUID} from 'node:crypto';
-import {pickFields} from '../../domain/collections.js';
-import {addDaysToDate, getLocalDate} from '../../domain/dates/calendar.js';
+import {isDraft, listProgressInvoices} from '../../domain/quotes/billing.js';
+import {applyDeductions} from '../../domain/quotes/deductions.js';
 import {
   createRecord,
   requireRecord,
   updateRecord,
 } from '../firestore/records.js';
 import {hasLiveInvoice} from '../invoices/hasLiveInvoice.js';
+import {OperationError} from '../operations/OperationError.js';
 import {assertApproved} from './assertQuoteStatus.js';
+import {buildQuoteInvoice, listQuoteInvoices} from './quoteInvoices.js';
 
-const COPIED_FIELDS = [
-  'businessId',
-  'clientId',
-  'lineItems',
-  'notes',
-  'subtotal',
-  'tax',
-  'total',
-  'taxRatePct',
-];
-
-function buildDraftInvoice({clock, member, business}, quote) {
-  const createdAt = clock.now();
-  const today = getLocalDate(createdAt, business.timeZone);
-  return {
-    ...pickFields(quote, COPIED_FIELDS),
-    quoteId: quote.id,
-    workOrderId: quote.workOrderId ?? null,
-    dueDate: addDaysToDate(today, business.termsDays),
-    reminderDays: business.reminderDays,
-    status: 'draft',
-    amountPaid: 0,
-    ownerId: member.id,
-    createdAt,
-  };
+function buildFinalInvoice(context, quote, invoices) {
+  const progressInvoices = listProgressInvoices(quote, invoices);
+  // A draft has no number to print, and its amount can still change.
+  const draft = progressInvoices.find(isDraft);
+  if (draft) {
+    throw new OperationError(
+      'progress-draft-unsent',
+      `invoiceId ${draft.id} of quoteId ${quote.id} is a draft`,
+    );
+  }
+  return buildQuoteInvoice(context, quote, {
+    lineItems: applyDeductions(quote.lineItems, progressInvoices),
+    notes: quote.notes,
+    workOrderId: quote.workOrderId,
+  });
 }
 
 /**
- * Returns the `{invoiceId}` of the quote's invoice. If it has none, creates a
- * draft and links the quote and its work order to it.
+ * Returns the `{invoiceId}` of the quote's final invoice. If it has none,
+ * creates a draft and links the quote and its work order to it.
  */
 export function convertQuoteToInvoice(context, {quoteId}) {
   const {db, business} = context;
@@ -52,7 +44,8 @@ export function convertQuoteToInvoice(context, {quoteId}) {
     }
 
     const invoiceId = randomUUID();
-    const invoice = buildDraftInvoice(context, quote);
+    const invoices = await listQuoteInvoices(db, transaction, quoteId);
+    const invoice = buildFinalInvoice(context, quote, invoices);
     createRecord(transaction, db.doc(`invoices/${invoiceId}`), invoice);
     updateRecord(transaction, quoteRef, {
       status: 'converted',

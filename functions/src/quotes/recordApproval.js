@@ -5,7 +5,7 @@ import {cancelUndeliveredMail} from '../mail/cancelUndeliveredMail.js';
 export function recordApproval(context, transaction, {quote, changes}) {
   updateRecord(transaction, context.db.doc(`quotes/${quote.id}`), {
     ...changes,
-    status: 'approved',
+    status: quote.status === 'converted' ? 'converted' : 'approved',
     declinedAt: null,
     declineReason: '',
   });

@@ -7,7 +7,6 @@ import DetailHeader from '~components/documents/DetailHeader';
 import DocumentSummary from '~components/documents/DocumentSummary';
 import LineItemsCard from '~components/documents/LineItemsCard';
 import MailFailureNotice from '~components/documents/MailFailureNotice';
-import RelatedDocument from '~components/documents/RelatedDocument';
 import {useDiscardAction} from '~components/documents/useDiscardAction';
 import {useSendFlow} from '~components/documents/useSendFlow';
 import {useInvoiceAction} from '~components/invoices/useInvoiceAction';
@@ -15,6 +14,7 @@ import SignatureCard from '~components/signatures/SignatureCard';
 import {useWorkOrderConversion} from '~components/workOrders/useWorkOrderConversion';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatLocalDate} from '~domain/documents/formatting';
+import {listProgressInvoices} from '~domain/quotes/billing';
 import {
   getQuoteStatus,
   isQuoteApproved,
@@ -23,15 +23,15 @@ import {
 import {useBusiness} from '~hooks/useBusiness';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOpenDocument} from '~hooks/useOpenDocument';
+import {useQuoteInvoices} from '~hooks/useQuoteInvoices';
 import {useToday} from '~hooks/useTime';
+import BillingCard from './BillingCard';
 import QuoteActivity from './QuoteActivity';
 import RevisionNotice from './RevisionNotice';
+import {useInPersonAction} from './useInPersonAction';
 import {useManualApproval} from './useManualApproval';
 
-const NOT_APPROVED_REASON = 'Needs the client’s approval';
 const UNCONVERTIBLE_REASONS = {
-  sent: NOT_APPROVED_REASON,
-  viewed: NOT_APPROVED_REASON,
   declined: 'This quote was declined',
   expired: 'This quote has expired',
 };
@@ -44,11 +44,16 @@ const QuoteDetail = ({quote}) => {
   const openDocument = useOpenDocument();
   const requireSubscription = useSubscriptionGuard();
   const approveQuote = useManualApproval();
+  const inPersonAction = useInPersonAction(quote);
+  const invoices = useQuoteInvoices(quote.id);
   const invoiceAction = useInvoiceAction({
     invoiceId: quote.invoiceId,
     operationName: 'convertQuoteToInvoice',
     input: {quoteId: quote.id},
-    label: 'Convert to invoice',
+    label:
+      listProgressInvoices(quote, invoices).length > 0
+        ? 'Create final invoice'
+        : 'Convert to invoice',
     disabledReason: UNCONVERTIBLE_REASONS[status],
   });
   const workOrderAction = useWorkOrderConversion(quote);
@@ -97,7 +102,7 @@ const QuoteDetail = ({quote}) => {
                 onPress={openRevision}
               />
               <Button
-                variant={isAwaitingReply ? 'primary' : 'outline'}
+                variant="outline"
                 label="Mark approved"
                 disabledReason={
                   quote.validUntil < today && 'Revise the date first'
@@ -107,7 +112,7 @@ const QuoteDetail = ({quote}) => {
             </Columns>
           )}
           {isApproved && <Button variant="outline" {...workOrderAction} />}
-          <Button {...invoiceAction} />
+          <Button {...(isAwaitingReply ? inPersonAction : invoiceAction)} />
         </>
       }>
       {isAwaitingReply && (
@@ -135,19 +140,16 @@ const QuoteDetail = ({quote}) => {
           message={quote.declineReason || 'No reason given'}
         />
       )}
-      {quote.approvalSignatureUrl ? (
+      {isApproved && <BillingCard quote={quote} invoices={invoices} />}
+      {quote.approvalSignatureUrl || quote.signature ? (
         <SignatureCard
           signerName={quote.approvedName}
           signedAt={quote.approvedAt}
           url={quote.approvalSignatureUrl}
+          dataUrl={quote.signature}
         />
       ) : null}
       <QuoteActivity quote={quote} />
-      <RelatedDocument
-        label="Invoice"
-        kind="invoice"
-        documentId={quote.invoiceId}
-      />
       <LineItemsCard document={quote} />
       {sendFlow.sendSheet}
     </Screen>

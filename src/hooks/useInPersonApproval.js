@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {buildDocumentView} from '~domain/documents/buildDocumentView';
+import {getDocumentContent} from '~domain/documents/drafts';
+import {getTaxRatePct} from '~domain/documents/pricing';
+import {getPrintedBusiness} from '~domain/documents/snapshot';
+import {useBusiness} from './useBusiness';
+import {useRecord} from './useRecords';
+import {useRecordWriter} from './useRecordWriter';
+import {useGetNow, useToday} from './useTime';
+
+function captureQuote({quote, business, client, today}) {
+  const source = {kind: 'quote', document: quote, business};
+  const logo = getPrintedBusiness(quote, business).logoUrl;
+  const view = buildDocumentView({...source, client, today, logo});
+  return {
+    view,
+    signedFields: {
+      ...getDocumentContent(source),
+      taxRatePct: getTaxRatePct(quote, business),
+      termsText: view.terms,
+    },
+  };
+}
+
+/**
+ * Returns the quote's `view` as of the first render, and `approveQuote`, which
+ * queues a signature for that version, whatever another phone changes meanwhile.
+ */
+export function useInPersonApproval(quoteId) {
+  const business = useBusiness();
+  const today = useToday();
+  const getNow = useGetNow();
+  const {updateRecord} = useRecordWriter();
+  const quote = useRecord('quotes', quoteId);
+  const client = useRecord('clients', quote?.clientId);
+  const [{view, signedFields}] = useState(() =>
+    captureQuote({quote, business, client, today}),
+  );
+  const clientEmail = useRecord('clients', signedFields.clientId)?.email;
+
+  function approveQuote({approvedName, signature}) {
+    updateRecord('quotes', quoteId, {
+      ...signedFields,
+      status: 'approved',
+      approvalMethod: 'in_person',
+      approvedAt: getNow(),
+      approvedName,
+      signature,
+      deletedAt: null,
+    });
+  }
+
+  return {view, clientEmail, approveQuote};
+}
