@@ -66,11 +66,14 @@ async function updateSentQuote(changes) {
   return deliverUpdate('quotes', id, changes);
 }
 
-async function payInvoice({method = 'online', status = 'paid'} = {}) {
+async function payInvoice({method = 'online', ...invoiceFields} = {}) {
   const invoice = await createBusinessRecord('invoices', {
-    status,
+    status: 'paid',
     number: 'INV-1001',
     snapshot: SNAPSHOT,
+    total: 12500,
+    amountPaid: 12500,
+    ...invoiceFields,
   });
   const id = randomUUID();
   return deliverWrite(`payments/${id}`, () =>
@@ -134,8 +137,24 @@ describe('events with an amount notify the owner and no crew member', () => {
     ]);
   });
 
+  test('an online overpayment', async () => {
+    await payInvoice({amountPaid: 16500});
+
+    expect(await describeNotifications()).toEqual([
+      'owner: Invoice overpaid by $40.00 | Grace Lin paid $125.00 online for INV-1001. Refund the extra in Stripe.',
+    ]);
+  });
+
+  test('a cash payment that is replayed after a void', async () => {
+    await payInvoice({method: 'cash', status: 'void', voidedAt: 1});
+
+    expect(await describeNotifications()).toEqual([
+      'owner: Payment on a void invoice | Grace Lin paid $125.00 for INV-1001. Refund it if it isn’t owed.',
+    ]);
+  });
+
   test('an online payment of a void invoice', async () => {
-    await payInvoice({status: 'void'});
+    await payInvoice({status: 'void', voidedAt: 1});
 
     expect(await describeNotifications()).toEqual([
       'owner: Payment on a void invoice | Grace Lin paid $125.00 online for INV-1001. Refund it in Stripe if it isn’t owed.',

@@ -3,36 +3,53 @@ import {readRecord} from '../firestore/records.js';
 import {loadBusinessWithMembers} from './loadBusinessWithMembers.js';
 import {saveNotification} from './saveNotification.js';
 
-function describePayment(payment, {number, status, snapshot}) {
-  const summary = `${snapshot.client.name} paid ${formatMoney(payment.amount, snapshot.business)} online for ${number}`;
-  // An invoice with an online payment cannot be voided, so it was void already.
-  return status === 'void'
+/** Returns null for an ordinary manual payment, which an owner has recorded. */
+function describePayment(payment, invoice) {
+  const {business, client} = invoice.snapshot;
+  const isOnline = payment.method === 'online';
+  const summary = `${client.name} paid ${formatMoney(payment.amount, business)}${isOnline ? ' online' : ''} for ${invoice.number}`;
+  const advice = `Refund it${isOnline ? ' in Stripe' : ''} if it isn’t owed.`;
+  const overpaidAmount = invoice.amountPaid - invoice.total;
+
+  // A manual payment can be replayed after another phone has voided the invoice.
+  if (invoice.status === 'void' && invoice.voidedAt <= payment.createdAt) {
+    return {
+      kind: 'unexpected_payment',
+      title: 'Payment on a void invoice',
+      body: `${summary}. ${advice}`,
+    };
+  }
+  if (!isOnline) {
+    return null;
+  }
+  return overpaidAmount > 0
     ? {
-        kind: 'void_invoice_paid',
-        title: 'Payment on a void invoice',
-        body: `${summary}. Refund it in Stripe if it isn’t owed.`,
+        kind: 'unexpected_payment',
+        title: `Invoice overpaid by ${formatMoney(overpaidAmount, business)}`,
+        body: `${summary}. Refund the extra in Stripe.`,
       }
-    : {
-        kind: 'payment_received',
-        title: 'Payment received',
-        body: summary,
-      };
+    : {kind: 'payment_received', title: 'Payment received', body: summary};
 }
 
 export async function handlePaymentChange(
   context,
   {before, after: payment, changedAt},
 ) {
-  if (before || payment.method !== 'online') {
+  if (before) {
     return;
   }
-  const {owners} = await loadBusinessWithMembers(context, payment.businessId);
   const invoice = readRecord(
     await context.db.doc(`invoices/${payment.invoiceId}`).get(),
   );
+  // A draft with a deposit has no `snapshot`, and is neither void nor payable online.
+  const content = invoice?.snapshot && describePayment(payment, invoice);
+  if (!content) {
+    return;
+  }
+  const {owners} = await loadBusinessWithMembers(context, payment.businessId);
 
   await saveNotification(context, {
-    ...describePayment(payment, invoice),
+    ...content,
     recipients: owners,
     key: `payments/${payment.id}`,
     changedAt,

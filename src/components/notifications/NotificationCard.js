@@ -24,7 +24,7 @@ const KIND_ICONS = {
   quote_approved: {icon: CircleCheck, tone: 'green'},
   quote_declined: {icon: CircleX, tone: 'red'},
   quote_viewed: {icon: Eye, tone: 'blue'},
-  void_invoice_paid: {icon: Banknote, tone: 'orange'},
+  unexpected_payment: {icon: Banknote, tone: 'orange'},
   work_order_assigned: {icon: CalendarPlus, tone: 'blue'},
   work_order_cancelled: {icon: CalendarX, tone: 'grey'},
   work_order_completed: {icon: ClipboardCheck, tone: 'green'},
