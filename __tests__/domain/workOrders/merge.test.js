@@ -129,8 +129,20 @@ describe('getWorkOrderEdit', () => {
     expect(getWorkOrderEdit(WORK_ORDER, {...WORK_ORDER, checklist})).toEqual({
       checklistChanges: [
         {id: 'a', text: null},
-        {id: 'c', text: 'Test'},
+        {id: 'c', text: 'Test', index: 1},
       ],
     });
   });
+
+  test.each(['acb', 'cadb', 'cbd'])(
+    'keeps the index of inserted items in %s',
+    expectedIds => {
+      const checklist = [...expectedIds].map(id => ({id, text: id}));
+      const edit = getWorkOrderEdit(WORK_ORDER, {...WORK_ORDER, checklist});
+
+      const merged = applyEdits({...edit, updatedAt: 2});
+
+      expect(merged.checklist.map(({id}) => id).join('')).toBe(expectedIds);
+    },
+  );
 });

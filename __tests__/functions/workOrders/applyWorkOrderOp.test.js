@@ -118,6 +118,48 @@ describe('editing', () => {
   });
 });
 
+describe('last-write-wins', () => {
+  test('rejects with the superseded group and stores the other fields', async () => {
+    await applyEdit(owner, {title: 'Later', updatedAt: 3});
+
+    const {error} = await applyEdit(owner, {
+      title: 'Earlier',
+      address: '1 Elm Street',
+      updatedAt: 2,
+    });
+
+    expect(error).toEqual({code: 'stale-fields', details: {groups: ['title']}});
+    expect(await reloadWorkOrder(fixture)).toMatchObject({
+      title: 'Later',
+      address: '1 Elm Street',
+    });
+  });
+
+  test('accepts an earlier edit that has the stored value', async () => {
+    const checklistChanges = [{id: 'item-1', done: true}];
+    await applyEdit(owner, {checklistChanges, updatedAt: 3});
+
+    expect(await applyEdit(assignee, {checklistChanges, updatedAt: 2})).toEqual(
+      {status: 'applied'},
+    );
+  });
+
+  test('accepts an applied op that is replayed after a later edit', async () => {
+    const syncOp = {
+      id: 'op',
+      table: 'workOrders',
+      recordId: fixture.workOrder.id,
+      payload: {title: 'Earlier', updatedAt: 2},
+    };
+    await applySyncOpAs(context, owner, syncOp);
+    await applyEdit(owner, {title: 'Later', updatedAt: 3});
+
+    expect(await applySyncOpAs(context, owner, syncOp)).toEqual({
+      status: 'applied',
+    });
+  });
+});
+
 describe('sign-off', () => {
   test.each([
     ['signerName', ' '],
@@ -167,14 +209,17 @@ describe('a former assignee', () => {
     return applyEdit(owner, {assigneeIds: []});
   });
 
-  test('signs off for 7 days without receiving the record', async () => {
+  test.each([
+    ['signs off', () => buildTestSignOff(fixture)],
+    ['ticks an item', () => ({checklistChanges: [{id: 'item-1', done: true}]})],
+  ])('%s for 7 days without receiving the record', async (_, buildPayload) => {
     context.clock.advanceTime(7 * DAY_MS);
     const syncOp = {
       id: 'op',
       table: 'workOrders',
       recordId: fixture.workOrder.id,
       op: 'upsert',
-      payload: await buildTestSignOff(fixture, {updatedAt: 1}),
+      payload: {...(await buildPayload()), updatedAt: 1},
     };
 
     expect(
@@ -190,7 +235,9 @@ describe('a former assignee', () => {
     expect((await applySignOff(assignee)).error.code).toBe('not-assigned');
   });
 
-  test('cannot edit', async () => {
+  test('cannot edit after 7 days', async () => {
+    context.clock.advanceTime(7 * DAY_MS + 1);
+
     const {error} = await applyEdit(assignee, {status: 'in_progress'});
 
     expect(error.code).toBe('not-assigned');

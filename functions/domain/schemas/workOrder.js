@@ -53,10 +53,13 @@ export const newWorkOrderSchema = workOrderFieldsSchema.extend({
   newNote: noteSchema.optional(),
 });
 
-/** A null `text` removes the item. */
+/** A null `text` removes the item. `index` positions a new one. */
 const checklistChangeSchema = checklistItemSchema
-  .extend({text: checklistItemSchema.shape.text.nullable()})
-  .partial({text: true, done: true});
+  .extend({
+    text: checklistItemSchema.shape.text.nullable(),
+    index: z.number().int().nonnegative(),
+  })
+  .partial({text: true, done: true, index: true});
 
 export const workOrderEditSchema = newWorkOrderSchema
   .extend({

@@ -7,13 +7,17 @@ export function canReadWorkOrder(member, workOrder) {
   return member.role === 'owner' || workOrder.assigneeIds.includes(member.id);
 }
 
-/** Whether `member` may submit photos and a sign-off at time `now`. */
+/** Whether `member` may submit crew edits, photos and a sign-off at time `now`. */
 export function canSubmitWork(member, workOrder, now) {
   const unassignedAt = workOrder.unassignedAt[member.id] ?? -Infinity;
   return (
     canReadWorkOrder(member, workOrder) ||
     now - unassignedAt <= UNASSIGNMENT_GRACE_PERIOD_MS
   );
+}
+
+export function canDeletePhoto(member, photo) {
+  return member.role === 'owner' || photo.ownerId === member.id;
 }
 
 /** Returns `unassignedAt` after `workOrder` is given `assigneeIds` at `now`. */

@@ -31,6 +31,13 @@ const SIGN_OFF_FIELDS = [
   'completedAt',
 ];
 
+/** Returns the entries of `groups` with a field that differs between the two. */
+function listChangedGroups(groups, previous, next) {
+  const isChanged = field =>
+    JSON.stringify(previous[field]) !== JSON.stringify(next[field]);
+  return Object.entries(groups).filter(([, fields]) => fields.some(isChanged));
+}
+
 function mergeFieldGroups(edit, claimField) {
   const changes = Object.entries(FIELD_GROUPS)
     .map(([group, fields]) => [group, pickFields(edit, fields)])
@@ -41,21 +48,36 @@ function mergeFieldGroups(edit, claimField) {
   return Object.assign({}, ...changes);
 }
 
+/** A null `text` removes the item. A new item is inserted at `index`. */
+function setItemText(items, {id, text, index = items.length}) {
+  if (text === null) {
+    return items.filter(item => item.id !== id);
+  }
+  return items.some(item => item.id === id)
+    ? items.map(item => (item.id === id ? {...item, text} : item))
+    : [
+        ...items.slice(0, index),
+        {id, text, done: false},
+        ...items.slice(index),
+      ];
+}
+
 function mergeChecklist(checklist, {checklistChanges = []}, claimField) {
-  const items = new Map(checklist.map(item => [item.id, item]));
-  for (const {id, text, done} of checklistChanges) {
+  let items = checklist;
+  for (const change of checklistChanges) {
+    const {id, text, done} = change;
     if (text !== undefined && claimField(`${id}:text`)) {
-      if (text === null) {
-        items.delete(id);
-      } else {
-        items.set(id, {id, text, done: items.get(id)?.done ?? false});
-      }
+      items = setItemText(items, change);
     }
-    if (done !== undefined && items.has(id) && claimField(`${id}:done`)) {
-      items.set(id, {...items.get(id), done});
+    if (
+      done !== undefined &&
+      items.some(item => item.id === id) &&
+      claimField(`${id}:done`)
+    ) {
+      items = items.map(item => (item.id === id ? {...item, done} : item));
     }
   }
-  return [...items.values()];
+  return items;
 }
 
 function mergeNotes(notes, {newNote, updatedAt}) {
@@ -113,6 +135,15 @@ export function mergeWorkOrderEdit(workOrder, edit) {
   };
 }
 
+/** Returns the groups in which `edit` loses to a later edit with another value. */
+export function listSupersededGroups(workOrder, edit) {
+  return listChangedGroups(
+    {...FIELD_GROUPS, checklist: ['checklist'], status: ['status']},
+    mergeWorkOrderEdit(workOrder, edit),
+    mergeWorkOrderEdit({...workOrder, fieldUpdatedAt: {}}, edit),
+  ).map(([group]) => group);
+}
+
 /** Returns the work order that the payload of a create op describes. */
 export function buildWorkOrder(payload) {
   const metadataFields = ['businessId', 'ownerId', 'createdAt', 'updatedAt'];
@@ -122,25 +153,33 @@ export function buildWorkOrder(payload) {
   );
 }
 
+/** Removals come first, so that each `index` refers to the resulting list. */
+function listChecklistChanges(previousItems, nextItems) {
+  const previousTexts = new Map(previousItems.map(({id, text}) => [id, text]));
+  const nextIds = new Set(nextItems.map(({id}) => id));
+  return [
+    ...previousItems
+      .filter(({id}) => !nextIds.has(id))
+      .map(({id}) => ({id, text: null})),
+    ...nextItems
+      .map(({id, text}, index) => ({id, text, index}))
+      .filter(({id, text}) => text !== previousTexts.get(id)),
+  ];
+}
+
 /**
  * Returns the edit that turns `previous` into `next`. It omits what is equal,
  * so that it cannot overwrite another phone's change to those fields.
  */
 export function getWorkOrderEdit(previous, next) {
-  const isChanged = field =>
-    JSON.stringify(previous[field]) !== JSON.stringify(next[field]);
-  const changedFields = Object.values(FIELD_GROUPS)
-    .filter(fields => fields.some(isChanged))
-    .flat();
-
-  const [previousTexts, nextTexts] = [previous, next].map(
-    ({checklist = []}) => new Map(checklist.map(({id, text}) => [id, text])),
+  const changedFields = listChangedGroups(FIELD_GROUPS, previous, next).flatMap(
+    ([, fields]) => fields,
   );
-  const itemIds = new Set([...previousTexts.keys(), ...nextTexts.keys()]);
   return {
     ...pickFields(next, changedFields),
-    checklistChanges: [...itemIds]
-      .filter(id => previousTexts.get(id) !== nextTexts.get(id))
-      .map(id => ({id, text: nextTexts.get(id) ?? null})),
+    checklistChanges: listChecklistChanges(
+      previous.checklist ?? [],
+      next.checklist,
+    ),
   };
 }

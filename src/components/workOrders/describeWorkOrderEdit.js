@@ -25,6 +25,8 @@ export function describeWorkOrderEdit(edit, workOrder, business) {
         formatLocalDate(start, business),
         formatTimeRange(edit, business),
       ),
+    edit.clientName,
+    edit.assigneeIds && 'Crew changed',
     STATUS_CHANGES[status],
     ...checklistChanges.map(change =>
       describeChecklistChange(change, workOrder),
