@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useAdapters} from '~context/AdaptersContext';
+import {getThumbnailUrl} from '~domain/thumbnails';
 import {reportError} from '~errors/reportError';
 import {selectFailedUploads, selectUpload} from '~redux/selectors/uploads';
 import {
@@ -59,4 +60,11 @@ export function usePhotoSource({id, url, uploadState}) {
     isLoading,
     uploadState: error ? 'failed' : 'pending',
   };
+}
+
+export function useThumbnailSource(photo) {
+  return usePhotoSource({
+    ...photo,
+    url: photo.url && getThumbnailUrl(photo.url),
+  });
 }

@@ -2,6 +2,7 @@ import {waitFor} from '@testing-library/react-native';
 import {AppError} from '~errors/AppError';
 import {launchAppAs, server} from '~support/app';
 import {createApprovedQuote} from '~support/quotes';
+import {runOperationAs} from '~support/server';
 import {
   createPickedImage,
   createTestJpeg,
@@ -120,19 +121,39 @@ describe('taking a photo', () => {
     await waitFor(() => expect(device.openSettings).toHaveBeenCalled());
   });
 
-  test('warns about a pending upload at sign-out, and then deletes its file', async () => {
-    const {imagePicker, fileStore} = app.device;
-    const importFile = jest.spyOn(fileStore, 'importFile');
-    imagePicker.pickImages.mockResolvedValue([
+  async function openSettingsWithPendingUpload() {
+    app.device.imagePicker.pickImages.mockResolvedValue([
       createPickedImage(app.device, await createTestJpeg()),
     ]);
+    const upload = jest.spyOn(app.adapters.mediaStore, 'upload');
     app.adapters.mediaStore.setFailing(true);
     await app.press('Take a photo');
     await app.findByLabelText('Photo 1, pending');
-
-    for (const name of ['Back', 'More', 'Settings', 'Sign out']) {
+    // An upload starts after its record's op has left the queue.
+    await waitFor(() => expect(upload).toHaveBeenCalled());
+    for (const name of ['Back', 'More', 'Settings']) {
       await app.press(name);
     }
+  }
+
+  test('counts a pending upload in the leave warning', async () => {
+    await runOperationAs(server, fixture.owner, 'changeMemberRole', {
+      memberId: fixture.assignee.id,
+      role: 'owner',
+    });
+    await openSettingsWithPendingUpload();
+
+    await app.press('Leave this business');
+
+    expect(await app.findByText(/1 unsynced change/)).toBeOnTheScreen();
+  });
+
+  test('warns about a pending upload at sign-out, and then deletes its file', async () => {
+    const {fileStore} = app.device;
+    const importFile = jest.spyOn(fileStore, 'importFile');
+    await openSettingsWithPendingUpload();
+
+    await app.press('Sign out');
     await app.findByText('1 change hasn’t synced');
     await app.press('Delete and sign out');
 

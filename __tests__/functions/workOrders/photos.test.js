@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import sharp from 'sharp';
 import {DAY_MS} from '~domain/dates/durations';
 import {MB} from '~domain/limits';
 import {getFile, writeFile} from '~server/files/fileStorage';
@@ -45,12 +46,14 @@ async function uploadPhoto(caller, body = jpeg) {
   return response.json();
 }
 
-async function getDownloadStatus(caller) {
-  const response = await fetch(`${serverUrl}/media/${photoId}`, {
+async function downloadPhoto(caller, suffix = '') {
+  const response = await fetch(`${serverUrl}/media/${photoId}${suffix}`, {
     headers: createAuthHeaders(context, caller),
   });
-  await response.arrayBuffer();
-  return response.status;
+  return {
+    status: response.status,
+    body: Buffer.from(await response.arrayBuffer()),
+  };
 }
 
 function applyPhotoOp(member, syncOp) {
@@ -78,7 +81,10 @@ const removeAssignee = () =>
   editTestWorkOrder(fixture, owner, {assigneeIds: []});
 
 describe('/media', () => {
-  test('serves a photo only to the owner and the assignee', async () => {
+  test.each([
+    ['photo', ''],
+    ['thumbnail', '.thumbnail'],
+  ])('serves a %s only to the owner and the assignee', async (_, suffix) => {
     await uploadPhoto(assignee);
     const callers = [
       owner,
@@ -87,9 +93,29 @@ describe('/media', () => {
       (await createTestBusiness(context)).owner,
     ];
 
-    expect(await Promise.all(callers.map(getDownloadStatus))).toEqual([
-      200, 200, 404, 404,
-    ]);
+    const responses = await Promise.all(
+      callers.map(caller => downloadPhoto(caller, suffix)),
+    );
+
+    expect(responses.map(({status}) => status)).toEqual([200, 200, 404, 404]);
+  });
+
+  test('scales a thumbnail to 512 pixels', async () => {
+    await uploadPhoto(assignee, await sharp(jpeg).resize(1024).toBuffer());
+
+    const {body} = await downloadPhoto(owner, '.thumbnail');
+
+    expect(await sharp(body).metadata()).toMatchObject({
+      width: 512,
+      height: 384,
+    });
+  });
+
+  test('refuses the upload of a deleted photo', async () => {
+    await createPhoto(assignee);
+    await applyPhotoOp(owner, {op: 'delete'});
+
+    expect((await uploadPhoto(assignee)).code).toBe('not-found');
   });
 
   test('refuses an upload by a crew member who was never assigned', async () => {
@@ -108,7 +134,7 @@ describe('/media', () => {
     await removeAssignee();
 
     expect(await uploadPhoto(assignee)).toEqual({url: `/media/${photoId}`});
-    expect(await getDownloadStatus(assignee)).toBe(404);
+    expect((await downloadPhoto(assignee)).status).toBe(404);
   });
 
   test('refuses a former assignee’s upload after 7 days', async () => {
@@ -123,6 +149,30 @@ describe('/media', () => {
     ['file-too-large', Buffer.alloc(8 * MB + 1)],
   ])('answers %s for an unusable body', async (expectedCode, body) => {
     expect((await uploadPhoto(assignee, body)).code).toBe(expectedCode);
+  });
+});
+
+describe('a work order with 200 photos', () => {
+  beforeEach(async () => {
+    const batch = context.db.batch();
+    for (let index = 0; index < 199; index += 1) {
+      batch.create(context.db.collection('files').doc(), {
+        purpose: 'photo',
+        workOrderId: fixture.workOrder.id,
+      });
+    }
+    await batch.commit();
+    await uploadPhoto(assignee);
+  });
+
+  test('refuses another upload', async () => {
+    photoId = randomUUID();
+
+    expect((await uploadPhoto(assignee)).code).toBe('photo-limit');
+  });
+
+  test('accepts a repetition of the last upload', async () => {
+    expect(await uploadPhoto(assignee)).toEqual({url: `/media/${photoId}`});
   });
 });
 
@@ -154,14 +204,34 @@ describe('applyPhotoOp', () => {
     });
   });
 
-  test('deletes the file with its photo', async () => {
-    await createPhoto(assignee);
-    await uploadPhoto(assignee);
+  test('refuses a deletion of another member’s photo by crew', async () => {
+    await createPhoto(owner);
 
-    await applyPhotoOp(assignee, {op: 'delete'});
-
-    expect(await getFile(context.db, photoId)).toBeNull();
+    expect((await applyPhotoOp(assignee, {op: 'delete'})).error.code).toBe(
+      'not-found',
+    );
   });
+
+  test('refuses a deletion by another business’s owner', async () => {
+    const other = await createTestBusiness(context);
+    await createPhoto(assignee);
+
+    expect((await applyPhotoOp(other.owner, {op: 'delete'})).error.code).toBe(
+      'not-found',
+    );
+  });
+
+  test.each(['assignee', 'owner'])(
+    'deletes the file when the %s deletes the assignee’s photo',
+    async caller => {
+      await createPhoto(assignee);
+      await uploadPhoto(assignee);
+
+      await applyPhotoOp(fixture[caller], {op: 'delete'});
+
+      expect(await getFile(context.db, photoId)).toBeNull();
+    },
+  );
 
   test('keeps another member’s file that has the id of a deleted photo', async () => {
     const metadata = {id: photoId, purpose: 'photo', uploaderId: owner.id};

@@ -1,5 +1,6 @@
 import express from 'express';
-import {downloadMedia} from './downloadMedia.js';
+import {THUMBNAIL_SUFFIX} from '../../domain/thumbnails.js';
+import {downloadMedia, downloadThumbnail} from './downloadMedia.js';
 import {uploadMedia} from './uploadMedia.js';
 
 // The web app has its own origin. Allowing every origin is safe, because the
@@ -17,6 +18,9 @@ function allowCrossOrigin(request, response, next) {
 export function createMediaRouter(context) {
   const router = express.Router();
   router.use(allowCrossOrigin);
+  router.get(`/:fileId${THUMBNAIL_SUFFIX}`, (request, response) =>
+    downloadThumbnail(context, request, response),
+  );
   router.get('/:fileId', (request, response) =>
     downloadMedia(context, request, response),
   );

@@ -4,6 +4,7 @@ import {
   INVALID_SIGNATURE_MESSAGE,
   SIGNATURE_PREFIX,
 } from '../../domain/schemas/signature.js';
+import {MIN_STROKE_EXTENT} from '../../domain/signatures.js';
 import {createInputError} from '../operations/parseInput.js';
 import {writeSmallFile} from './fileStorage.js';
 import {getMediaUrl} from './mediaUrls.js';
@@ -13,9 +14,6 @@ const MAX_INPUT_PIXEL_COUNT = 8_000_000;
 
 /** Uncompressed RGB of this size still fits in `writeSmallFile`. */
 const STORED_SIZE = {width: 800, height: 300};
-
-/** In pixels. Excludes the dot that an accidental tap draws. */
-const MIN_STROKE_EXTENT = 20;
 
 const MIN_LEVEL_RANGE = 64;
 const BACKGROUND = '#FFFFFF';

@@ -1,10 +1,8 @@
 import {DAY_MS} from '../../domain/dates/durations.js';
-import {idSchema} from '../../domain/schemas/fields.js';
 import {authorizeMessageUpload} from '../chat/authorizeMessageUpload.js';
 import {readRecord} from '../firestore/records.js';
 import {authorizeCaller} from '../operations/authorizeCaller.js';
-import {parseInput} from '../operations/parseInput.js';
-import {requireSubmittableWorkOrder} from '../workOrders/requireWorkOrder.js';
+import {authorizePhotoUpload} from '../photos/authorizePhotoUpload.js';
 
 const UNCLAIMED_LOGO_TTL_MS = 7 * DAY_MS;
 const PHOTO_OPTIONS = {maxDimension: 2048, jpegOptions: {quality: 80}};
@@ -27,22 +25,9 @@ async function authorizeLogoUpload(context, user) {
   return {businessId: member.businessId, scope: 'member'};
 }
 
-async function authorizePhotoUpload(context, user, query) {
-  const {member} = await authorizeCaller(context, user, {
-    access: 'member',
-    requiresSubscription: true,
-  });
-  const workOrderId = parseInput(idSchema, query.workOrderId);
-  requireSubmittableWorkOrder(
-    {...context, member},
-    await context.db.doc(`workOrders/${workOrderId}`).get(),
-  );
-  return {businessId: member.businessId, scope: 'workOrder', workOrderId};
-}
-
 /**
  * The `purpose` of an upload → `{authorizeUpload, imageOptions}`.
- * `authorizeUpload(context, user, query)` throws, or returns the metadata that
+ * `authorizeUpload(context, user, params)` throws, or returns the metadata that
  * decides who reads the file.
  */
 export const UPLOAD_PURPOSES = {

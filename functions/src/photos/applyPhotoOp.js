@@ -1,6 +1,9 @@
 import {photoSchema} from '../../domain/schemas/photo.js';
 import {isCreateOp} from '../../domain/sync/syncOps.js';
-import {canReadWorkOrder} from '../../domain/workOrders/access.js';
+import {
+  canDeletePhoto,
+  canReadWorkOrder,
+} from '../../domain/workOrders/access.js';
 import {deleteFile, getFile} from '../files/fileStorage.js';
 import {OperationError} from '../operations/OperationError.js';
 import {parseInput} from '../operations/parseInput.js';
@@ -9,22 +12,30 @@ import {requireSubmittableWorkOrder} from '../workOrders/requireWorkOrder.js';
 
 const IMMUTABLE_FIELDS = {workOrderId: true, takenAt: true};
 
-/** Returns the stored photo, including a tombstone, to the member who took it. */
-async function getOwnPhoto({db, member}, photoId) {
-  const photo = (await db.doc(`photos/${photoId}`).get()).data();
-  if (photo?.ownerId !== member.id) {
+/**
+ * Returns the stored photo, including a tombstone, if the caller may apply `op`.
+ * Only the member who took a photo edits it.
+ */
+async function requireWritablePhoto({db, member}, {recordId, op}) {
+  const photo = (await db.doc(`photos/${recordId}`).get()).data();
+  const isWritable =
+    photo?.businessId === member.businessId &&
+    (op === 'delete'
+      ? canDeletePhoto(member, photo)
+      : photo.ownerId === member.id);
+  if (!isWritable) {
     throw new OperationError(
       'not-found',
-      `photoId ${photoId} does not exist with ownerId ${member.id}`,
+      `photoId ${recordId} does not exist for op ${op} by uid ${member.id}`,
     );
   }
   return photo;
 }
 
 /** A phone chooses `photoId`, so it can be the id of any other file. */
-async function deletePhotoFile({db, member}, photoId) {
+async function deletePhotoFile(db, photoId, {ownerId}) {
   const file = await getFile(db, photoId);
-  if (file?.purpose === 'photo' && file.uploaderId === member.id) {
+  if (file?.purpose === 'photo' && file.uploaderId === ownerId) {
     await deleteFile(db, photoId);
   }
 }
@@ -35,7 +46,7 @@ export async function applyPhotoOp(context, syncOp) {
   const {recordId, payload} = syncOp;
   const isNew =
     isCreateOp(syncOp) && !(await db.doc(`photos/${recordId}`).get()).exists;
-  const photo = isNew ? payload : await getOwnPhoto(context, recordId);
+  const photo = isNew ? payload : await requireWritablePhoto(context, syncOp);
   const initialFields = parseInput(photoSchema.pick(IMMUTABLE_FIELDS), photo);
   const workOrder = requireSubmittableWorkOrder(
     context,
@@ -53,7 +64,7 @@ export async function applyPhotoOp(context, syncOp) {
     {schema: photoSchema.omit(IMMUTABLE_FIELDS), initialFields},
   );
   if (syncOp.op === 'delete') {
-    await deletePhotoFile(context, recordId);
+    await deletePhotoFile(db, recordId, photo);
   }
   return canReadWorkOrder(member, workOrder) ? changedRefs : [];
 }

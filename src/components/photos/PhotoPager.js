@@ -1,14 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
-import {
-  FlatList,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
-import {usePhotoSource} from '~hooks/useUploads';
+import {FlatList, useWindowDimensions} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {usePhotoSource, useThumbnailSource} from '~hooks/useUploads';
 import PhotoImage from './PhotoImage';
-
-const MAX_ZOOM_SCALE = 4;
+import ZoomableView from './ZoomableView';
 
 const UNAVAILABLE_MESSAGES = {
   uploaded: 'This photo will load when you have a connection.',
@@ -16,21 +11,21 @@ const UNAVAILABLE_MESSAGES = {
   failed: 'This photo couldn’t be uploaded.',
 };
 
-const PhotoPage = ({photo, width, height}) => {
-  const source = usePhotoSource(photo);
+/** Shows the thumbnail until the full photo is on this phone. */
+const PhotoPage = ({photo}) => {
+  const fullSource = usePhotoSource(photo);
+  const thumbnailSource = useThumbnailSource(photo);
+  const source = fullSource.uri ? fullSource : thumbnailSource;
   return (
-    <ScrollView
-      maximumZoomScale={MAX_ZOOM_SCALE}
-      style={{width, height}}
-      contentContainerStyle={styles.content}>
-      <PhotoImage
-        alt={photo.caption || 'Photo'}
-        source={source}
-        resizeMode="contain"
-        color="onHeaderSecondary"
-        unavailableMessage={UNAVAILABLE_MESSAGES[source.uploadState]}
-      />
-    </ScrollView>
+    <PhotoImage
+      alt={photo.caption || 'Photo'}
+      source={source}
+      resizeMode="contain"
+      // Android keeps every pixel for zooming.
+      resizeMethod="scale"
+      color="onHeaderSecondary"
+      unavailableMessage={UNAVAILABLE_MESSAGES[source.uploadState]}
+    />
   );
 };
 
@@ -38,8 +33,13 @@ const PhotoPage = ({photo, width, height}) => {
 const PhotoPager = ({photos, index, onChangeIndex}) => {
   const {width} = useWindowDimensions();
   const [height, setHeight] = useState(0);
+  const [zoomedPhotoId, setZoomedPhotoId] = useState(null);
   const listRef = useRef(null);
   const pageOffsetRef = useRef(index * width);
+
+  if (zoomedPhotoId !== null && zoomedPhotoId !== photos[index].id) {
+    setZoomedPhotoId(null);
+  }
 
   // Follows a change of `index` or `width` that no swipe has caused.
   useEffect(() => {
@@ -56,33 +56,41 @@ const PhotoPager = ({photos, index, onChangeIndex}) => {
     }
   };
 
+  // On Android a Modal is outside the app's gesture root.
   return (
-    <FlatList
-      ref={listRef}
-      horizontal
-      pagingEnabled
-      showsHorizontalScrollIndicator={false}
-      data={photos}
-      initialScrollIndex={index}
-      initialNumToRender={1}
-      windowSize={3}
-      getItemLayout={(_, pageIndex) => ({
-        index: pageIndex,
-        length: width,
-        offset: pageIndex * width,
-      })}
-      renderItem={({item}) => (
-        <PhotoPage photo={item} width={width} height={height} />
-      )}
-      scrollEventThrottle={16}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      onScroll={handleScroll}
-    />
+    <GestureHandlerRootView>
+      <FlatList
+        ref={listRef}
+        horizontal
+        pagingEnabled
+        scrollEnabled={zoomedPhotoId === null}
+        showsHorizontalScrollIndicator={false}
+        data={photos}
+        initialScrollIndex={index}
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(_, pageIndex) => ({
+          index: pageIndex,
+          length: width,
+          offset: pageIndex * width,
+        })}
+        renderItem={({item}) => (
+          <ZoomableView
+            width={width}
+            height={height}
+            isZoomed={item.id === zoomedPhotoId}
+            onZoomChange={isZoomed =>
+              setZoomedPhotoId(isZoomed ? item.id : null)
+            }>
+            <PhotoPage photo={item} />
+          </ZoomableView>
+        )}
+        scrollEventThrottle={16}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        onScroll={handleScroll}
+      />
+    </GestureHandlerRootView>
   );
 };
-
-const styles = StyleSheet.create({
-  content: {flexGrow: 1},
-});
 
 export default PhotoPager;

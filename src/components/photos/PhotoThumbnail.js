@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Icon, Pressable, Row, Text} from '~components/common';
-import {usePhotoSource} from '~hooks/useUploads';
+import {useThumbnailSource} from '~hooks/useUploads';
 import {createThemedStyles, RADII, SPACING, TONES} from '~theme';
 import PhotoImage from './PhotoImage';
 
@@ -13,7 +13,7 @@ const UPLOAD_STATE_BADGES = {
 /** `photo` is `{id, url, uploadState}`. It is square unless `style` says otherwise. */
 const PhotoThumbnail = ({photo, label, style, onPress}) => {
   const styles = useStyles();
-  const source = usePhotoSource(photo);
+  const source = useThumbnailSource(photo);
   const badge = UPLOAD_STATE_BADGES[source.uploadState];
 
   return (

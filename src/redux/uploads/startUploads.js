@@ -9,6 +9,7 @@ const PERMANENT_ERROR_CODES = [
   'invalid-image',
   'not-assigned',
   'not-found',
+  'photo-limit',
 ];
 
 /** Uploads the queued images one at a time, unless `getPauseReason()` has a value. */

@@ -6,7 +6,7 @@ import {
   uploadErrorChanged,
   uploadRemoved,
 } from '../reducers/uploadsSlice';
-import {selectRecord} from '../selectors/records';
+import {selectRecord, selectStoredRecord} from '../selectors/records';
 import {selectHasStorageError} from '../selectors/sync';
 import {createRecord, deleteRecord, updateRecord} from '../sync/enqueue';
 
@@ -80,10 +80,12 @@ export function completeUpload(upload, url) {
 }
 
 export function failUpload(upload, {code, details}) {
-  return dispatch => {
+  return (dispatch, getState) => {
     dispatch(uploadErrorChanged({id: upload.id, error: {code, details}}));
+    const {table} = UPLOAD_TARGETS[upload.purpose];
+    const record = selectStoredRecord(getState(), table, upload.id);
     // The server would refuse the record's op for the same reason.
-    if (code !== 'not-assigned') {
+    if (code !== 'not-assigned' && !record?.deletedAt) {
       dispatch(saveProgress(upload, {uploadState: 'failed', url: null}));
     }
   };

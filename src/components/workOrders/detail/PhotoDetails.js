@@ -12,6 +12,7 @@ import {
 } from '~components/common';
 import TextEntrySheet from '~components/form/TextEntrySheet';
 import {photoSchema} from '~domain/schemas/photo';
+import {canDeletePhoto} from '~domain/workOrders/access';
 import {getErrorMessage} from '~errors/getErrorMessage';
 import {useBusiness} from '~hooks/useBusiness';
 import {useMember} from '~hooks/useMember';
@@ -19,7 +20,7 @@ import {useRecordWriter} from '~hooks/useRecordWriter';
 import {useUpload, useUploadActions} from '~hooks/useUploads';
 import Byline from '../Byline';
 
-/** The viewer's panel. Only the member who took `photo` can change it. */
+/** The viewer's panel. Only the member who took `photo` can caption it. */
 const PhotoDetails = ({photo}) => {
   const confirm = useConfirm();
   const member = useMember();
@@ -59,7 +60,7 @@ const PhotoDetails = ({photo}) => {
         )}
         <Byline memberId={photo.ownerId} time={photo.takenAt} />
       </View>
-      {photo.ownerId === member.id && subscriptionActive && (
+      {canDeletePhoto(member, photo) && subscriptionActive && (
         <Columns>
           <Button
             label="Delete"
@@ -68,13 +69,15 @@ const PhotoDetails = ({photo}) => {
             isCompact
             onPress={deletePhoto}
           />
-          <Button
-            label="Caption"
-            icon={Pencil}
-            variant="outline"
-            isCompact
-            onPress={() => setIsEditing(true)}
-          />
+          {photo.ownerId === member.id && (
+            <Button
+              label="Caption"
+              icon={Pencil}
+              variant="outline"
+              isCompact
+              onPress={() => setIsEditing(true)}
+            />
+          )}
         </Columns>
       )}
       {isEditing && (

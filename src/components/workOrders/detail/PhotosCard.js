@@ -10,8 +10,8 @@ import {SPACING} from '~theme';
 import AddPhotoButton from './AddPhotoButton';
 import PhotoDetails from './PhotoDetails';
 
-/** A thumbnail downloads its whole photo, so only the newest ones have one. */
-const MAX_THUMBNAIL_COUNT = 11;
+/** Fills whole rows of three or four cells. */
+const PAGE_SIZE = 24;
 const MIN_FOUR_COLUMN_WIDTH = 360;
 
 function describePhotos(photos) {
@@ -29,7 +29,9 @@ const PhotosCard = ({workOrderId}) => {
   const photos = useWorkOrderPhotos(workOrderId);
   const {width} = useWindowDimensions();
   const [viewedIndex, setViewedIndex] = useState(null);
-  const hiddenCount = Math.max(0, photos.length - MAX_THUMBNAIL_COUNT);
+  // The Add photo button takes one cell.
+  const [thumbnailCount, setThumbnailCount] = useState(PAGE_SIZE - 1);
+  const hiddenCount = Math.max(0, photos.length - thumbnailCount);
   const cellStyle = [
     styles.cell,
     width < MIN_FOUR_COLUMN_WIDTH && styles.wideCell,
@@ -45,6 +47,13 @@ const PhotosCard = ({workOrderId}) => {
       <SectionCard
         title="Photos"
         detail={photos.length > 0 && describePhotos(photos)}>
+        {hiddenCount > 0 && (
+          <Button
+            variant="link"
+            label="Show earlier photos"
+            onPress={() => setThumbnailCount(thumbnailCount + PAGE_SIZE)}
+          />
+        )}
         <View style={styles.grid}>
           {[...photos.entries()].slice(hiddenCount).map(([index, photo]) => (
             <View key={photo.id} style={cellStyle}>
@@ -68,13 +77,6 @@ const PhotosCard = ({workOrderId}) => {
           <ListRow
             title={`A job can have ${MAX_PHOTO_COUNT} photos`}
             subtitle="Delete one to add another."
-          />
-        )}
-        {hiddenCount > 0 && (
-          <Button
-            variant="link"
-            label={`View all ${photos.length} photos`}
-            onPress={() => setViewedIndex(0)}
           />
         )}
       </SectionCard>
