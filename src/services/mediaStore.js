@@ -1,4 +1,5 @@
 import {pickFields} from '~domain/collections';
+import {THUMBNAIL_SUFFIX} from '~domain/thumbnails';
 import {AppError} from '~errors/AppError';
 
 const CACHE_DIRECTORY = 'media';
@@ -41,7 +42,10 @@ export function createMediaStore({config, backend, fileStore}) {
 
   async function loadFile(url) {
     const path = getCachePath(url);
-    const cachedUri = await fileStore.getFileUri(path);
+    // A cached photo also serves as its thumbnail.
+    const cachedUri =
+      (await fileStore.getFileUri(path)) ??
+      (await fileStore.getFileUri(path.replace(THUMBNAIL_SUFFIX, '')));
     if (cachedUri) {
       return cachedUri;
     }

@@ -46,6 +46,14 @@ test('serves an uploaded file without a download', async () => {
   expect(fileStore.downloadFile).not.toHaveBeenCalled();
 });
 
+test('serves a cached photo as its thumbnail', async () => {
+  await mediaStore.upload(PHOTO);
+
+  expect(await mediaStore.get('/media/file-1.thumbnail')).toBe(
+    'file:///media/file-1',
+  );
+});
+
 test("throws a refusal's code and details", async () => {
   const refusal = {code: 'file-too-large', details: {maxBytes: 8}};
   fileStore.uploadFile.mockResolvedValue({

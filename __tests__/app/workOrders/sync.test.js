@@ -180,6 +180,21 @@ describe('a crew phone’s pull', () => {
     expect(session.getRecords('photos')).toEqual([]);
   });
 
+  test('deletes the cached photo of an unassigned work order', async () => {
+    await addPhoto();
+    await waitForSync();
+    const [{url}] = await listServerPhotos();
+    const uri = await session.adapters.mediaStore.get(url);
+
+    await applyOwnerEdit({assigneeIds: []});
+
+    await waitFor(() =>
+      expect(() => session.device.fileStore.readBytes(uri)).toThrow(
+        'does not exist',
+      ),
+    );
+  });
+
   test('stores no amount and no other member’s work order', async () => {
     await createSentInvoice(fixture);
     await createTestWorkOrder(server, fixture.business, {title: 'Panel swap'});

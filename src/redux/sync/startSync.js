@@ -1,5 +1,6 @@
 import {startChat} from '../chat/startChat';
 import {pullNotifications} from '../notifications/pullNotifications';
+import {startMediaEviction} from '../uploads/startMediaEviction';
 import {startUploads} from '../uploads/startUploads';
 import {pullAssignedWorkOrders} from './pullAssignedWorkOrders';
 import {pullTable} from './pullTable';
@@ -18,6 +19,7 @@ export function startSync(syncContext) {
   const stopFunctions = [
     replay.stop,
     startUploads(syncContext, replay.getPauseReason),
+    startMediaEviction(syncContext),
     ...listPulledTables(syncContext.member.role).map(table =>
       startPull(syncContext, table),
     ),
