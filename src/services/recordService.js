@@ -8,6 +8,7 @@ import {
 } from 'firebase/firestore';
 import {AppError} from '~errors/AppError';
 import {buildQuery, convertSnapshotToRecord} from './recordQuery';
+import {subscribeInPages} from './subscribeInPages';
 import {subscribeWithRetry} from './subscribeWithRetry';
 import {rejectOnTimeout} from './timeout';
 
@@ -40,16 +41,20 @@ export function createRecordService({db}) {
      * Calls `onChange({records, listResultIds, isCurrent})`. `records` are those
      * that changed since the last call, and `listResultIds()` covers the whole
      * result. `isCurrent` is false while the result may be incomplete.
+     * A query on `syncedAt` may set `isPaged`, which limits the result to a page.
      */
     subscribeToRecords(recordQuery, onChange) {
-      return subscribeWithRetry(buildQuery(db, recordQuery), snapshot => {
+      const subscribe = recordQuery.isPaged
+        ? subscribeInPages
+        : subscribeWithRetry;
+      return subscribe(buildQuery(db, recordQuery), (snapshot, hasNextPage) => {
         onChange({
           records: snapshot
             .docChanges()
             .filter(change => change.type !== 'removed')
             .map(change => convertSnapshotToRecord(change.doc)),
           listResultIds: () => snapshot.docs.map(({id}) => id),
-          isCurrent: !snapshot.metadata.fromCache,
+          isCurrent: !snapshot.metadata.fromCache && !hasNextPage,
         });
       });
     },

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '~domain/dates/durations';
 import {cursorAdvanced} from '../reducers/cursorsSlice';
 import {recordsReceived} from '../reducers/recordsSlice';
+import {selectServerTime} from '../selectors/sync';
 
 // serverTimestamp() is the request time, not the commit time, so a record can
 // appear after one with a later `syncedAt`.
@@ -8,21 +9,31 @@ export const CURSOR_OVERLAP_MS = 10 * MINUTE_MS;
 
 /** Listens to the changes since the stored cursor. Returns the unsubscribe function. */
 export function pullTable({store, adapters, member}, table) {
-  let syncedAt = store.getState().cursors[table] ?? 0;
+  const storedCursor = store.getState().cursors[table] ?? 0;
+  let latestSyncedAt = storedCursor - CURSOR_OVERLAP_MS;
+
+  /** Once the overlap has elapsed, later launches need not read it again. */
+  function calculateCursor() {
+    const overlapEnd = latestSyncedAt + CURSOR_OVERLAP_MS;
+    return selectServerTime(store.getState(), adapters.clock) > overlapEnd
+      ? overlapEnd
+      : Math.max(storedCursor, latestSyncedAt);
+  }
 
   return adapters.backend.subscribeToRecords(
     {
       table,
       businessId: member.businessId,
-      filters: [['syncedAt', '>', syncedAt - CURSOR_OVERLAP_MS]],
+      filters: [['syncedAt', '>', latestSyncedAt]],
+      isPaged: true,
     },
     ({records, isCurrent}) => {
       store.dispatch(recordsReceived({table, records}));
       for (const record of records) {
-        syncedAt = Math.max(syncedAt, record.syncedAt);
+        latestSyncedAt = Math.max(latestSyncedAt, record.syncedAt);
       }
       if (isCurrent) {
-        store.dispatch(cursorAdvanced({table, syncedAt}));
+        store.dispatch(cursorAdvanced({table, syncedAt: calculateCursor()}));
       }
     },
   );
