@@ -1,10 +1,10 @@
 import {DAY_MS} from '../../../functions/domain/dates/durations.js';
 import {FAKE_SECRET_KEY} from './credentials.js';
-import {createApiError} from './objects.js';
+import {createApiError, createObjectId} from './objects.js';
 
 /**
- * Returns `createHandler(getBody)`, which adds what all API requests share: the
- * `apiMode` switch, authentication and idempotency keys.
+ * Returns `createHandler(getBody)`, which adds what all API requests share: a
+ * request id, the `apiMode` switch, authentication and idempotency keys.
  */
 export function createHandlerFactory({switches, clock}) {
   const resultsByKey = new Map();
@@ -35,6 +35,7 @@ export function createHandlerFactory({switches, clock}) {
   }
 
   return getBody => (request, response) => {
+    response.set('Request-Id', createObjectId('req'));
     if (switches.apiMode === 'down') {
       throw createApiError(503, 'unavailable', 'The API is unavailable.');
     }

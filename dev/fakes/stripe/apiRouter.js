@@ -170,7 +170,9 @@ function listEvents({state}, request) {
   const events = state.events.filter(
     event => types.includes(event.type) && event.created >= Number(created.gte),
   );
-  return buildListPage(state, request, events);
+  const page = buildListPage(state, request, events);
+  // Stripe documents `account` only for the events that a webhook delivers.
+  return {...page, data: page.data.map(({account, ...event}) => event)};
 }
 
 export function createApiRouter(fake) {

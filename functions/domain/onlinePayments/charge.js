@@ -6,7 +6,10 @@ export const CLIENT_FEE_LABEL = `Online payment fee (${CLIENT_FEE_PCT}%)`;
 const MAX_CHARGE_AMOUNT = 99999999;
 const DEFAULT_MIN_CHARGE_AMOUNT = 50;
 
-/** Stripe applies its own minimum too, in the account's settlement currency. */
+/**
+ * From https://docs.stripe.com/currencies. Stripe also applies the minimum of
+ * the account's settlement currency.
+ */
 const MIN_CHARGE_AMOUNTS = {
   AED: 200,
   CZK: 1500,

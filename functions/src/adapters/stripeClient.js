@@ -32,11 +32,13 @@ export function createStripeCaller(secretKey, apiAddress) {
       if (!(error instanceof Stripe.errors.StripeError)) {
         throw error;
       }
-      const {type, message, requestId} = error;
-      logger.error(`Stripe call failed with ${type}: ${message}`, {requestId});
+      // `message` is `raw.message` prefixed with the request id.
+      const {type, message, raw} = error;
+      logger.error(`Stripe call failed with ${type}: ${message}`);
       const code = ERROR_CODES[type] ?? 'processor-unavailable';
       // The message of an authentication or permission error quotes the API key.
-      const details = code === 'processor-rejected' ? {reason: message} : {};
+      const details =
+        code === 'processor-rejected' ? {reason: raw.message} : {};
       throw new OperationError(
         code,
         `Stripe call failed with ${type}`,

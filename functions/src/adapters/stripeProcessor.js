@@ -120,7 +120,8 @@ async function listRefundEvents(stripe, {accountId, since}) {
       {stripeAccount: accountId},
     ),
   );
-  return events.map(convertEvent);
+  // Stripe documents `account` only for the events that a webhook delivers.
+  return events.map(event => convertEvent({...event, account: accountId}));
 }
 
 /** `apiAddress` is the SDK's `{protocol, host, port}`, and defaults to Stripe's. */
