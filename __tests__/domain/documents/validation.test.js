@@ -60,3 +60,15 @@ test('rejects a line above MAX_AMOUNT that a discount offsets', () => {
     message: 'Each line and the total can be at most $999,999,999.99',
   });
 });
+
+test('rejects a taxable discount above the taxable lines', () => {
+  const lineItems = [
+    {qty: 1, unitPrice: 20000, taxable: false},
+    {qty: 1, unitPrice: 1000, taxable: true},
+    {qty: 1, unitPrice: -5000, taxable: true},
+  ];
+
+  expect(findSendIssue({clientId: 'client', lineItems}, BUSINESS).message).toBe(
+    'The before-tax discount is $40.00 more than the taxable lines. Lower it, or take it off after tax.',
+  );
+});

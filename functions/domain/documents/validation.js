@@ -5,7 +5,7 @@ import {
   MAX_LINE_ITEM_COUNT,
 } from '../limits.js';
 import {formatMoney} from '../money/format.js';
-import {calculateLineTotal} from '../money/totals.js';
+import {calculateLineTotal, calculateTaxableSubtotal} from '../money/totals.js';
 import {calculateDocumentTotals} from './pricing.js';
 
 // An issue is `{field, message}`, with `message` in the user's words.
@@ -50,10 +50,18 @@ export function findSendIssue(document, business) {
   if (document.lineItems.length === 0) {
     return {field: 'lineItems', message: 'Add at least one line'};
   }
-  if (calculateDocumentTotals(document, business).total < 0) {
+  const {tax, total} = calculateDocumentTotals(document, business);
+  if (total < 0) {
     return {
       field: 'lineItems',
       message: 'The total is below zero. Lower the discount.',
+    };
+  }
+  if (tax < 0) {
+    const excess = -calculateTaxableSubtotal(document.lineItems);
+    return {
+      field: 'lineItems',
+      message: `The before-tax discount is ${formatMoney(excess, business)} more than the taxable lines. Lower it, or take it off after tax.`,
     };
   }
   return findLimitIssue(document, business);
