@@ -11,7 +11,7 @@ import {
   reverseTestPayment,
   voidTestInvoice,
 } from '~support/invoices';
-import {runOperationAs, updateTestRecord} from '~support/server';
+import {applySyncOpAs, runOperationAs, updateTestRecord} from '~support/server';
 
 jest.mock('firebase-functions/logger');
 
@@ -109,6 +109,25 @@ describe('the scheduled run', () => {
 
     expect(await runJobsAt(fixture, '2027-03-30T14:00:00Z')).toHaveLength(1);
   });
+
+  test.each([{dueDate: '2027-05-01'}, {reminderDays: []}])(
+    'does not retry a failed reminder after the edit %j',
+    async payload => {
+      const fixture = await createFixture();
+      const {context, owner, invoice} = fixture;
+      context.mailer.isFailing = true;
+      await runJobsAt(fixture, DUE_AT);
+      context.mailer.isFailing = false;
+
+      await applySyncOpAs(context, owner, {
+        table: 'invoices',
+        recordId: invoice.id,
+        payload,
+      });
+
+      expect(await runJobsAt(fixture, '2027-03-30T14:00:00Z')).toEqual([]);
+    },
+  );
 
   test('counts a delayed reminder against the day of its delivery', async () => {
     const fixture = await createFixture();

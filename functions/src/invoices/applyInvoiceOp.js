@@ -2,6 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {findLimitIssue} from '../../domain/documents/validation.js';
 import {getNextReminderAt} from '../../domain/reminders/schedule.js';
 import {invoiceSchema} from '../../domain/schemas/document.js';
+import {cancelUndeliveredMail} from '../mail/cancelUndeliveredMail.js';
 import {OperationError} from '../operations/OperationError.js';
 import {applyContentOp} from '../sync/applyContentOp.js';
 import {assertNotVoid} from './assertNotVoid.js';
@@ -17,7 +18,7 @@ function prepareDraftUpdate(invoice, changes) {
   }
 }
 
-function prepareIssuedUpdate({clock, business}, invoice, changes) {
+function assertIssuedEditable(invoice, changes) {
   assertNotVoid(invoice);
   if (invoice.status === 'paid') {
     throw new OperationError('invoice-paid', `invoiceId ${invoice.id} is paid`);
@@ -33,6 +34,17 @@ function prepareIssuedUpdate({clock, business}, invoice, changes) {
       `field ${readOnlyField} of sent invoiceId ${invoice.id} is read-only`,
     );
   }
+}
+
+function prepareIssuedUpdate(context, transaction, {invoice, changes}) {
+  const {clock, business} = context;
+  assertIssuedEditable(invoice, changes);
+  // An undelivered reminder follows the previous `dueDate` and `reminderDays`.
+  cancelUndeliveredMail(context, transaction, {
+    table: 'invoices',
+    record: invoice,
+    kinds: ['reminder'],
+  });
   return {
     nextReminderAt: getNextReminderAt(
       {...invoice, ...changes},
@@ -46,9 +58,9 @@ export function applyInvoiceOp(context, syncOp) {
     schema: invoiceSchema,
     initialFields: {status: 'draft', amountPaid: 0},
     findIssue: invoice => findLimitIssue(invoice, context.business),
-    prepareUpdate: (invoice, changes) =>
+    prepareUpdate: (invoice, changes, transaction) =>
       invoice.status === 'draft'
         ? prepareDraftUpdate(invoice, changes)
-        : prepareIssuedUpdate(context, invoice, changes),
+        : prepareIssuedUpdate(context, transaction, {invoice, changes}),
   });
 }
