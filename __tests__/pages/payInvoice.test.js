@@ -99,8 +99,10 @@ test('hides Pay when the processor is down on return', async () => {
 
 test('acknowledges a payment for an invoice that was voided', async () => {
   const fixture = await createOpenCheckout({webhookMode: 'drop'});
-  await runSessionAction(fixture, 'payCheckout');
+  fixture.stripe.actions.setApiMode({mode: 'down'});
   await voidTestInvoice(fixture, fixture.invoice);
+  fixture.stripe.actions.setApiMode({mode: 'up'});
+  await runSessionAction(fixture, 'payCheckout');
 
   const page = await openPage(`${fixture.url}/return`);
 

@@ -181,13 +181,41 @@ test('records the payment and its receipt at the daily email limit', async () =>
   });
 });
 
-test('rejects voidInvoice after an online payment', async () => {
-  const fixture = await createOpenCheckout();
-  await runSessionAction(fixture, 'payCheckout');
+test.each([
+  ['succeeded', 'deliver', 'has-online-payment'],
+  ['succeeded', 'drop', 'has-online-payment'],
+  ['processing', 'drop', 'payment-processing'],
+])(
+  'rejects voidInvoice after a payment with status %s and webhookMode %s',
+  async (status, webhookMode, expectedCode) => {
+    const fixture = await createOpenCheckout({webhookMode});
+    await runSessionAction(fixture, 'payCheckout', {status});
 
-  await expect(voidTestInvoice(fixture, fixture.invoice)).rejects.toMatchObject(
-    {code: 'has-online-payment'},
-  );
+    await expect(
+      voidTestInvoice(fixture, fixture.invoice),
+    ).rejects.toMatchObject({code: expectedCode});
+  },
+);
+
+test('accepts voidInvoice after the unreported failure of a payment', async () => {
+  const fixture = await createOpenCheckout();
+  await runSessionAction(fixture, 'payCheckout', {status: 'processing'});
+  await fixture.stripe.actions.setWebhookMode({mode: 'drop'});
+  await runSessionAction(fixture, 'completePayment', {
+    status: 'requires_payment_method',
+  });
+
+  await voidTestInvoice(fixture, fixture.invoice);
+
+  expect((await reloadInvoice(fixture, fixture.invoice)).status).toBe('void');
+});
+
+test('rejects sendReminder after an unreported payment', async () => {
+  const fixture = await createUnreportedPayment();
+
+  await expect(
+    runOwnerOperation(fixture, 'sendReminder', {invoiceId: fixture.invoice.id}),
+  ).rejects.toMatchObject({code: 'nothing-due'});
 });
 
 test('verifies a signature over the raw body in the Functions runtime', async () => {

@@ -3,9 +3,11 @@ import {calculateOnlineCharge} from './charge.js';
 /** A checkout's status only moves to a higher rank. */
 const STATUS_RANKS = {open: 0, processing: 1, expired: 2, failed: 2, paid: 3};
 
+export const PENDING_CHECKOUT_STATUSES = ['open', 'processing'];
+
 /** True while `checkout`, which may be absent, can still produce a payment. */
 export function isCheckoutPending(checkout) {
-  return checkout?.status === 'open' || checkout?.status === 'processing';
+  return PENDING_CHECKOUT_STATUSES.includes(checkout?.status);
 }
 
 /** True if `checkout` charges other amounts, or another account, than a new one would. */

@@ -1,6 +1,6 @@
 import {isPaymentActive} from '../../domain/invoices/payments.js';
 import {updateRecord} from '../firestore/records.js';
-import {expireStaleCheckouts} from '../onlinePayments/expireStaleCheckouts.js';
+import {reconcilePendingCheckouts} from '../onlinePayments/reconcilePendingCheckouts.js';
 import {OperationError} from '../operations/OperationError.js';
 import {assertNotVoid} from './assertNotVoid.js';
 import {createDuplicateDraft} from './createDuplicateDraft.js';
@@ -19,6 +19,12 @@ function assertVoidable(invoice, payments) {
     throw new OperationError(
       'has-online-payment',
       `invoiceId ${invoice.id} has an online payment`,
+    );
+  }
+  if (invoice.checkout?.status === 'processing') {
+    throw new OperationError(
+      'payment-processing',
+      `invoiceId ${invoice.id} has a checkout with status processing`,
     );
   }
 }
@@ -75,7 +81,10 @@ function commitVoid(context, {invoiceId, duplicateId = null}) {
  * first call's `{duplicateId}`.
  */
 export async function voidInvoice(context, input) {
+  // The first reconciliation records an unreported payment, which prevents the
+  // void. The second expires the open checkout.
+  await reconcilePendingCheckouts(context, input.invoiceId);
   const result = await commitVoid(context, input);
-  await expireStaleCheckouts(context, 'invoiceId', input.invoiceId);
+  await reconcilePendingCheckouts(context, input.invoiceId);
   return result;
 }

@@ -1,5 +1,5 @@
 import {updateRecord} from '../firestore/records.js';
-import {expireStaleCheckouts} from './expireStaleCheckouts.js';
+import {reconcilePendingCheckouts} from './reconcilePendingCheckouts.js';
 
 /** Writes `changes` to the business, and expires the checkouts that they outdate. */
 export async function updatePaymentSettings(context, changes) {
@@ -7,5 +7,5 @@ export async function updatePaymentSettings(context, changes) {
   const batch = db.batch();
   updateRecord(batch, db.doc(`businesses/${business.id}`), changes);
   await batch.commit();
-  await expireStaleCheckouts(context, 'businessId', business.id);
+  await reconcilePendingCheckouts(context);
 }

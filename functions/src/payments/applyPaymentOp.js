@@ -2,7 +2,7 @@ import {manualPaymentSchema} from '../../domain/schemas/payment.js';
 import {isCreateOp} from '../../domain/sync/syncOps.js';
 import {requireRecord} from '../firestore/records.js';
 import {getInvoiceWithPayments} from '../invoices/getInvoiceWithPayments.js';
-import {expireStaleCheckouts} from '../onlinePayments/expireStaleCheckouts.js';
+import {reconcilePendingCheckouts} from '../onlinePayments/reconcilePendingCheckouts.js';
 import {OperationError} from '../operations/OperationError.js';
 import {parseInput} from '../operations/parseInput.js';
 import {recordPayment} from './recordPayment.js';
@@ -45,7 +45,7 @@ export async function applyPaymentOp(context, syncOp) {
     },
   );
   if (hasOpenCheckout) {
-    await expireStaleCheckouts(context, 'invoiceId', invoiceId);
+    await reconcilePendingCheckouts(context, invoiceId);
   }
   return [paymentRef, db.doc(`invoices/${invoiceId}`)];
 }

@@ -1,12 +1,14 @@
 import {requireRecord} from '../firestore/records.js';
 import {getParties} from '../issuing/getParties.js';
 import {runSendTransaction} from '../issuing/runSendTransaction.js';
+import {reconcilePendingCheckouts} from '../onlinePayments/reconcilePendingCheckouts.js';
 import {enqueueReminder} from './enqueueReminder.js';
 
 /** "Remind now". It shares the limit of one a day with the scheduled reminders. */
-export function sendReminder(context, {invoiceId}) {
+export async function sendReminder(context, {invoiceId}) {
   const {db, business} = context;
-  return runSendTransaction(db, async transaction => {
+  await reconcilePendingCheckouts(context, invoiceId);
+  await runSendTransaction(db, async transaction => {
     const invoice = requireRecord(
       await transaction.get(db.doc(`invoices/${invoiceId}`)),
       business.id,

@@ -1,5 +1,4 @@
 export const REMINDER_ERROR_MESSAGES = {
   'nothing-due': 'There’s nothing left to pay on this invoice.',
-  'payment-processing': 'The client’s card payment is already processing.',
   'reminder-limit': 'This client has already had a reminder today.',
 };
