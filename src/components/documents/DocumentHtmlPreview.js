@@ -1,13 +1,12 @@
 import {useAdapters} from '~context/AdaptersContext';
-import {buildDocumentView} from '~domain/documents/buildDocumentView';
 import {getPrintedBusiness} from '~domain/documents/snapshot';
-import {renderDocumentHtml} from '~domain/templates/renderDocumentHtml';
 import {useBusiness} from '~hooks/useBusiness';
 import {useInvoicePayments} from '~hooks/useInvoicePayments';
 import {useMediaUri} from '~hooks/useMediaUri';
 import {usePublicUrl} from '~hooks/usePublicUrl';
 import {useRecord} from '~hooks/useRecords';
 import {useToday} from '~hooks/useTime';
+import {renderPreviewHtml} from './renderPreviewHtml';
 
 /** Renders `document` on the phone, with its queued changes. */
 const DocumentHtmlPreview = ({kind, document}) => {
@@ -19,7 +18,7 @@ const DocumentHtmlPreview = ({kind, document}) => {
   const signature = useMediaUri(document.approvalSignatureUrl, {
     asDataUrl: true,
   });
-  const view = buildDocumentView({
+  const html = renderPreviewHtml({
     kind,
     document,
     business,
@@ -28,10 +27,10 @@ const DocumentHtmlPreview = ({kind, document}) => {
     today: useToday(),
     publicUrl: usePublicUrl(kind, document),
     logo: logo.uri,
-    signature: signature.uri,
+    signature: signature.uri ?? document.signature,
   });
 
-  return <HtmlView html={renderDocumentHtml(view)} />;
+  return <HtmlView html={html} />;
 };
 
 export default DocumentHtmlPreview;
