@@ -153,9 +153,10 @@ describe('invoice made from a quote and a work order', () => {
 
   beforeEach(async () => {
     invoice = await createSentInvoice(fixture, {
-      ...ORIGIN,
+      taxRatePct: ORIGIN.taxRatePct,
       lineItems: TAXABLE_LINES,
     });
+    await updateTestRecord(context, 'invoices', invoice.id, ORIGIN);
     await createTestRecord(context, 'quotes', {
       id: 'q1',
       invoiceId: invoice.id,

@@ -5,6 +5,7 @@ import {getParties} from '../issuing/getParties.js';
 import {prepareFirstSend} from '../issuing/prepareFirstSend.js';
 import {runSendTransaction} from '../issuing/runSendTransaction.js';
 import {verifyContent} from '../issuing/verifyContent.js';
+import {assertNoBillingConflict} from '../quotes/assertNoBillingConflict.js';
 import {assertNotVoid} from './assertNotVoid.js';
 import {getInvoiceWithPayments} from './getInvoiceWithPayments.js';
 import {updateInvoice} from './updateInvoice.js';
@@ -27,6 +28,7 @@ export function sendInvoice(
     const {business, client} = await getParties(context, transaction, invoice);
     const records = {kind, document: invoice, business, client};
     const content = verifyContent({...records, expectedContent});
+    await assertNoBillingConflict(context, transaction, invoice);
 
     const firstSend =
       invoice.status === 'draft'
