@@ -7,6 +7,7 @@ import ImportExportScreen from '~screens/csv/ImportExportScreen';
 import DocumentPreviewScreen from '~screens/documents/DocumentPreviewScreen';
 import InvoiceScreen from '~screens/invoices/InvoiceScreen';
 import OnlinePaymentsScreen from '~screens/onlinePayments/OnlinePaymentsScreen';
+import QuoteApprovalScreen from '~screens/quotes/QuoteApprovalScreen';
 import QuoteScreen from '~screens/quotes/QuoteScreen';
 import QuoteReportScreen from '~screens/reports/QuoteReportScreen';
 import ReceivablesReportScreen from '~screens/reports/ReceivablesReportScreen';
@@ -29,6 +30,12 @@ const OwnerNavigator = () => {
       <Stack.Screen name="Tabs" component={OwnerTabs} />
       <Stack.Screen name="Client" component={ClientScreen} />
       <Stack.Screen name="Quote" component={QuoteScreen} />
+      <Stack.Screen
+        name="QuoteApproval"
+        component={QuoteApprovalScreen}
+        // A stroke from the pad's left edge must not start the back gesture.
+        options={{gestureEnabled: false}}
+      />
       <Stack.Screen name="Invoice" component={InvoiceScreen} />
       <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />
       <Stack.Screen name="WorkOrderForm" component={WorkOrderFormScreen} />

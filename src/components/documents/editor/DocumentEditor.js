@@ -11,6 +11,7 @@ import {
   Screen,
 } from '~components/common';
 import InvoiceOptions from '~components/invoices/InvoiceOptions';
+import BillingConflictNotice from '~components/quotes/BillingConflictNotice';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {findSendIssue} from '~domain/documents/validation';
 import {useBusiness} from '~hooks/useBusiness';
@@ -131,6 +132,12 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
                   label: 'See plan',
                   onPress: () => navigation.navigate('Paywall'),
                 }}
+              />
+            )}
+            {document.quoteId && (
+              <BillingConflictNotice
+                invoice={document}
+                onChange={saveChanges}
               />
             )}
             <Columns>

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
+import {useInPersonAction} from '~components/quotes/useInPersonAction';
 import {useManualApproval} from '~components/quotes/useManualApproval';
 import {joinDetails} from '~domain/text';
 import {useDuplicateDocument} from '~hooks/useDuplicateDocument';
@@ -16,12 +17,14 @@ const EditorHeader = ({kind, draft, onSubmit, onShareLink}) => {
   const offlineReason = useOfflineReason();
   const duplicateDocument = useDuplicateDocument(kind, document);
   const approveQuote = useManualApproval();
+  const inPersonAction = useInPersonAction(document);
   const discardAction = useDiscardAction({
     kind,
     document,
     onDiscarded: navigation.goBack,
   });
 
+  const isDraftQuote = kind === 'quote' && !isRevision;
   const savedText = offlineReason ? 'Saved on this phone' : 'Saved';
 
   return (
@@ -39,13 +42,17 @@ const EditorHeader = ({kind, draft, onSubmit, onShareLink}) => {
           disabledReason: offlineReason,
           onPress: () => onSubmit(onShareLink),
         },
-        kind === 'quote' &&
-          !isRevision && {
-            label: 'Mark approved',
-            icon: CircleCheck,
-            description: 'The client said yes in person or by phone',
-            onPress: () => onSubmit(() => approveQuote(document)),
-          },
+        isDraftQuote && {
+          ...inPersonAction,
+          description: 'Hand the phone to your client to read and sign',
+          onPress: () => onSubmit(inPersonAction.onPress),
+        },
+        isDraftQuote && {
+          label: 'Mark approved',
+          icon: CircleCheck,
+          description: 'The client said yes without signing',
+          onPress: () => onSubmit(() => approveQuote(document)),
+        },
         isSaved && {label: 'Duplicate', icon: Copy, onPress: duplicateDocument},
         isSaved && discardAction,
       ]}

@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import {Row, Text} from '~components/common';
 import {buildTaxRow} from '~domain/documents/buildDocumentView';
 import {getTaxRatePct} from '~domain/documents/pricing';
 import {getBalanceDue} from '~domain/invoices/status';
 import {formatMoney} from '~domain/money/format';
 import {calculateTotals} from '~domain/money/totals';
 import {useBusiness} from '~hooks/useBusiness';
+import TotalRows from '../TotalRows';
 
 function buildRows({lineItems, taxRatePct, amountPaid}, business) {
   const totals = calculateTotals({lineItems, taxRatePct});
@@ -38,24 +38,7 @@ const TotalsBand = ({document}) => {
     [lineItems, taxRatePct, amountPaid, business],
   );
 
-  return (isKeyboardVisible ? rows.slice(-1) : rows).map(row => {
-    const isLast = row === rows.at(-1);
-    return (
-      <Row
-        key={row.label}
-        accessible
-        role="group"
-        aria-label={`${row.label}, ${row.value}`}
-        justify="space-between">
-        <Text
-          variant={isLast ? 'subheading' : 'caption'}
-          color={isLast ? 'text' : 'onBandSecondary'}>
-          {row.label}
-        </Text>
-        <Text variant={isLast ? 'title' : 'captionMedium'}>{row.value}</Text>
-      </Row>
-    );
-  });
+  return <TotalRows rows={isKeyboardVisible ? rows.slice(-1) : rows} />;
 };
 
 export default TotalsBand;
