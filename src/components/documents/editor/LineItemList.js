@@ -10,10 +10,20 @@ import {isDiscount, moveLineItem} from '~domain/documents/lineItems';
 import {getTaxRatePct} from '~domain/documents/pricing';
 import {formatCount} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
+import {useRestoredLineInput} from '~hooks/useLineInput';
 import {createThemedStyles, RADII, SIZES, SPACING} from '~theme';
 import LineItemRow from './LineItemRow';
 import LineItemSheet from './LineItemSheet';
 import {ReorderCell, ReorderProvider} from './Reorder';
+
+/** A line that another device has removed is restored as a new one. */
+function getRestoredSheetProps({lineItemId, values, ...props}, lineItems) {
+  return {
+    ...props,
+    lineItem: lineItems.find(({id}) => id === lineItemId),
+    restoredValues: values,
+  };
+}
 
 /**
  * The editor's scrolling body. The lines are virtualized, so the other fields
@@ -30,9 +40,14 @@ const LineItemList = ({
   const styles = useStyles();
   const business = useBusiness();
   const requireSubscription = useSubscriptionGuard();
-  const [sheetProps, setSheetProps] = useState(null);
+  const {id: documentId, lineItems} = draft.document;
+  const restoredInput = useRestoredLineInput(documentId);
+  const [sheetProps, setSheetProps] = useState(() =>
+    restoredInput && business.subscriptionActive
+      ? getRestoredSheetProps(restoredInput, lineItems)
+      : null,
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const {lineItems} = draft.document;
   const hasTax = getTaxRatePct(draft.document, business) > 0;
 
   const openSheet = props => requireSubscription(() => setSheetProps(props));

@@ -20,6 +20,7 @@ import {useBusiness} from '~hooks/useBusiness';
 import {createId} from '~utils/createId';
 import LineItemFields from './LineItemFields';
 import LinePositionRow from './LinePositionRow';
+import {useLineRecovery} from './useLineRecovery';
 
 const lineSchema = lineItemSchema.omit({id: true, sort: true});
 /** A discount is typed without its sign, which the iOS number pad lacks. */
@@ -46,6 +47,7 @@ const LineItemSheet = ({
   lineItem,
   isDiscount,
   hasTax,
+  restoredValues,
   onMove,
   onClosed,
 }) => {
@@ -60,6 +62,14 @@ const LineItemSheet = ({
   const {errors, isDirty} = form.formState;
   const {sheetProps, closeSheet} = useFormSheet(isDirty);
   const [newItemId, setNewItemId] = useState(createId);
+  useLineRecovery({
+    draft,
+    form,
+    lineItemId: lineItem?.id,
+    isDiscount,
+    hasUnsavedInput: isDirty && sheetProps.isVisible,
+    restoredValues,
+  });
   const noun = isDiscount ? 'discount' : 'line';
 
   const saveLineItems = (changedItems, onSaved) => {
