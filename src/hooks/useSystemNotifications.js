@@ -8,6 +8,17 @@ import {isAppActive} from './useIsAppActive';
 import {usePermissionPrompt} from './useNotificationPermission';
 import {isTargetOpen, useOpenNotification} from './useNotifications';
 
+/** On these routes a client holds the phone, and must not see others' names or amounts. */
+const CLIENT_FACING_ROUTES = ['QuoteApproval', 'SignOff'];
+
+function isSuppressed(containerRef, {kind, target}) {
+  return (
+    isAppActive() &&
+    (CLIENT_FACING_ROUTES.includes(containerRef.getCurrentRoute()?.name) ||
+      (kind === 'message' && isTargetOpen(containerRef, target)))
+  );
+}
+
 /** A replacement keeps the id and has a later `createdAt`. */
 const getVersionKey = ({id, createdAt}) => `${id}/${createdAt}`;
 
@@ -36,17 +47,13 @@ export function useSystemNotifications() {
 
   useEffect(() => {
     for (const notification of unreadNotifications) {
-      const {kind, target, createdAt} = notification;
+      const {createdAt} = notification;
       const versionKey = getVersionKey(notification);
       if (createdAt < launchTime || handledKeysRef.current.has(versionKey)) {
         continue;
       }
       handledKeysRef.current.add(versionKey);
-      const isThreadOpen =
-        kind === 'message' &&
-        isAppActive() &&
-        isTargetOpen(containerRef, target);
-      if (!isThreadOpen) {
+      if (!isSuppressed(containerRef, notification)) {
         promptForPermission()
           .then(() => notifier.showNotification(notification))
           .catch(reportError);

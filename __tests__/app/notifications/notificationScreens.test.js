@@ -82,6 +82,21 @@ test('displays a message notification except for the open thread', async () => {
   ]);
 });
 
+test('displays no notification on the sign-off screen', async () => {
+  const app = await launchCrewApp();
+  await app.press('Jobs');
+  await app.press(/Kitchen sink repipe/);
+  await app.press('Complete job');
+  await app.findByText('Client sign-off');
+
+  app.adapters.push.emit([buildMessageNotification('team')]);
+
+  await app.findAllByLabelText('Notifications, 1 unread', {
+    includeHiddenElements: true,
+  });
+  expect(listDisplayed(app)).toEqual([]);
+});
+
 describe('a notification from before the launch', () => {
   let notification;
 
