@@ -63,10 +63,10 @@ describe.each(TEMPLATES)('template %s', template => {
     expect(text.match(/Paid by check/g)).toHaveLength(60);
   });
 
-  test('reduces the padding to fit 7 line items and terms on one page', async () => {
+  test('reduces the spacing to fit 13 line items and terms on one page', async () => {
     const pages = await renderPages({
       template,
-      lineItems: createLineItems(7),
+      lineItems: createLineItems(13),
       publicUrl: 'https://example.com/i/7kq2',
     });
 
@@ -96,9 +96,9 @@ describe.each(TEMPLATES)('template %s', template => {
 });
 
 test.each([
-  ['A', 18],
-  ['B', 16],
-  ['C', 11],
+  ['A', 21],
+  ['B', 19],
+  ['C', 17],
 ])(
   'template %s moves the totals to page 2 whole after %i line items',
   async (template, lineItemCount) => {

@@ -17,13 +17,14 @@ const WATERMARKS = {draft: 'DRAFT', void: 'VOID'};
 // More line items never fit on one spacious page, so it is not measured.
 const MAX_SPACIOUS_LINE_ITEM_COUNT = 8;
 
-/** A document that overflows one spacious page is laid out with less padding. */
+/** A document that overflows one spacious page is laid out with less spacing. */
 function createLayout(view) {
   const {headerVariant, colors} = view.template;
   const createVariant = isCompact =>
     LAYOUT_FACTORIES[headerVariant](view, {
-      ...createTextStyles(colors),
+      ...createTextStyles(colors, {isCompact}),
       isCompact,
+      sectionGap: isCompact ? 12 : 20,
     });
   const compactLayout = createVariant(true);
   if (view.lineItems.length > MAX_SPACIOUS_LINE_ITEM_COUNT) {

@@ -2,6 +2,7 @@ import {createBox, createColumns, createStack} from '../layout/containers.js';
 import {createText} from '../layout/content.js';
 import {createBody} from './body.js';
 import {
+  COLUMN_GAP,
   createBadge,
   createFooterRow,
   createHowToPay,
@@ -9,7 +10,6 @@ import {
   createParty,
   createRemarks,
   createSection,
-  SECTION_GAP,
 } from './sections.js';
 
 function createDetails({details, template}, styles) {
@@ -32,7 +32,7 @@ function createDetails({details, template}, styles) {
         }),
       };
     }),
-    SECTION_GAP,
+    COLUMN_GAP,
   );
 }
 
@@ -46,8 +46,9 @@ function createHeader(view, styles) {
   });
   const title = createStack([
     createText(view.label.toUpperCase(), {
-      size: 40,
-      lineHeight: 52,
+      ...(styles.isCompact
+        ? {size: 28, lineHeight: 32}
+        : {size: 40, lineHeight: 52}),
       weight: 'bold',
       color: headerText,
       align: 'right',
@@ -62,14 +63,14 @@ function createHeader(view, styles) {
             {content: createLogoRow(view.business.logo, name, 6)},
             {content: title, width: 176},
           ],
-          SECTION_GAP,
+          COLUMN_GAP,
         ),
         createDetails(view, styles),
       ],
-      view.badge || styles.isCompact ? 10 : 28,
+      view.badge || styles.isCompact ? 8 : 28,
     ),
     {
-      padding: [0, 0, 24],
+      padding: [0, 0, styles.isCompact ? 14 : 24],
       paint: (pdf, {y, height}) =>
         pdf.rect(0, 0, pdf.page.width, y + height).fill(headerFill),
     },
@@ -105,7 +106,7 @@ export function createBannerLayout(view, styles) {
             {content: createParty(view.clientLabel, view.client, styles)},
             {content: createParty('From', view.business, styles, 'right')},
           ],
-          SECTION_GAP,
+          COLUMN_GAP,
         ),
         createBody(view, styles, [
           shortNotes,
@@ -115,7 +116,7 @@ export function createBannerLayout(view, styles) {
         longNotes,
         terms,
       ],
-      SECTION_GAP,
+      styles.sectionGap,
     ),
     createFooter: pageLabel => createFooter(view, styles, pageLabel),
   };

@@ -1,7 +1,7 @@
 import {sumBy} from '../../../domain/collections.js';
 import {createBox, createColumns, createStack} from '../layout/containers.js';
 import {createLineItemTable} from './lineItems.js';
-import {SECTION_GAP} from './sections.js';
+import {COLUMN_GAP} from './sections.js';
 import {createTotals} from './totals.js';
 
 const TOTALS_COLUMN_COUNT = 3;
@@ -9,7 +9,7 @@ const TOTALS_COLUMN_COUNT = 3;
 function placeBesideTotals(sections, totals, columns) {
   return createColumns(
     [
-      {content: createBox(createStack(sections, 12), {padding: [16, 0, 0]})},
+      {content: createBox(createStack(sections, 12), {padding: [12, 0, 0]})},
       {
         content: totals,
         width: sumBy(
@@ -18,7 +18,7 @@ function placeBesideTotals(sections, totals, columns) {
         ),
       },
     ],
-    SECTION_GAP,
+    COLUMN_GAP,
   );
 }
 

@@ -13,6 +13,7 @@ import {
 import {alignRight} from '../text/textStyles.js';
 import {createBody} from './body.js';
 import {
+  COLUMN_GAP,
   createBadge,
   createHowToPay,
   createLines,
@@ -20,7 +21,6 @@ import {
   createRemarks,
   createSection,
   getContactLines,
-  SECTION_GAP,
 } from './sections.js';
 
 const LOGO_HEIGHT = 28;
@@ -28,10 +28,7 @@ const LOGO_HEIGHT = 28;
 const SIDEBAR_DETAIL_KEYS = ['number', 'issued'];
 
 function createSidebarRow(sidebar, content) {
-  return createColumns(
-    [{content: sidebar, width: 148}, {content}],
-    SECTION_GAP,
-  );
+  return createColumns([{content: sidebar, width: 148}, {content}], COLUMN_GAP);
 }
 
 function createHeader({business, headline, badge}, styles) {
@@ -51,27 +48,30 @@ function createHeader({business, headline, badge}, styles) {
         width: 130,
       },
     ],
-    SECTION_GAP,
+    COLUMN_GAP,
   );
   const amount = createSection(
     headline.label,
     [
       createSingleLineText(headline.value, {
         ...styles.body,
-        size: 48,
-        lineHeight: 60,
+        ...(styles.isCompact
+          ? {size: 34, lineHeight: 40}
+          : {size: 48, lineHeight: 60}),
         weight: 'light',
       }),
       createText(headline.caption, {size: 12, color: styles.label.color}),
     ],
     styles.label,
   );
-  const status = createBox(createBadge(badge, styles), {padding: [37, 0, 0]});
+  const status = createBox(createBadge(badge, styles), {
+    padding: [styles.isCompact ? 24 : 37, 0, 0],
+  });
   return createStack([
     identity,
     createBox(
       createColumns([{content: amount}, {content: status, width: 100}]),
-      {padding: styles.isCompact ? [16, 0, 0] : [42, 0, 30]},
+      {padding: styles.isCompact ? [4, 0, 0] : [42, 0, 30]},
     ),
   ]);
 }
@@ -104,19 +104,14 @@ export function createHeadlineLayout(view, styles) {
       ...createDetails(view, styles),
       createParty(view.clientLabel, view.client, styles),
       shortNotes,
+      isCompact && howToPay,
       isCompact && contact,
     ],
     18,
   );
   const body = createStack(
-    [
-      createBody(view, styles),
-      approval,
-      isCompact && howToPay,
-      longNotes,
-      terms,
-    ],
-    SECTION_GAP,
+    [createBody(view, styles), approval, longNotes, terms],
+    styles.sectionGap,
   );
   return {
     margins: {top: 56, right: 64, bottom: 56, left: 64},
@@ -126,7 +121,7 @@ export function createHeadlineLayout(view, styles) {
         createSidebarRow(createBox(sidebar, {padding: [5, 0, 0]}), body),
         !isCompact && alignToPageBottom(createSidebarRow(contact, howToPay)),
       ],
-      SECTION_GAP,
+      styles.sectionGap,
     ),
     createFooter: pageLabel => createFooter(styles, pageLabel),
   };

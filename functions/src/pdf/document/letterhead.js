@@ -14,6 +14,7 @@ import {createTable} from '../layout/table.js';
 import {alignRight} from '../text/textStyles.js';
 import {createBody} from './body.js';
 import {
+  COLUMN_GAP,
   createBadge,
   createFooterRow,
   createHowToPay,
@@ -21,7 +22,6 @@ import {
   createLogoRow,
   createParty,
   createRemarks,
-  SECTION_GAP,
 } from './sections.js';
 
 function createHeader({business, label, badge, template}, styles) {
@@ -51,9 +51,12 @@ function createHeader({business, label, badge, template}, styles) {
         {content: createLogoRow(business.logo, identity, 0)},
         {content: title, width: 110},
       ],
-      SECTION_GAP,
+      COLUMN_GAP,
     ),
-    {padding: [0, 0, 20], paint: createBottomRulePainter(rule, 2)},
+    {
+      padding: [0, 0, styles.sectionGap],
+      paint: createBottomRulePainter(rule, 2),
+    },
   );
   return createBox(header, {
     padding: [0, 0, 3],
@@ -108,7 +111,7 @@ export function createLetterheadLayout(view, styles) {
             {content: createParty(view.clientLabel, view.client, styles)},
             {content: createDetails(view, styles), width: 200},
           ],
-          SECTION_GAP,
+          COLUMN_GAP,
         ),
         createBody(view, styles, [
           shortNotes,
@@ -119,7 +122,7 @@ export function createLetterheadLayout(view, styles) {
         terms,
         !styles.isCompact && alignToPageBottom(howToPayBox),
       ],
-      SECTION_GAP,
+      styles.sectionGap,
     ),
     createFooter: pageLabel => createFooter(view, styles, pageLabel),
   };

@@ -14,7 +14,7 @@ function getColumnLayout(pdf, view, styles, outerStyle) {
   const layout = {
     rows: view.lineItems,
     paddingX: 10,
-    paddingY: styles.isCompact ? 3.5 : 9.5,
+    paddingY: styles.isCompact ? 3 : 9.5,
     columns: [
       {key: 'description', title: 'Description', style: outerStyle},
       {key: 'quantity', title: 'Qty', width: 46, style: valueStyle},
@@ -90,14 +90,17 @@ function createListTable(pdf, view, styles) {
       amount,
     })),
     paddingX: 0,
-    paddingY: styles.isCompact ? 4 : 7.5,
+    paddingY: styles.isCompact ? 2.5 : 7.5,
     paintRow: createBottomRulePainter(view.template.colors.border),
     columns: [
       {key: 'item'},
       {
         key: 'amount',
         width: 60,
-        style: {...alignRight(styles.body), lineHeight: 29},
+        style: {
+          ...alignRight(styles.body),
+          lineHeight: styles.body.lineHeight + styles.small.lineHeight,
+        },
       },
     ],
   };

@@ -17,7 +17,7 @@ import {
 } from '../layout/painters.js';
 import {measureLine} from '../text/lines.js';
 
-export const SECTION_GAP = 20;
+export const COLUMN_GAP = 20;
 
 const LOGO_HEIGHT = 52;
 const MAX_LOGO_WIDTH = 130;

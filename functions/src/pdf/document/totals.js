@@ -65,7 +65,7 @@ function createStripedTotals(
         paddingY: 3,
       }),
       {
-        padding: [12, 0, 10],
+        padding: styles.isCompact ? [6, 0] : [12, 0, 10],
       },
     ),
     keepTogether(
@@ -74,13 +74,14 @@ function createStripedTotals(
           createText(label, {...style, size: 9}),
           createSingleLineText(finalRow.value, {
             ...style,
-            size: 32,
-            lineHeight: 40,
+            ...(styles.isCompact
+              ? {size: 24, lineHeight: 30}
+              : {size: 32, lineHeight: 40}),
             weight: 'bold',
           }),
         ]),
         {
-          padding: [16, paddingX, 12],
+          padding: styles.isCompact ? [9, paddingX, 6] : [16, paddingX, 12],
           paint: createFillPainter(template.colors.accent),
         },
       ),
@@ -96,12 +97,12 @@ function createListTotals({totalRows, finalRow, template}, styles, paddingX) {
         paddingY: 3,
       }),
       {
-        padding: [10, 0],
+        padding: [styles.isCompact ? 4 : 10, 0],
       },
     ),
     createAmountRows([finalRow], styles.strong, styles.strong, {
       paddingX,
-      paddingY: 10,
+      paddingY: styles.isCompact ? 6 : 10,
       paintRow: createTopRulePainter(template.colors.border),
     }),
   ]);
