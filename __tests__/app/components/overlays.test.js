@@ -6,6 +6,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import {useState} from 'react';
+import {Modal} from 'react-native';
 import {ActionSheet, BottomSheet, useConfirm} from '~components/common';
 import UiProviders from '~components/UiProviders';
 import {showToast} from '~utils/toast';
@@ -84,6 +85,15 @@ test('runs the selected action after the sheet has closed', () => {
   pressButton('Take photo');
 
   expect(onPress).toHaveReturnedWith(null);
+});
+
+test('ignores a close request while the sheet is closing', () => {
+  const onClose = jest.fn();
+  renderSheet(BottomSheet, {isVisible: false, onClose});
+
+  screen.UNSAFE_getByType(Modal).props.onRequestClose();
+
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 test('keeps a toast visible after its sheet has closed', async () => {

@@ -1,5 +1,5 @@
 import {useEffect, useLayoutEffect, useRef} from 'react';
-import {Modal, Pressable, StyleSheet} from 'react-native';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {createThemedStyles} from '~theme';
 
 // Modal's `onDismiss` is iOS-only, but every platform unmounts the children
@@ -11,7 +11,8 @@ const UnmountListener = ({callbackRef}) => {
 
 /**
  * A modal over a dimmed backdrop. The backdrop and Android's back button call
- * `onClose`. `onClosed` runs after dismissal, when iOS can present again.
+ * `onClose`. `onClosed` runs after dismissal, when iOS can present again. It
+ * takes no input while it fades out, so a double tap acts once.
  */
 const Overlay = ({label, isVisible, onClose, onClosed, children}) => {
   const styles = useStyles();
@@ -29,7 +30,7 @@ const Overlay = ({label, isVisible, onClose, onClosed, children}) => {
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       visible={isVisible}
-      onRequestClose={() => onClose()}>
+      onRequestClose={() => isVisible && onClose()}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -37,6 +38,9 @@ const Overlay = ({label, isVisible, onClose, onClosed, children}) => {
         onPress={() => onClose()}
       />
       {children}
+      {!isVisible && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
       <UnmountListener callbackRef={onClosedRef} />
     </Modal>
   );
