@@ -66,7 +66,7 @@ test('shows the new total when the balance changed after the page loaded', async
 });
 
 test.each([
-  ['succeeded', /Paid in full/],
+  ['succeeded', /Paid in full.*Payment received/],
   ['requires_payment_method', /didn’t go through.*Pay \$201\.00/],
 ])(
   'hides Pay until a processing payment ends as %s',

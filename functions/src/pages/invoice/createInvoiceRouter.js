@@ -21,10 +21,11 @@ function rethrowUnexpected(error) {
 }
 
 export function createInvoiceRouter(context) {
-  const getPageUrl = ({publicToken}) =>
-    getPublicUrl({serverUrl: context.config.serverUrl, kind, publicToken});
-  const getNoticeUrl = (invoice, noticeName) =>
-    `${getPageUrl(invoice)}?notice=${noticeName}#notice`;
+  function getNoticeUrl({publicToken}, noticeName) {
+    const {serverUrl} = context.config;
+    const pageUrl = getPublicUrl({serverUrl, kind, publicToken});
+    return `${pageUrl}?notice=${noticeName}#notice`;
+  }
 
   async function handleCheckoutRequest(request, response) {
     const invoice = response.locals.document;
@@ -50,7 +51,7 @@ export function createInvoiceRouter(context) {
     }
     try {
       await reconcileInvoice(context, invoice);
-      response.redirect(303, `${getPageUrl(invoice)}#notice`);
+      response.redirect(303, getNoticeUrl(invoice, 'returned'));
     } catch (error) {
       rethrowUnexpected(error);
       response.redirect(303, getNoticeUrl(invoice, 'unconfirmed'));

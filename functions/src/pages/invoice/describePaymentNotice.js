@@ -1,3 +1,9 @@
+const RECEIVED_NOTICE = {
+  tone: 'green',
+  title: 'Payment received',
+  message: 'Thank you. We’re emailing your receipt.',
+};
+
 const PROCESSING_NOTICE = {
   tone: 'grey',
   title: 'Your payment is processing',
@@ -45,6 +51,9 @@ const REQUEST_NOTICES = {
 export function describePaymentNotice({status, checkout}, noticeName) {
   if (checkout?.status === 'processing') {
     return PROCESSING_NOTICE;
+  }
+  if (noticeName === 'returned' && checkout?.status === 'paid') {
+    return RECEIVED_NOTICE;
   }
   if (status === 'paid') {
     return null;
