@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express from 'express';
 import {createMediaRouter} from '../files/createMediaRouter.js';
 import {MEDIA_PATH} from '../files/mediaUrls.js';
@@ -9,7 +10,7 @@ import {SECURITY_MIDDLEWARE} from './securityHeaders.js';
 /** Returns the Express app behind the `handleHttpRequest` function. */
 export function createHttpApp(context) {
   const app = express();
-  app.use(SECURITY_MIDDLEWARE);
+  app.use(SECURITY_MIDDLEWARE, compression());
   app.use(MEDIA_PATH, createMediaRouter(context), handleHttpError);
   app.use(createWebhookRouter(context));
   app.use(createPageRouter(context));
