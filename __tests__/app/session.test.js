@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {launchAppAs, relaunchApp, server} from '~support/app';
 import {createTestBusiness, updateTestRecord} from '~support/server';
 
@@ -35,4 +36,23 @@ test('removes the stored records of a deactivated member', async () => {
   expect([...app.device.storage.values.values()].join()).not.toContain(
     'Reyes Plumbing',
   );
+});
+
+test('returns to Home on Retry after a render error', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const {app, owner} = await launchOwnerApp();
+  const setCurrency = currency =>
+    updateTestRecord(server, 'businesses', owner.businessId, {currency});
+  await setCurrency('unknown');
+  await app.findByText('This screen didn’t open');
+
+  await setCurrency('EUR');
+  await waitFor(() =>
+    expect([...app.device.storage.values.values()].join()).toContain(
+      '"currency":"EUR"',
+    ),
+  );
+  await app.press('Retry');
+
+  expect(await app.findByText('Welcome, Dana')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ export const COMMON_ERROR_MESSAGES = {
   'op-rejected': ({reason}) => `Change not saved. ${reason}`,
   'owner-only': 'Only an owner can do this.',
   'read-only': 'This can’t be changed.',
+  'render-failed': 'Your saved work is safe. Try again.',
   'stale-write': 'A newer change was made on another device.',
   'storage-unreadable': 'Nothing was erased. Try again, or restart your phone.',
   'subscription-inactive': 'Your plan isn’t active. Renew it to continue.',
