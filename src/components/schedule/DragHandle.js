@@ -16,6 +16,16 @@ const DragHandle = ({
   const {getTarget, setDraggedKey, setDragTarget, startTracking, trackPointer} =
     controller;
 
+  // A click follows the release of a mouse button. The block ignores it only
+  // while it is being dragged, so the drag ends in the next task.
+  const endDrag = target =>
+    setTimeout(() => {
+      if (target) {
+        onDrop(target);
+      }
+      setDraggedKey(null);
+    });
+
   const gesture = usePanGesture({
     testID: blockKey,
     activateAfterLongPress: LONG_PRESS_MS,
@@ -28,10 +38,7 @@ const DragHandle = ({
       trackPointer(event);
     },
     onDeactivate: event => {
-      if (!event.canceled) {
-        scheduleOnRN(onDrop, getTarget());
-      }
-      scheduleOnRN(setDraggedKey, null);
+      scheduleOnRN(endDrag, event.canceled ? null : getTarget());
     },
   });
 
