@@ -6,7 +6,7 @@ import {
   FieldFrame,
   SegmentedControl,
 } from '~components/common';
-import {TextField, useConfirmDiscard, useSchemaForm} from '~components/form';
+import {TextField, useFormSheet, useSchemaForm} from '~components/form';
 import {ROLE_LABELS} from '~domain/members/roles';
 import {inviteSchema} from '~domain/schemas/invite';
 import {getErrorMessage} from '~errors/getErrorMessage';
@@ -26,8 +26,6 @@ const ROLE_OPTIONS = ['crew', 'owner'].map(value => ({
 const InviteFormSheet = ({onClosed}) => {
   const inviteMember = useOperation('inviteMember');
   const offlineReason = useOfflineReason();
-  const confirmDiscard = useConfirmDiscard();
-  const [isVisible, setIsVisible] = useState(true);
   const [requestId] = useState(createId);
   const {
     control,
@@ -35,13 +33,14 @@ const InviteFormSheet = ({onClosed}) => {
     handleSubmit,
     setError,
   } = useSchemaForm(inviteSchema, {name: '', email: '', role: 'crew'});
+  const {sheetProps, closeSheet} = useFormSheet(isDirty);
   const {field: roleField} = useController({control, name: 'role'});
 
   const submission = useAsyncAction(
     async values => {
       await inviteMember({...values, requestId});
       showToast(`Invite sent to ${values.email}`);
-      setIsVisible(false);
+      closeSheet();
     },
     {
       onError: error =>
@@ -54,7 +53,7 @@ const InviteFormSheet = ({onClosed}) => {
   return (
     <BottomSheet
       title="Invite to your crew"
-      isVisible={isVisible}
+      {...sheetProps}
       footer={
         <Button
           label="Send invite"
@@ -63,7 +62,6 @@ const InviteFormSheet = ({onClosed}) => {
           onPress={handleSubmit(submission.run)}
         />
       }
-      onClose={async () => setIsVisible(isDirty && !(await confirmDiscard()))}
       onClosed={onClosed}>
       <TextField
         control={control}
