@@ -1,5 +1,7 @@
 import {useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
 import SignatureCanvas from 'react-native-signature-canvas';
+import {hasSignatureExtent} from '~domain/signatures';
 import {useTheme} from '~theme';
 
 // Hides the library's own frame and buttons.
@@ -11,22 +13,40 @@ const PAD_CSS = `
 const SignaturePad = ({onChange, onDrawingChange}) => {
   const {colors} = useTheme();
   const canvasRef = useRef(null);
+  const layoutRef = useRef(null);
+
+  const handleStrokes = json => {
+    if (hasSignatureExtent(JSON.parse(json), layoutRef.current)) {
+      canvasRef.current.readSignature();
+    }
+  };
 
   return (
-    <SignatureCanvas
-      ref={canvasRef}
-      penColor={colors.onPaper}
-      backgroundColor={colors.paper}
-      webStyle={PAD_CSS}
-      nestedScrollEnabled
-      onBegin={() => onDrawingChange?.(true)}
-      onEnd={() => {
-        onDrawingChange?.(false);
-        canvasRef.current.readSignature();
-      }}
-      onOK={onChange}
-    />
+    <View
+      style={styles.pad}
+      onLayout={event => {
+        layoutRef.current = event.nativeEvent.layout;
+      }}>
+      <SignatureCanvas
+        ref={canvasRef}
+        penColor={colors.onPaper}
+        backgroundColor={colors.paper}
+        webStyle={PAD_CSS}
+        nestedScrollEnabled
+        onBegin={() => onDrawingChange?.(true)}
+        onEnd={() => {
+          onDrawingChange?.(false);
+          canvasRef.current.getData();
+        }}
+        onGetData={handleStrokes}
+        onOK={onChange}
+      />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  pad: {flex: 1},
+});
 
 export default SignaturePad;

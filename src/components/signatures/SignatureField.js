@@ -9,15 +9,22 @@ import {createThemedStyles, RADII, SIZES, SPACING, TONES} from '~theme';
 
 const PAD_HEIGHT = 260;
 
-/** Holds a PNG data URL, or `''` before the first stroke. */
+/** Holds a PNG data URL, or `''` until the strokes are more than a dot. */
 const SignatureField = ({control, name, onDrawingChange}) => {
   const styles = useStyles();
   const {SignaturePad} = useAdapters().components;
   const {field, fieldState} = useController({control, name});
   const [clearCount, setClearCount] = useState(0);
+  const [hasStrokes, setHasStrokes] = useState(false);
+
+  const handleDrawingChange = isDrawing => {
+    setHasStrokes(true);
+    onDrawingChange(isDrawing);
+  };
 
   const clearSignature = () => {
     setClearCount(clearCount + 1);
+    setHasStrokes(false);
     field.onChange('');
   };
 
@@ -30,14 +37,14 @@ const SignatureField = ({control, name, onDrawingChange}) => {
         <SignaturePad
           key={clearCount}
           onChange={field.onChange}
-          onDrawingChange={onDrawingChange}
+          onDrawingChange={handleDrawingChange}
         />
         <View style={styles.baseline}>
           <Text variant="caption" color={TONES.grey.text} align="center">
             Sign above the line
           </Text>
         </View>
-        {field.value !== '' && (
+        {hasStrokes && (
           <Pressable
             aria-label="Clear signature"
             style={styles.clearButton}

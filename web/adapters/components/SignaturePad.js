@@ -1,14 +1,18 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import CanvasSignaturePad from 'signature_pad';
+import {hasSignatureExtent} from '~domain/signatures';
 import {LIGHT_COLORS} from '~theme/colors';
 
 const SignaturePad = ({onChange, onDrawingChange}) => {
   const canvasRef = useRef(null);
 
   const handleStrokeBegin = useEffectEvent(() => onDrawingChange?.(true));
-  const handleStrokeEnd = useEffectEvent(() => {
+  const handleStrokeEnd = useEffectEvent(strokes => {
+    const canvas = canvasRef.current;
     onDrawingChange?.(false);
-    onChange(canvasRef.current.toDataURL('image/png'));
+    if (hasSignatureExtent(strokes, canvas.getBoundingClientRect())) {
+      onChange(canvas.toDataURL('image/png'));
+    }
   });
 
   useEffect(() => {
@@ -22,7 +26,7 @@ const SignaturePad = ({onChange, onDrawingChange}) => {
       backgroundColor: LIGHT_COLORS.paper,
     });
     pad.addEventListener('beginStroke', () => handleStrokeBegin());
-    pad.addEventListener('endStroke', () => handleStrokeEnd());
+    pad.addEventListener('endStroke', () => handleStrokeEnd(pad.toData()));
     return () => pad.off();
   }, []);
 
