@@ -4,7 +4,7 @@ import Pressable from './Pressable';
 import Text from './Text';
 
 /** One choice of a group. Pass `role="checkbox"` if several can be selected. */
-const Chip = ({label, count, isSelected, role = 'radio', onPress}) => {
+const Chip = ({label, count, isSelected, role = 'radio', ...props}) => {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'onMuted';
   const hasCount = count !== undefined;
@@ -14,7 +14,7 @@ const Chip = ({label, count, isSelected, role = 'radio', onPress}) => {
       aria-label={hasCount ? `${label}, ${count}` : label}
       aria-checked={isSelected}
       style={styles.touchTarget}
-      onPress={onPress}>
+      {...props}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         <Text variant="captionMedium" color={color}>
           {label}

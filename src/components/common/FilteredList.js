@@ -20,7 +20,11 @@ const FilteredList = ({
   ...listProps
 }) => {
   const navigation = useNavigation();
-  const {filter = 'all'} = useRoute().params ?? {};
+  const {params} = useRoute();
+  const findFilter = value => filters.find(option => option.value === value);
+  // On the web the param comes from the address, so it may be unknown.
+  const {value: filter, entries: listedEntries} =
+    findFilter(params?.filter) ?? findFilter('all');
   const listRef = useRef(null);
 
   useEffect(() => {
@@ -54,7 +58,7 @@ const FilteredList = ({
           />
         </>
       }
-      data={filters.find(({value}) => value === filter).entries}
+      data={listedEntries}
       ListEmptyComponent={
         <EmptyListPrompt
           {...noMatchPrompt}
