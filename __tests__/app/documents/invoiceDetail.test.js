@@ -1,4 +1,5 @@
 import {launchAppAs, server} from '~support/app';
+import {createTestArchiveItem} from '~support/archive';
 import {
   launchInvoiceScreen,
   pressMenuAction,
@@ -74,6 +75,23 @@ test('reopens a paid invoice when its payment is reversed', async () => {
 
   expect(await app.findByText('Payment reversed')).toBeOnTheScreen();
   expect(await app.findByText('Balance due')).toBeOnTheScreen();
+});
+
+test('names the closed year in the reversal prompt', async () => {
+  await recordTestPayment(fixture, invoice, {
+    amount: 5000,
+    paidAt: Date.parse('2025-06-10T17:00Z'),
+  });
+  await createTestArchiveItem(fixture, {
+    kind: 'year_close',
+    year: 2025,
+    month: null,
+  });
+  const app = await launchInvoiceScreen(fixture);
+
+  await app.press('Reverse the $50.00 payment');
+
+  expect(await app.findByText(/2025 is closed/)).toBeOnTheScreen();
 });
 
 test('reschedules the queued reminder when the schedule changes', async () => {

@@ -22,6 +22,7 @@ import {useOfflineReason} from '~hooks/useIsOnline';
 import {useRecordWriter} from '~hooks/useRecordWriter';
 import {useToday} from '~hooks/useTime';
 import {showToast} from '~utils/toast';
+import {describeDeadline} from './describeDocument';
 
 const recipientSchema = z.object({email: emailSchema});
 
@@ -103,6 +104,7 @@ const SendSheet = ({kind, document, client, sendEmail, onClosed}) => {
       />
       {isInvoiceDraft && (
         <Text variant="caption" color="textSecondary">
+          Due {describeDeadline(document.dueDate, {business, today})}.{'\n'}
           Sending gives the invoice its number and locks its amounts.
         </Text>
       )}

@@ -1,13 +1,25 @@
 import {useState} from 'react';
 import {useConfirm} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {findPack} from '~domain/archive/yearClose';
+import {getLocalDate, splitDate} from '~domain/dates/calendar';
 import {isPaymentActive} from '~domain/invoices/payments';
 import {formatMoney} from '~domain/money/format';
 import {useAsyncAction} from '~hooks/useAsyncAction';
 import {useBusiness} from '~hooks/useBusiness';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOperation} from '~hooks/useOperation';
+import {useRecords} from '~hooks/useRecords';
 import {showToast} from '~utils/toast';
+
+function describeConsequence({paidAt}, {timeZone}, archiveItems) {
+  const {year} = splitDate(getLocalDate(paidAt, timeZone));
+  const message =
+    'Use this for a payment recorded by mistake. It stops counting toward the invoice. No money is moved.';
+  return findPack(archiveItems, year)
+    ? `${message} ${year} is closed, so its year-close pack won’t change.`
+    : message;
+}
 
 /**
  * Returns `getReversalAction(payment)`: the props of its Reverse button, or null
@@ -15,6 +27,7 @@ import {showToast} from '~utils/toast';
  */
 export function useReversalAction() {
   const business = useBusiness();
+  const archiveItems = useRecords('archiveItems');
   const confirm = useConfirm();
   const offlineReason = useOfflineReason();
   const requireSubscription = useSubscriptionGuard();
@@ -36,8 +49,7 @@ export function useReversalAction() {
     async function confirmReversal() {
       const isConfirmed = await confirm({
         title: `Reverse this ${amount} payment?`,
-        message:
-          'Use this for a payment recorded by mistake. It stops counting toward the invoice. No money is moved.',
+        message: describeConsequence(payment, business, archiveItems),
         confirmLabel: 'Reverse payment',
         isDestructive: true,
       });
