@@ -77,6 +77,15 @@ test('archives a client', async () => {
   );
 });
 
+test('does not report an empty client list when all clients are archived', async () => {
+  const {business, owner} = await createTestBusiness(server);
+  await createTestClient(server, business, {archived: true});
+
+  const app = await openClientList(owner);
+
+  expect(await app.findByText('No active clients')).toBeOnTheScreen();
+});
+
 test('deletes a client without documents', async () => {
   const {business, owner} = await createTestBusiness(server);
   await createTestClient(server, business);

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Avatar, Card, ListRow, Stack, Text} from '~components/common';
+import UnsyncedMarker from '~components/documents/UnsyncedMarker';
 import {formatMoney} from '~domain/money/format';
-import {joinDetails} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
 import {useIsUnsynced} from '~hooks/useRecords';
 import {SPACING} from '~theme';
@@ -15,10 +15,8 @@ const ClientCard = ({client, balance, onPress}) => {
       <ListRow
         leading={<Avatar name={client.name} size={40} />}
         title={client.name}
-        subtitle={joinDetails(
-          isUnsynced && 'Not synced yet',
-          client.address || client.phone || client.email,
-        )}
+        subtitle={client.address || client.phone || client.email}
+        footer={isUnsynced && <UnsyncedMarker />}
         trailing={
           balance > 0 && (
             <Stack gap="xxs" align="flex-end">

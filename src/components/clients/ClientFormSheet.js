@@ -1,6 +1,5 @@
-import {useState} from 'react';
 import {BottomSheet, Button} from '~components/common';
-import {TextField, useConfirmDiscard, useSchemaForm} from '~components/form';
+import {TextField, useFormSheet, useSchemaForm} from '~components/form';
 import {pickFields} from '~domain/collections';
 import {clientSchema} from '~domain/schemas/client';
 import {useRecordWriter} from '~hooks/useRecordWriter';
@@ -21,8 +20,6 @@ const EMPTY_CLIENT = {
 const ClientFormSheet = ({client, initialName = '', onSaved, onClosed}) => {
   const {createRecord, updateRecord} = useRecordWriter();
   const updateClientContact = useUpdateClientContact();
-  const confirmDiscard = useConfirmDiscard();
-  const [isVisible, setIsVisible] = useState(true);
   const {control, formState, handleSubmit} = useSchemaForm(
     clientSchema,
     client
@@ -30,6 +27,7 @@ const ClientFormSheet = ({client, initialName = '', onSaved, onClosed}) => {
       : {...EMPTY_CLIENT, name: initialName},
   );
   const {dirtyFields, isDirty} = formState;
+  const {sheetProps, closeSheet} = useFormSheet(isDirty);
 
   const saveClient = handleSubmit(values => {
     if (client && isDirty) {
@@ -41,25 +39,18 @@ const ClientFormSheet = ({client, initialName = '', onSaved, onClosed}) => {
       updateClientContact(client.id, values);
     }
     const clientId = client?.id ?? createRecord('clients', values);
-    setIsVisible(false);
+    closeSheet();
     onSaved?.(clientId);
   });
-
-  const closeSheet = async () => {
-    if (!isDirty || (await confirmDiscard())) {
-      setIsVisible(false);
-    }
-  };
 
   // Autofill would offer the user's own details, not the client's.
   const fieldProps = {control, autoComplete: 'off'};
 
   return (
     <BottomSheet
+      {...sheetProps}
       title={client ? 'Edit client' : 'New client'}
-      isVisible={isVisible}
       footer={<Button label="Save client" onPress={saveClient} />}
-      onClose={closeSheet}
       onClosed={onClosed}>
       <TextField {...fieldProps} name="name" label="Name" type="name" />
       <TextField {...fieldProps} name="phone" label="Phone" type="phone" />

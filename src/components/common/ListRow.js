@@ -8,7 +8,8 @@ import Text from './Text';
 
 /**
  * From left to right: an `icon` tile or a `leading` element, `title` over
- * `subtitle`, a bold `value`, a `trailing` element and a chevron.
+ * `subtitle` and a `footer` element, a bold `value`, a `trailing` element and a
+ * chevron.
  */
 const ListRow = ({
   icon,
@@ -16,6 +17,7 @@ const ListRow = ({
   title,
   titleColor,
   subtitle,
+  footer,
   value,
   trailing,
   onPress,
@@ -36,6 +38,7 @@ const ListRow = ({
             {subtitle}
           </Text>
         ) : null}
+        {footer}
       </View>
       {value ? <Text variant="bodyStrong">{value}</Text> : null}
       {trailing}

@@ -52,7 +52,7 @@ const PickerInput = ({
 );
 
 const styles = StyleSheet.create({
-  text: {flex: 1},
+  text: {flex: 1, minWidth: 0},
 });
 
 export default PickerInput;

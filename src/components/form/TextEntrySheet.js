@@ -1,7 +1,6 @@
-import {useState} from 'react';
 import {BottomSheet, Button} from '~components/common';
 import TextField from './TextField';
-import {useConfirmDiscard} from './useDiscardGuard';
+import {useFormSheet} from './useFormSheet';
 import {useSchemaForm} from './useSchemaForm';
 
 /**
@@ -18,27 +17,22 @@ const TextEntrySheet = ({
   onClosed,
   ...fieldProps
 }) => {
-  const confirmDiscard = useConfirmDiscard();
-  const [isVisible, setIsVisible] = useState(true);
   const {control, formState, handleSubmit} = useSchemaForm(
     schema.pick({[name]: true}),
     {[name]: initialText},
   );
-  const {isDirty} = formState;
+  const {sheetProps, closeSheet} = useFormSheet(formState.isDirty);
 
   const saveText = handleSubmit(values => {
     onSave(values[name]);
-    setIsVisible(false);
+    closeSheet();
   });
-  const closeSheet = async () =>
-    setIsVisible(isDirty && !(await confirmDiscard()));
 
   return (
     <BottomSheet
+      {...sheetProps}
       title={title}
-      isVisible={isVisible}
       footer={<Button label={submitLabel} onPress={saveText} />}
-      onClose={closeSheet}
       onClosed={onClosed}>
       <TextField
         autoFocus

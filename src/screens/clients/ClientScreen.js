@@ -1,6 +1,4 @@
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
-import Receipt from 'lucide-react-native/icons/receipt';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -64,13 +62,11 @@ const ClientScreen = ({navigation, route}) => {
         <Columns>
           <Button
             label="New quote"
-            icon={FilePlus}
             variant="outline"
             onPress={() => createDocument('quote', {clientId})}
           />
           <Button
             label="New invoice"
-            icon={Receipt}
             onPress={() => createDocument('invoice', {clientId})}
           />
         </Columns>

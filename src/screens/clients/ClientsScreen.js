@@ -88,7 +88,9 @@ const ClientsScreen = ({navigation}) => {
           query === '' ? (
             <EmptyListPrompt
               icon={Users}
-              title="No clients yet"
+              title={
+                hasArchivedClients ? 'No active clients' : 'No clients yet'
+              }
               message="Add the people you work for, then quote and invoice them in a few taps."
               action={createAction}
               secondaryAction={importAction}
