@@ -30,6 +30,13 @@
       </intent-filter>
     </activity>
 
+    <!-- The PDF viewer's provider has the same authority, and Android registers only one of them.
+         The WebView needs its provider only for file inputs, which the app does not have. -->
+    <provider
+      android:name="com.reactnativecommunity.webview.RNCWebViewFileProvider"
+      android:authorities="${applicationId}.fileprovider"
+      tools:node="remove" />
+
     <!-- Makes Google Play services install the photo picker on older Android versions. -->
     <service
       android:name="com.google.android.gms.metadata.ModuleDependencies"
