@@ -15,6 +15,12 @@ test('a new owner completes Business Setup and sees an empty Home', async () => 
   expect(await app.findByText('Welcome, Dana')).toBeOnTheScreen();
   expect(app.getByLabelText(/^Outstanding, \$0\.00,/)).toBeOnTheScreen();
   expect(app.getByLabelText(/^Overdue, 0,/)).toBeOnTheScreen();
+  expect(app.getByLabelText(/^Today’s jobs, 0,/)).toBeOnTheScreen();
   expect(app.getByLabelText(/^Awaiting reply, 0,/)).toBeOnTheScreen();
-  expect(app.getByText('Create your first quote')).toBeOnTheScreen();
+  expect(app.getByText('No jobs booked yet')).toBeOnTheScreen();
+  expect(app.getByRole('button', {name: 'Create a work order'})).toBeEnabled();
+  expect(app.getByText('No quotes yet')).toBeOnTheScreen();
+  expect(
+    app.getByRole('button', {name: 'Create your first quote'}),
+  ).toBeEnabled();
 });

@@ -3,8 +3,14 @@ import {launchAppAs, server} from '~support/app';
 import {
   createTestBusiness,
   getTestRecord,
+  listTestRecords,
   updateTestRecord,
 } from '~support/server';
+import {
+  createPickedImage,
+  createTestJpeg,
+  createWorkOrderFixture,
+} from '~support/workOrders';
 
 async function openSettings(businessOverrides) {
   const {business, owner} = await createTestBusiness(server, businessOverrides);
@@ -129,6 +135,31 @@ test('warns about unsynced changes before signing out', async () => {
   await app.press('Delete and sign out');
 
   expect(await app.findByText('Email me a code')).toBeOnTheScreen();
+});
+
+test('counts a pending upload whose record has synced in the sign-out warning', async () => {
+  const {assignee} = await createWorkOrderFixture(server);
+  const app = await launchAppAs(assignee);
+  app.adapters.mediaStore.setFailing(true);
+  app.device.imagePicker.pickImages.mockResolvedValue([
+    createPickedImage(app.device, await createTestJpeg()),
+  ]);
+  await app.press('Jobs');
+  await app.press(/Kitchen sink repipe/);
+  await app.press('Add photo');
+  await app.press('Choose from library');
+  await waitFor(async () =>
+    expect(
+      await listTestRecords(server, 'photos', assignee.businessId),
+    ).toHaveLength(1),
+  );
+
+  await app.press('Back');
+  await app.press('More');
+  await app.press('Settings');
+  await app.press('Sign out');
+
+  expect(await app.findByText('1 change hasn’t synced')).toBeOnTheScreen();
 });
 
 test('completes a save after the purchase that it required', async () => {
