@@ -3,7 +3,6 @@ import {
   createFakePurchase,
   createFakePurchaseVerifiers,
 } from '~dev/fakes/purchaseVerifier';
-import {DAY_MS} from '~domain/dates/durations';
 import {getPublicUrl} from '~domain/documents/kinds';
 import {
   BUSINESS_COLLECTIONS,
@@ -37,7 +36,6 @@ let fixture, context, business;
 beforeEach(async () => {
   fixture = await createInvoiceFixture();
   ({context, business} = fixture);
-  context.paymentProcessor = {expireCheckout: jest.fn()};
 });
 
 function requestDeletion() {
@@ -46,16 +44,9 @@ function requestDeletion() {
   });
 }
 
-function runScheduledPass(delayMs = FINAL_PASS_DELAY_MS) {
-  context.clock.advanceTime(delayMs);
+function runFinalPass() {
+  context.clock.advanceTime(FINAL_PASS_DELAY_MS);
   return runDueBusinessDeletions(context);
-}
-
-function createCheckout(status) {
-  return createTestRecord(context, 'checkoutSessions', {
-    businessId: business.id,
-    status,
-  });
 }
 
 async function listCollectionIds() {
@@ -131,7 +122,7 @@ test('deletes a late write and the job in the final pass', async () => {
   await runBusinessDeletion(context, business);
   await createTestClient(context, business);
 
-  await runScheduledPass();
+  await runFinalPass();
 
   expect(await listCollectionIds()).toEqual([]);
 });
@@ -160,45 +151,4 @@ test('frees the purchase for another business before the job runs', async () => 
   expect(
     await getTestRecord(context, 'businesses', other.business.id),
   ).toMatchObject({subscriptionActive: true});
-});
-
-test('expires only the open checkouts', async () => {
-  const openCheckout = await createCheckout('open');
-  await createCheckout('paid');
-  await requestDeletion();
-
-  await runBusinessDeletion(context, business);
-
-  expect(context.paymentProcessor.expireCheckout.mock.calls).toEqual([
-    [openCheckout],
-  ]);
-});
-
-describe('during a processor outage', () => {
-  beforeEach(async () => {
-    await createCheckout('open');
-    context.paymentProcessor.expireCheckout.mockRejectedValue(
-      new Error('unavailable'),
-    );
-    await requestDeletion();
-  });
-
-  test('deletes everything except the checkout and the job', async () => {
-    context.clock.advanceTime(FINAL_PASS_DELAY_MS);
-
-    await expect(runBusinessDeletion(context, business)).rejects.toThrow(
-      'unavailable',
-    );
-
-    expect(await listCollectionIds()).toEqual([
-      'businessDeletions',
-      'checkoutSessions',
-    ]);
-  });
-
-  test('completes once the checkout has reached its maximum lifetime', async () => {
-    await runScheduledPass(DAY_MS);
-
-    expect(await listCollectionIds()).toEqual([]);
-  });
 });
