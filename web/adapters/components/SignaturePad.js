@@ -3,6 +3,9 @@ import CanvasSignaturePad from 'signature_pad';
 import {hasSignatureExtent} from '~domain/signatures';
 import {LIGHT_COLORS} from '~theme/colors';
 
+/** `devicePixelRatio` is below 1 in a zoomed-out window, which would shrink the image. */
+const PIXEL_RATIO = 2;
+
 const SignaturePad = ({onChange, onDrawingChange}) => {
   const canvasRef = useRef(null);
 
@@ -17,9 +20,9 @@ const SignaturePad = ({onChange, onDrawingChange}) => {
 
   useEffect(() => {
     const canvas = canvasRef.current;
-    canvas.width = canvas.offsetWidth * devicePixelRatio;
-    canvas.height = canvas.offsetHeight * devicePixelRatio;
-    canvas.getContext('2d').scale(devicePixelRatio, devicePixelRatio);
+    canvas.width = canvas.offsetWidth * PIXEL_RATIO;
+    canvas.height = canvas.offsetHeight * PIXEL_RATIO;
+    canvas.getContext('2d').scale(PIXEL_RATIO, PIXEL_RATIO);
 
     const pad = new CanvasSignaturePad(canvas, {
       penColor: LIGHT_COLORS.onPaper,
