@@ -7,6 +7,6 @@ export {default as SelectSheet} from './SelectSheet';
 export {default as SwitchField} from './SwitchField';
 export {default as TextField} from './TextField';
 export {default as TimeField} from './TimeField';
-export {useConfirmDiscard, useDiscardGuard} from './useDiscardGuard';
+export {useDiscardGuard} from './useDiscardGuard';
 export {useFormSheet} from './useFormSheet';
 export {useSchemaForm} from './useSchemaForm';
