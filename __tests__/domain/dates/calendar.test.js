@@ -4,6 +4,7 @@ import {
   countDaysBetween,
   getEpochMs,
   getLocalDate,
+  getLocalTime,
   splitDate,
 } from '~domain/dates/calendar';
 
@@ -82,4 +83,11 @@ test('countDaysBetween inverts addDaysToDate', () => {
 
 test('splitDate returns a one-based month', () => {
   expect(splitDate('2027-01-09')).toEqual({year: 2027, month: 1, day: 9});
+});
+
+test.each([
+  ['2027-01-21T06:05Z', 'America/Chicago', '00:05'],
+  ['2027-01-21T12:00Z', 'Asia/Kolkata', '17:30'],
+])('getLocalTime of %s in %s is %s', (instant, timeZone, expectedTime) => {
+  expect(getLocalTime(Date.parse(instant), timeZone)).toBe(expectedTime);
 });

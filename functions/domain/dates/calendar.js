@@ -1,4 +1,6 @@
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
+import {toZonedTime} from 'date-fns-tz/toZonedTime';
+import {lightFormat} from 'date-fns/lightFormat';
 import {memoizeByArguments} from '../memoize.js';
 import {DAY_MS, HOUR_MS} from './durations.js';
 
@@ -20,6 +22,12 @@ export function getLocalDate(epochMs, timeZone) {
     .format(new Date(epochMs))
     .split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** Returns the `HH:mm` time of an instant in `timeZone`. */
+export function getLocalTime(epochMs, timeZone) {
+  // formatInTimeZone imports the root of date-fns, which Metro would bundle whole.
+  return lightFormat(toZonedTime(epochMs, timeZone), 'HH:mm');
 }
 
 /** Returns the instant at which `timeZone` shows `date` and `time` (`HH:mm`). */

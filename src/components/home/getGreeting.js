@@ -1,14 +1,13 @@
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
-import {getLocalDate} from '~domain/dates/calendar';
+import {getLocalDate, getLocalTime} from '~domain/dates/calendar';
 import {DAY_MS} from '~domain/dates/durations';
 import {formatDate} from '~domain/dates/format';
 import {getFirstName} from '~domain/text';
 
-function getDayPeriod(hour) {
-  if (hour < 12) {
+function getDayPeriod(time) {
+  if (time < '12:00') {
     return 'Morning';
   }
-  return hour < 17 ? 'Afternoon' : 'Evening';
+  return time < '17:00' ? 'Afternoon' : 'Evening';
 }
 
 /** Returns the `{title, subtitle}` of Home's header. */
@@ -17,9 +16,9 @@ export function getGreeting({member, business, now}) {
   if (now - member.createdAt < DAY_MS) {
     return {title: `Welcome, ${firstName}`, subtitle: business.name};
   }
-  const hour = Number(formatInTimeZone(now, business.timeZone, 'H'));
+  const time = getLocalTime(now, business.timeZone);
   return {
-    title: `${getDayPeriod(hour)}, ${firstName}`,
+    title: `${getDayPeriod(time)}, ${firstName}`,
     subtitle: formatDate(
       getLocalDate(now, business.timeZone),
       business,
