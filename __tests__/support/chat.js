@@ -27,6 +27,7 @@ export async function sendTestMessage(context, sender, fields) {
     payload: {
       channel: 'team',
       body: 'On my way',
+      hasPhoto: false,
       photoUrl: null,
       sentAt: now,
       createdAt: now,

@@ -54,6 +54,7 @@ async function sendMessage(context, [title, sender, body, photo]) {
     id,
     channel: workOrderId ?? TEAM_CHANNEL,
     body,
+    hasPhoto: Boolean(photo),
     photoUrl,
     sentAt,
     createdAt: sentAt,

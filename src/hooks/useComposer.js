@@ -9,7 +9,7 @@ import {useAsyncAction} from './useAsyncAction';
 import {usePermissionPrompt} from './useNotificationPermission';
 import {usePickImages} from './usePickImages';
 
-const MAX_ATTACHMENT_COUNT = 10;
+export const MAX_ATTACHMENT_COUNT = 10;
 
 export function useMessageDraft(channel) {
   return useSelector(state => selectDraft(state, channel));

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {launchAppAs, server} from '~support/app';
 import {createChatFixture, sendTestMessage} from '~support/chat';
 import {listTestRecords} from '~support/server';
+import {createPickedImage, createTestJpeg} from '~support/workOrders';
 
 let fixture;
 
@@ -23,14 +24,8 @@ async function sendText(app, text) {
 }
 
 async function attachPhoto(app) {
-  const png = await sharp({
-    create: {width: 6, height: 4, channels: 3, background: 'navy'},
-  })
-    .png()
-    .toBuffer();
-  const uri = app.device.fileStore.storeBytes('picked.png', png);
   app.device.imagePicker.pickImages.mockResolvedValue([
-    {uri, contentType: 'image/png', byteLength: png.length},
+    createPickedImage(app.device, await createTestJpeg()),
   ]);
   await app.press('Add photo');
   await app.press('Choose from library');
@@ -62,7 +57,7 @@ test('two apps exchange text and a photo in a work order thread', async () => {
   const uri = await ownerApp.adapters.mediaStore.get(photoUrl);
   expect(
     await sharp(ownerApp.device.fileStore.readBytes(uri)).metadata(),
-  ).toMatchObject({format: 'jpeg', width: 6, height: 4});
+  ).toMatchObject({format: 'jpeg', width: 40, height: 30});
 }, 120000);
 
 test('shows a message as queued offline, and as sent after reconnection', async () => {
@@ -95,6 +90,16 @@ test('keeps unsent text after leaving the thread', async () => {
   await app.press('Team chat · Draft: Need the 22 mm');
 
   expect(await app.findByDisplayValue('Need the 22 mm')).toBeOnTheScreen();
+});
+
+test('asks before leaving a thread with an unsent photo', async () => {
+  const app = await openTeamChat(fixture.assignee);
+  await attachPhoto(app);
+
+  await app.press('Back');
+  await app.press('Stay here');
+
+  expect(await app.findByLabelText('Remove photo 1')).toBeOnTheScreen();
 });
 
 test('disables Send above 4,000 characters and names the limit', async () => {

@@ -2,12 +2,13 @@ import {waitFor} from '@testing-library/react-native';
 import {DAY_MS} from '~domain/dates/durations';
 import {AppError} from '~errors/AppError';
 import {sendMessage} from '~redux/chat/sendMessage';
-import {channelRead} from '~redux/reducers/chatSlice';
+import {channelRead, draftChanged} from '~redux/reducers/chatSlice';
 import {selectMessages, selectUnreadCounts} from '~redux/selectors/chat';
 import {launchSessionAs, relaunchSession} from '~support/app/launchSession';
 import {server} from '~support/app/server';
 import {createChatFixture, sendTestMessage} from '~support/chat';
 import {listTestRecords, updateTestRecord} from '~support/server';
+import {createPickedImage, createTestJpeg} from '~support/workOrders';
 
 let fixture;
 
@@ -57,6 +58,31 @@ test('20 offline messages arrive once, in order and unread after a relaunch and 
   );
 });
 
+test('a photo that uploads after a reply keeps its index and stays read', async () => {
+  const {owner, assignee} = fixture;
+  const reader = await launchSessionAs(owner);
+  const writer = await launchSessionAs(assignee);
+  const image = createPickedImage(writer.device, await createTestJpeg());
+  writer.adapters.mediaStore.setFailing(true);
+  await writer.dispatch(
+    sendMessage({channel: 'team', body: 'Swap it?', image}),
+  );
+  await writer.waitForEmptyQueue();
+  await sendTestMessage(server, owner, {body: 'Yes'});
+  await waitForBodies(reader, 'team', ['Swap it?', 'Yes']);
+  reader.dispatch(channelRead(selectMessages(reader.getState(), 'team')[1]));
+
+  writer.adapters.mediaStore.setFailing(false);
+
+  await waitFor(() =>
+    expect(selectMessages(reader.getState(), 'team')).toMatchObject([
+      {body: 'Swap it?', photoUrl: expect.any(String)},
+      {body: 'Yes'},
+    ]),
+  );
+  expect(getUnreadCount(reader, owner)).toBe(0);
+});
+
 test('a first sign-in counts only later messages as unread', async () => {
   const {owner, assignee, workOrder} = fixture;
   const channel = workOrder.id;
@@ -74,6 +100,11 @@ test('a first sign-in counts only later messages as unread', async () => {
 
 describe('a thread on a crew phone', () => {
   let session;
+
+  const unassignWorkOrder = () =>
+    updateTestRecord(server, 'workOrders', fixture.workOrder.id, {
+      assigneeIds: [],
+    });
 
   beforeEach(async () => {
     await sendTestMessage(server, fixture.owner, {
@@ -95,10 +126,39 @@ describe('a thread on a crew phone', () => {
   });
 
   test('is removed by an unassignment', async () => {
-    await updateTestRecord(server, 'workOrders', fixture.workOrder.id, {
-      assigneeIds: [],
-    });
+    await unassignWorkOrder();
 
     await waitFor(() => expect(session.getRecords('messages')).toEqual([]));
+  });
+
+  test('loses its draft at an unassignment', async () => {
+    for (const channel of ['team', fixture.workOrder.id]) {
+      session.dispatch(draftChanged({channel, text: 'Unsent'}));
+    }
+
+    await unassignWorkOrder();
+
+    await waitFor(() =>
+      expect(session.getState().chat.drafts).toEqual({team: 'Unsent'}),
+    );
+  });
+
+  test('loses its cached photos at an unassignment', async () => {
+    const {fileStore} = session.device;
+    const channel = fixture.workOrder.id;
+    fileStore.storeBytes('media/photo-1', Buffer.alloc(1));
+    await sendTestMessage(server, fixture.owner, {
+      channel,
+      body: '',
+      hasPhoto: true,
+      photoUrl: '/media/photo-1',
+    });
+    await waitForBodies(session, channel, ['On my way', '']);
+
+    await unassignWorkOrder();
+
+    await waitFor(async () =>
+      expect(await fileStore.getFileUri('media/photo-1')).toBeNull(),
+    );
   });
 });

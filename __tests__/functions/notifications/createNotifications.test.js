@@ -81,6 +81,7 @@ async function payInvoice({method = 'online', ...invoiceFields} = {}) {
       id,
       invoiceId: invoice.id,
       method,
+      recordedBy: method === 'online' ? null : fixture.owner.id,
       amount: 12500,
     }),
   );
@@ -145,7 +146,7 @@ describe('events with an amount notify the owner and no crew member', () => {
     ]);
   });
 
-  test('a cash payment that is replayed after a void', async () => {
+  test('the owner’s own cash payment that is replayed after a void', async () => {
     await payInvoice({method: 'cash', status: 'void', voidedAt: 1});
 
     expect(await describeNotifications()).toEqual([
@@ -170,8 +171,13 @@ test.each([
   ['a cash payment', () => payInvoice({method: 'cash'})],
   ['a second failure of an email', () => failMailJob('failed')],
   [
-    'a photo message before its upload',
-    () => deliverMessage(fixture.owner, {body: ''}),
+    'the upload of a message’s photo',
+    async () => {
+      const {id} = await sendTestMessage(context, fixture.owner, {
+        hasPhoto: true,
+      });
+      await deliverUpdate('messages', id, {photoUrl: `/media/${id}`});
+    },
   ],
   [
     'the owner’s assignment to themselves',

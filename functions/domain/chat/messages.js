@@ -5,11 +5,6 @@ export const TEAM_CHANNEL_TITLE = 'Team chat';
 
 export const MESSAGE_PAGE_SIZE = 50;
 
-/** A photo without a caption has no content until its upload completes. */
-export function hasContent(message) {
-  return Boolean(message.body || message.photoUrl);
-}
-
 function getArrivalTime(message) {
   return message.syncedAt ?? Number.MAX_SAFE_INTEGER;
 }
@@ -28,6 +23,11 @@ export function compareMessages(first, second) {
 /** Returns `sentAt`, capped because the sender's clock can be fast. */
 export function getMessageTime(message) {
   return Math.min(message.sentAt, getArrivalTime(message));
+}
+
+/** `url` is null until the photo is uploaded. */
+export function getMessagePhoto({id, photoUrl, body}) {
+  return {id, url: photoUrl, caption: body};
 }
 
 export function summarizeMessage({body}) {

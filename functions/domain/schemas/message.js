@@ -10,6 +10,7 @@ import {
 export const messageSchema = z.object({
   channel: idSchema,
   body: createTextSchema(MAX_MESSAGE_LENGTH),
+  hasPhoto: z.boolean(),
   photoUrl: mediaUrlSchema.nullable(),
   sentAt: epochMsSchema,
 });

@@ -1,5 +1,4 @@
 import {
-  hasContent,
   summarizeMessage,
   TEAM_CHANNEL,
   TEAM_CHANNEL_TITLE,
@@ -24,9 +23,7 @@ async function isSuperseded(db, message) {
       .get(),
   );
   return (
-    newest?.senderId === message.senderId &&
-    newest.sentAt > message.sentAt &&
-    hasContent(newest)
+    newest?.senderId === message.senderId && newest.sentAt > message.sentAt
   );
 }
 
@@ -36,8 +33,7 @@ export async function handleMessageChange(
 ) {
   const {db} = context;
   const {businessId, channel, senderId} = message;
-  const isNew = hasContent(message) && !(before && hasContent(before));
-  if (!isNew || (await isSuperseded(db, message))) {
+  if (before || (await isSuperseded(db, message))) {
     return;
   }
   const {business, members} = await loadBusinessWithMembers(

@@ -12,6 +12,7 @@ function describePayment(payment, invoice) {
   const overpaidAmount = invoice.amountPaid - invoice.total;
 
   // A manual payment can be replayed after another phone has voided the invoice.
+  // Its `recordedBy` member has not seen the void, and is notified too.
   if (invoice.status === 'void' && invoice.voidedAt <= payment.createdAt) {
     return {
       kind: 'unexpected_payment',

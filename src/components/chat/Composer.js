@@ -3,9 +3,10 @@ import Send from 'lucide-react-native/icons/send';
 import {useState} from 'react';
 import {TextInput} from 'react-native';
 import {FieldFrame, IconButton, Row} from '~components/common';
+import {useDiscardGuard} from '~components/form';
 import PhotoSourceSheet from '~components/photos/PhotoSourceSheet';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useComposer} from '~hooks/useComposer';
+import {MAX_ATTACHMENT_COUNT, useComposer} from '~hooks/useComposer';
 import {
   createThemedStyles,
   RADII,
@@ -18,15 +19,28 @@ import AttachmentList from './AttachmentList';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
 
+const DISCARD_TEXTS = {
+  title: 'Discard unsent photos?',
+  message: 'The photos you added to this message haven’t been sent.',
+  cancelLabel: 'Stay here',
+};
+
 const Composer = ({channel}) => {
   const styles = useStyles();
   const {colors} = useTheme();
   const requireSubscription = useSubscriptionGuard();
   const composer = useComposer(channel);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The text is stored as a draft, but the picker's files are temporary.
+  useDiscardGuard(composer.images.length > 0, DISCARD_TEXTS);
 
   return (
-    <FieldFrame error={composer.error}>
+    <FieldFrame
+      hint={
+        !composer.canAttach &&
+        `You can send up to ${MAX_ATTACHMENT_COUNT} photos at a time.`
+      }
+      error={composer.error}>
       {composer.images.length > 0 && (
         <AttachmentList
           images={composer.images}

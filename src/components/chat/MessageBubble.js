@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import {Pressable, Text} from '~components/common';
 import PhotoThumbnail from '~components/photos/PhotoThumbnail';
 import {useAdapters} from '~context/AdaptersContext';
+import {getMessagePhoto} from '~domain/chat/messages';
 import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useUpload} from '~hooks/useUploads';
 import {createThemedStyles, RADII, SIZES, SPACING} from '~theme';
 import {showToast} from '~utils/toast';
 
@@ -13,9 +13,7 @@ const COPY_ACTIONS = [{name: 'copy', label: 'Copy text'}];
 const MessageBubble = ({message, variant, onOpenPhoto}) => {
   const styles = useStyles();
   const {sharing} = useAdapters();
-  const {id, body, photoUrl} = message;
-  const hasPhoto = Boolean(useUpload(id) || photoUrl);
-  const photo = {id, url: photoUrl, caption: body};
+  const {id, body, hasPhoto} = message;
 
   const {run: copyText} = useAsyncAction(async () => {
     await sharing.copyText(body);
@@ -26,10 +24,10 @@ const MessageBubble = ({message, variant, onOpenPhoto}) => {
     <View style={[styles.bubble, styles[variant], hasPhoto && styles.wide]}>
       {hasPhoto && (
         <PhotoThumbnail
-          photo={photo}
+          photo={getMessagePhoto(message)}
           label="Photo"
           style={[styles.photo, body !== '' && styles.captionedPhoto]}
-          onPress={() => onOpenPhoto(photo)}
+          onPress={() => onOpenPhoto(id)}
         />
       )}
       {body !== '' && (

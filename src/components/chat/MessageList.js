@@ -3,6 +3,7 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {IconButton} from '~components/common';
 import PhotoViewer from '~components/photos/PhotoViewer';
+import {getMessagePhoto} from '~domain/chat/messages';
 import {buildThreadRows} from '~domain/chat/threadRows';
 import {useBusiness} from '~hooks/useBusiness';
 import {useToday} from '~hooks/useTime';
@@ -29,7 +30,8 @@ const MessageList = ({messages, history}) => {
   const today = useToday();
   const listRef = useRef(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
-  const [openPhoto, setOpenPhoto] = useState(null);
+  const [openMessageId, setOpenMessageId] = useState(null);
+  const openMessage = messages.find(({id}) => id === openMessageId);
   const rows = useMemo(
     () => buildThreadRows(messages, timeZone).reverse(),
     [messages, timeZone],
@@ -51,7 +53,7 @@ const MessageList = ({messages, history}) => {
         data={rows}
         keyExtractor={getRowKey}
         renderItem={({item}) => (
-          <MessageRow row={item} today={today} onOpenPhoto={setOpenPhoto} />
+          <MessageRow row={item} today={today} onOpenPhoto={setOpenMessageId} />
         )}
         ListFooterComponent={<HistoryStatus history={history} />}
         maintainVisibleContentPosition={CONTENT_POSITION}
@@ -70,8 +72,11 @@ const MessageList = ({messages, history}) => {
           onPress={() => listRef.current.scrollToOffset({offset: 0})}
         />
       )}
-      {openPhoto && (
-        <PhotoViewer photos={[openPhoto]} onClose={() => setOpenPhoto(null)} />
+      {openMessage && (
+        <PhotoViewer
+          photos={[getMessagePhoto(openMessage)]}
+          onClose={() => setOpenMessageId(null)}
+        />
       )}
     </>
   );

@@ -16,7 +16,14 @@ export function sendMessage({channel, body, image}) {
         .map(message => message.sentAt + 1),
     );
     const id = createId();
-    const fields = {channel, body, photoUrl: null, sentAt, clientTempId: id};
+    const fields = {
+      channel,
+      body,
+      hasPhoto: Boolean(image),
+      photoUrl: null,
+      sentAt,
+      clientTempId: id,
+    };
     if (!image) {
       return dispatch(createRecord('messages', fields, id));
     }

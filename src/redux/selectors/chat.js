@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {compareMessages, hasContent} from '~domain/chat/messages';
+import {compareMessages} from '~domain/chat/messages';
 import {groupBy, sumBy} from '~domain/collections';
 import {listTableRecords} from '../store/shards';
 import {selectRecords} from './records';
@@ -7,7 +7,10 @@ import {selectRecords} from './records';
 const NO_MESSAGES = [];
 
 function groupByChannel(messages) {
-  return groupBy(messages.sort(compareMessages), message => message.channel);
+  return groupBy(
+    [...messages].sort(compareMessages),
+    message => message.channel,
+  );
 }
 
 /** A Map of channel → the server's messages, including tombstones, oldest first. */
@@ -18,14 +21,8 @@ export const selectStoredMessagesByChannel = createSelector(
 
 /** A Map of channel → the messages to show, including queued ones, oldest first. */
 export const selectMessagesByChannel = createSelector(
-  [state => selectRecords(state, 'messages'), state => state.uploads],
-  (messages, uploads) =>
-    groupByChannel(
-      messages.filter(
-        message =>
-          hasContent(message) || uploads.some(({id}) => id === message.id),
-      ),
-    ),
+  [state => selectRecords(state, 'messages')],
+  groupByChannel,
 );
 
 export function selectMessages(state, channel) {
