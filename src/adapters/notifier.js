@@ -40,15 +40,29 @@ async function buildNotification({id, kind, title, body, target}) {
   };
 }
 
+/** An inexact alarm can still be pending after its time, and must remain. */
+async function cancelFutureReminders() {
+  const scheduled = await notifee.getTriggerNotifications();
+  for (const {notification, trigger} of scheduled) {
+    if (trigger.timestamp > Date.now()) {
+      await notifee.cancelTriggerNotification(notification.id);
+    }
+  }
+}
+
 async function replaceReminders(reminders) {
-  await notifee.cancelTriggerNotifications();
-  for (const reminder of reminders.filter(({showAt}) => showAt > Date.now())) {
-    await notifee.createTriggerNotification(await buildNotification(reminder), {
-      type: TriggerType.TIMESTAMP,
-      timestamp: reminder.showAt,
-      // An exact alarm would need a permission that Android denies by default.
-      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
-    });
+  await cancelFutureReminders();
+  for (const reminder of reminders) {
+    const notification = await buildNotification(reminder);
+    // notifee throws for a timestamp in the past.
+    if (reminder.showAt > Date.now()) {
+      await notifee.createTriggerNotification(notification, {
+        type: TriggerType.TIMESTAMP,
+        timestamp: reminder.showAt,
+        // An exact alarm would need a permission that Android denies by default.
+        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      });
+    }
   }
 }
 
@@ -56,6 +70,7 @@ async function replaceReminders(reminders) {
 export function createNotifier() {
   const pressListeners = new Set();
   let lastReplacement = Promise.resolve();
+  let unhandledPress = null;
 
   function emitPress({id, data}) {
     const target = JSON.parse(data.target);
@@ -63,12 +78,30 @@ export function createNotifier() {
   }
 
   async function handleEvent({type, detail}) {
-    if (type === EventType.PRESS) {
+    if (type !== EventType.PRESS) {
+      return;
+    }
+    if (pressListeners.size > 0) {
       emitPress(detail.notification);
+    } else {
+      unhandledPress = detail.notification;
     }
   }
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
+
+  /**
+   * The press that launched the app precedes every listener. Android reports it
+   * as the initial notification, and iOS as an event.
+   */
+  async function emitLaunchPress() {
+    const initial = await notifee.getInitialNotification();
+    const notification = unhandledPress ?? initial?.notification;
+    unhandledPress = null;
+    if (notification) {
+      emitPress(notification);
+    }
+  }
 
   /** Replacements run one at a time, so that an outdated one cannot finish last. */
   function setReminders(reminders) {
@@ -90,16 +123,12 @@ export function createNotifier() {
 
     async clearNotifications() {
       await setReminders([]);
-      await notifee.cancelDisplayedNotifications();
+      await notifee.cancelAllNotifications();
     },
 
     onPress(listener) {
       pressListeners.add(listener);
-      // The press that launched the app precedes every listener.
-      notifee
-        .getInitialNotification()
-        .then(initial => initial && emitPress(initial.notification))
-        .catch(reportError);
+      emitLaunchPress().catch(reportError);
       return () => pressListeners.delete(listener);
     },
   };
