@@ -5,6 +5,7 @@ import {listJobReminders} from '~domain/notifications/jobReminders';
 import {reportError} from '~errors/reportError';
 import {selectRecords} from '~redux/selectors/records';
 import {useBusiness} from './useBusiness';
+import {useSigningStartedAt} from './useClientSigning';
 import {useMember} from './useMember';
 import {usePermissionPrompt} from './useNotificationPermission';
 import {useNow} from './useTime';
@@ -17,12 +18,20 @@ export function useJobReminders() {
   const memberId = useMember().id;
   const business = useBusiness();
   const now = useNow();
+  const signingStartedAt = useSigningStartedAt();
 
   // A string, so that the effect runs only when a reminder changes.
   const remindersJson = useMemo(
     () =>
-      JSON.stringify(listJobReminders(workOrders, {memberId, business, now})),
-    [business, memberId, now, workOrders],
+      JSON.stringify(
+        listJobReminders(workOrders, {
+          memberId,
+          business,
+          now,
+          signingStartedAt,
+        }),
+      ),
+    [business, memberId, now, signingStartedAt, workOrders],
   );
 
   useEffect(() => {

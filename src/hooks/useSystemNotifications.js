@@ -4,17 +4,15 @@ import {useSelector} from 'react-redux';
 import {useAdapters} from '~context/AdaptersContext';
 import {reportError} from '~errors/reportError';
 import {selectUnreadNotifications} from '~redux/selectors/notifications';
+import {isClientSigning} from './useClientSigning';
 import {isAppActive} from './useIsAppActive';
 import {usePermissionPrompt} from './useNotificationPermission';
 import {isTargetOpen, useOpenNotification} from './useNotifications';
 
-/** On these routes a client holds the phone, and must not see others' names or amounts. */
-const CLIENT_FACING_ROUTES = ['QuoteApproval', 'SignOff'];
-
 function isSuppressed(containerRef, {kind, target}) {
   return (
     isAppActive() &&
-    (CLIENT_FACING_ROUTES.includes(containerRef.getCurrentRoute()?.name) ||
+    (isClientSigning(containerRef) ||
       (kind === 'message' && isTargetOpen(containerRef, target)))
   );
 }

@@ -1,5 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
-import {DAY_MS, HOUR_MS} from '~domain/dates/durations';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '~domain/dates/durations';
 import {launchAppAs, server} from '~support/app';
 import {createChatFixture} from '~support/chat';
 import {
@@ -19,6 +19,13 @@ async function launchCrewApp() {
   const app = await launchAppAs(fixture.assignee);
   await app.findByLabelText(/^Notifications/);
   return app;
+}
+
+async function openSignOff(app) {
+  await app.press('Jobs');
+  await app.press(/Kitchen sink repipe/);
+  await app.press('Complete job');
+  await app.findByText('Client sign-off');
 }
 
 const editWorkOrder = payload =>
@@ -84,10 +91,7 @@ test('displays a message notification except for the open thread', async () => {
 
 test('displays no notification on the sign-off screen', async () => {
   const app = await launchCrewApp();
-  await app.press('Jobs');
-  await app.press(/Kitchen sink repipe/);
-  await app.press('Complete job');
-  await app.findByText('Client sign-off');
+  await openSignOff(app);
 
   app.adapters.push.emit([buildMessageNotification('team')]);
 
@@ -95,6 +99,22 @@ test('displays no notification on the sign-off screen', async () => {
     includeHiddenElements: true,
   });
   expect(listDisplayed(app)).toEqual([]);
+});
+
+test('postpones a reminder that is due on the sign-off screen', async () => {
+  const dueAt = Date.now() + 10 * MINUTE_MS;
+  await updateTestRecord(server, 'workOrders', fixture.workOrder.id, {
+    start: dueAt + HOUR_MS,
+    end: dueAt + 2 * HOUR_MS,
+  });
+  const app = await launchCrewApp();
+
+  await openSignOff(app);
+
+  await waitFor(() => {
+    const [[{showAt}]] = app.device.notifier.setReminders.mock.lastCall;
+    expect(showAt).toBeGreaterThan(dueAt);
+  });
 });
 
 describe('a notification from before the launch', () => {

@@ -49,11 +49,12 @@ describe('listAssigneeEvents', () => {
 });
 
 describe('listJobReminders', () => {
-  const listReminders = workOrders =>
+  const listReminders = (workOrders, signingStartedAt) =>
     listJobReminders(workOrders, {
       memberId: 'a',
       business: {locale: 'en-GB', timeZone: 'Europe/Berlin'},
       now: START - 2 * HOUR_MS,
+      signingStartedAt,
     });
 
   test('schedules one hour before the start, named in the business time zone', () => {
@@ -75,6 +76,18 @@ describe('listJobReminders', () => {
     {start: START - HOUR_MS},
   ])('omits a work order with %j', changes => {
     expect(listReminders([{...WORK_ORDER, ...changes}])).toEqual([]);
+  });
+
+  test.each([
+    ['13:40', '14:00'],
+    ['13:55', '14:10'],
+    ['14:01', '14:00'],
+  ])('with signingStartedAt %s, showAt is %s', (signingTime, expectedTime) => {
+    const parseTime = time => Date.parse(`2027-03-15T${time}Z`);
+
+    const [{showAt}] = listReminders([WORK_ORDER], parseTime(signingTime));
+
+    expect(showAt).toBe(parseTime(expectedTime));
   });
 
   test('keeps the 50 earliest', () => {

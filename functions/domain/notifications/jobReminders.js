@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS} from '../dates/durations.js';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../dates/durations.js';
 import {formatTime} from '../dates/format.js';
 import {joinDetails} from '../text.js';
 
@@ -10,11 +10,27 @@ const MAX_DELAY_MS = 21 * DAY_MS;
 /** Android allows 50 scheduled notifications, and iOS 64. */
 const MAX_JOB_REMINDER_COUNT = 50;
 
-/** Returns the local notifications to schedule for `memberId`, earliest first. */
-export function listJobReminders(workOrders, {memberId, business, now}) {
+/** How long a client is assumed to hold the phone to sign. */
+const SIGNING_DURATION_MS = 15 * MINUTE_MS;
+
+function getReminderTime(start, signingStartedAt) {
+  const dueAt = start - LEAD_TIME_MS;
+  return signingStartedAt && dueAt >= signingStartedAt
+    ? Math.max(dueAt, signingStartedAt + SIGNING_DURATION_MS)
+    : dueAt;
+}
+
+/**
+ * Returns the local notifications to schedule for `memberId`, earliest first.
+ * One that is due within SIGNING_DURATION_MS of `signingStartedAt` is postponed.
+ */
+export function listJobReminders(
+  workOrders,
+  {memberId, business, now, signingStartedAt},
+) {
   return workOrders
     .filter(({status, assigneeIds, start}) => {
-      const delayMs = start - LEAD_TIME_MS - now;
+      const delayMs = getReminderTime(start, signingStartedAt) - now;
       return (
         status === 'scheduled' &&
         assigneeIds.includes(memberId) &&
@@ -26,7 +42,7 @@ export function listJobReminders(workOrders, {memberId, business, now}) {
     .slice(0, MAX_JOB_REMINDER_COUNT)
     .map(({id, title, address, start}) => ({
       id: `reminder-${id}`,
-      showAt: start - LEAD_TIME_MS,
+      showAt: getReminderTime(start, signingStartedAt),
       title: `Job at ${formatTime(start, business)}`,
       body: joinDetails(title, address),
       target: {table: 'workOrders', id},
