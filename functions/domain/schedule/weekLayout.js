@@ -1,5 +1,9 @@
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
-import {addDaysToDate, getEpochMs, getLocalDate} from '../dates/calendar.js';
+import {
+  addDaysToDate,
+  getEpochMs,
+  getLocalDate,
+  getLocalTime,
+} from '../dates/calendar.js';
 import {isBookedDuring} from './conflicts.js';
 import {getDayRange, listWeekDates, WORKDAY_START_TIME} from './ranges.js';
 
@@ -30,7 +34,7 @@ function shiftByDays({start, end}, dayCount, timeZone) {
   }
   const shiftedStart = getEpochMs(
     addDaysToDate(getLocalDate(start, timeZone), dayCount),
-    formatInTimeZone(start, timeZone, 'HH:mm'),
+    getLocalTime(start, timeZone),
     timeZone,
   );
   return {start: shiftedStart, end: shiftedStart + end - start};
