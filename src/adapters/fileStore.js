@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {AppError} from '~errors/AppError';
 import {
+  clearTemporaryFiles,
   convertPathToUri,
   convertUriToPath,
   createCopy,
@@ -53,4 +54,6 @@ export const fileStore = {
   deletePath(path) {
     return deleteIfExists(resolvePath(path));
   },
+
+  clearTemporaryFiles,
 };

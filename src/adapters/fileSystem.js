@@ -1,13 +1,17 @@
 import {
-  CachesDirectoryPath,
   copyFile,
   exists,
   mkdir,
   moveFile,
+  readdir,
+  TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import sanitizeFileName from 'sanitize-filename';
 import {v4 as createUuid} from 'uuid';
+
+// The image picker writes here too. On iOS the path has a trailing slash.
+const TEMPORARY_DIRECTORY = TemporaryDirectoryPath.replace(/\/$/, '');
 
 // react-native-fs takes plain paths; the other libraries take encoded URIs.
 export function convertPathToUri(path) {
@@ -24,9 +28,16 @@ export async function deleteIfExists(path) {
   }
 }
 
+export async function clearTemporaryFiles() {
+  const names = await readdir(TEMPORARY_DIRECTORY);
+  await Promise.all(
+    names.map(name => deleteIfExists(`${TEMPORARY_DIRECTORY}/${name}`)),
+  );
+}
+
 /** Calls `runTask` with an unused path, and deletes whatever it leaves there. */
 export async function runWithTemporaryPath(runTask) {
-  const temporaryPath = `${CachesDirectoryPath}/${createUuid()}`;
+  const temporaryPath = `${TEMPORARY_DIRECTORY}/${createUuid()}`;
   try {
     return await runTask(temporaryPath);
   } finally {
@@ -62,5 +73,5 @@ export function createCopy(uri, path) {
  */
 export function createNamedCopy({uri, fileName}) {
   const safeName = sanitizeFileName(fileName, {replacement: '-'});
-  return createCopy(uri, `${CachesDirectoryPath}/named/${safeName}`);
+  return createCopy(uri, `${TEMPORARY_DIRECTORY}/named/${safeName}`);
 }

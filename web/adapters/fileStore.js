@@ -103,5 +103,8 @@ export function createFileStore() {
       await delMany(filePaths, store);
       filePaths.forEach(revokeUri);
     },
+
+    // A browser picks and downloads a file without a temporary copy.
+    clearTemporaryFiles: async () => {},
   };
 }

@@ -10,7 +10,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
   const {constants, mkdtempSync, existsSync, promises} = require('node:fs');
   const prefix = `${require('node:os').tmpdir()}/crewslip-`;
   return {
-    CachesDirectoryPath: mkdtempSync(prefix),
+    TemporaryDirectoryPath: `${mkdtempSync(prefix)}/`,
     DocumentDirectoryPath: mkdtempSync(prefix),
     appendFile: promises.appendFile,
     copyFile: (from, to) =>
@@ -20,6 +20,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     mkdir: path => promises.mkdir(path, {recursive: true}),
     moveFile: (from, to) =>
       promises.link(from, to).then(() => promises.rm(from)),
+    readdir: promises.readdir,
     readFile: promises.readFile,
     unlink: path => promises.rm(path, {recursive: true}),
     writeFile: promises.writeFile,
@@ -27,7 +28,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
 });
 
 afterAll(async () => {
-  await rm(nativeFs.CachesDirectoryPath, {recursive: true});
+  await rm(nativeFs.TemporaryDirectoryPath, {recursive: true});
   await rm(nativeFs.DocumentDirectoryPath, {recursive: true});
 });
 
@@ -79,7 +80,7 @@ test('stores nothing after an error status', async () => {
 });
 
 test('rejects an interrupted download and deletes the partial file', async () => {
-  const cachedNames = await readdir(nativeFs.CachesDirectoryPath);
+  const temporaryNames = await readdir(nativeFs.TemporaryDirectoryPath);
 
   const download = downloadWith(
     'media/partial',
@@ -88,7 +89,9 @@ test('rejects an interrupted download and deletes the partial file', async () =>
 
   await expect(download).rejects.toMatchObject({code: 'needs-connection'});
   expect(await fileStore.getFileUri('media/partial')).toBeNull();
-  expect(await readdir(nativeFs.CachesDirectoryPath)).toEqual(cachedNames);
+  expect(await readdir(nativeFs.TemporaryDirectoryPath)).toEqual(
+    temporaryNames,
+  );
 });
 
 test('overwrites an existing file', async () => {
@@ -106,4 +109,24 @@ test('names a copy after the sanitized fileName', async () => {
 
   expect(copyUri.split('/').at(-1)).toBe('INV-7%20%232.pdf');
   expect(await readText(copyUri)).toBe('pdf');
+});
+
+describe('clearTemporaryFiles', () => {
+  test('deletes named copies and picked images', async () => {
+    const uri = await fileStore.writeFile({path: 'media/id', data: 'pdf'});
+    await createNamedCopy({uri, fileName: 'INV-1001.pdf'});
+    await writeFile(`${nativeFs.TemporaryDirectoryPath}picked.jpg`, 'jpeg');
+
+    await fileStore.clearTemporaryFiles();
+
+    expect(await readdir(nativeFs.TemporaryDirectoryPath)).toEqual([]);
+  });
+
+  test('keeps a stored file', async () => {
+    const uri = await fileStore.writeFile({path: 'uploads/id', data: 'jpeg'});
+
+    await fileStore.clearTemporaryFiles();
+
+    expect(await readText(uri)).toBe('jpeg');
+  });
 });
