@@ -6,7 +6,7 @@ export function createPush({backend}) {
   const listeners = new Set();
 
   return {
-    register: member =>
+    register: (member, changedAfter) =>
       backend.subscribeToRecords(
         {
           table: 'notifications',
@@ -14,8 +14,9 @@ export function createPush({backend}) {
           filters: [
             ['ownerId', '==', member.id],
             ['recipientRole', '==', member.role],
+            ['syncedAt', '>', changedAfter],
           ],
-          newest: {field: 'createdAt', count: MAX_NOTIFICATION_COUNT},
+          newest: {field: 'syncedAt', count: MAX_NOTIFICATION_COUNT},
         },
         ({records}) => listeners.forEach(listener => listener(records)),
       ),

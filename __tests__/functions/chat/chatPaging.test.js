@@ -10,6 +10,7 @@ import {
 } from 'firebase/firestore';
 import {randomUUID} from 'node:crypto';
 import {splitIntoChunks} from '~domain/collections';
+import {DAY_MS} from '~domain/dates/durations';
 import {loadMessagePage, pullChannel} from '~redux/chat/pullMessages';
 import {startChat} from '~redux/chat/startChat';
 import rootReducer from '~redux/reducers';
@@ -144,6 +145,34 @@ describe('the owner’s feed', () => {
 
     expect(listNumbers('order-1')).toEqual(listRange(101, 600));
   });
+});
+
+test('a relaunch reads no team message from before the cursor overlap', async () => {
+  await storeMessages('team', [1, 2]);
+  stopListeners = startChat(syncContext);
+  await waitUntil(() => {
+    const {cursors} = store.getState();
+    return cursors.messages && cursors.teamMessages;
+  });
+  stopListeners();
+  const [{id}] = selectMessages(store.getState(), 'team');
+  await context.db
+    .doc(`messages/${id}`)
+    .update({syncedAt: new Date(Date.now() - DAY_MS)});
+  await storeMessages('team', [3]);
+  const {backend} = syncContext.adapters;
+  const subscribe = jest.spyOn(backend, 'subscribeToRecords');
+
+  stopListeners = startChat(syncContext);
+
+  const results = await Promise.all(
+    subscribe.mock.calls.map(([recordQuery]) =>
+      backend.listRecords(recordQuery),
+    ),
+  );
+  expect(new Set(results.flat().map(({sentAt}) => sentAt))).toEqual(
+    new Set([2, 3]),
+  );
 });
 
 test('opening a channel of 10,000 messages reads one page', async () => {

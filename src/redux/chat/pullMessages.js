@@ -5,21 +5,21 @@ import {selectStoredRecord} from '../selectors/records';
 import {listTableRecords} from '../store/shards';
 import {CURSOR_OVERLAP_MS} from '../sync/pullTable';
 
-export const MAX_FEED_MESSAGE_COUNT = 500;
+const MAX_FEED_MESSAGE_COUNT = 500;
 
 const table = 'messages';
 
-function buildMessageQuery({businessId}, {filter, ...page}) {
+function buildMessageQuery({businessId}, {filters, ...page}) {
   return {
     table,
     businessId,
-    filters: [filter],
+    filters,
     newest: {field: 'syncedAt', tieBreakField: 'sentAt', ...page},
   };
 }
 
 function getChannelPage(channel) {
-  return {filter: ['channel', '==', channel], count: MESSAGE_PAGE_SIZE};
+  return {filters: [['channel', '==', channel]], count: MESSAGE_PAGE_SIZE};
 }
 
 export function removeMessages(shouldRemove) {
@@ -84,26 +84,41 @@ export function pullChannel(channel, onFirstPage) {
   });
 }
 
-/** Follows every thread of the business with one listener, for the owner role. */
-export function pullMessageFeed() {
+/** Limits `page` to what has arrived since the cursor stored under `cursorKey`. */
+function pullMessagesSinceCursor({cursorKey, page, isInScope}) {
   return (dispatch, getState) => {
-    const cursor = getState().cursors[table] ?? 0;
+    const cursor = getState().cursors[cursorKey] ?? 0;
+    const cursorFilter = ['syncedAt', '>', cursor - CURSOR_OVERLAP_MS];
     return dispatch(
       pullNewestMessages({
-        page: {
-          filter: ['syncedAt', '>', cursor - CURSOR_OVERLAP_MS],
-          count: MAX_FEED_MESSAGE_COUNT,
-        },
-        isInScope: message => message.channel !== TEAM_CHANNEL,
+        page: {...page, filters: [...page.filters, cursorFilter]},
+        isInScope,
         onResult({resultIds: [newestId]}) {
           if (newestId) {
             const {syncedAt} = selectStoredRecord(getState(), table, newestId);
-            dispatch(cursorAdvanced({table, syncedAt}));
+            dispatch(cursorAdvanced({table: cursorKey, syncedAt}));
           }
         },
       }),
     );
   };
+}
+
+export function pullTeamMessages() {
+  return pullMessagesSinceCursor({
+    cursorKey: 'teamMessages',
+    page: getChannelPage(TEAM_CHANNEL),
+    isInScope: message => message.channel === TEAM_CHANNEL,
+  });
+}
+
+/** Follows every thread of the business with one listener, for the owner role. */
+export function pullMessageFeed() {
+  return pullMessagesSinceCursor({
+    cursorKey: table,
+    page: {filters: [], count: MAX_FEED_MESSAGE_COUNT},
+    isInScope: message => message.channel !== TEAM_CHANNEL,
+  });
 }
 
 /** Stores the page before the message `before`, and resolves to its ids, newest first. */

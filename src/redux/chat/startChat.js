@@ -6,18 +6,29 @@ import {
 import {chatStarted} from '../reducers/chatSlice';
 import {selectStoredMessagesByChannel} from '../selectors/chat';
 import {pullAssignedThreads} from './pullAssignedThreads';
-import {pullChannel, pullMessageFeed, removeMessages} from './pullMessages';
+import {
+  pullMessageFeed,
+  pullTeamMessages,
+  removeMessages,
+} from './pullMessages';
 
 const MAX_STORED_MESSAGE_COUNT = 2000;
 
-/** Keeps each channel's newest page. Removing only the oldest leaves no gap. */
+const getNewestPage = (messages = []) => messages.slice(-MESSAGE_PAGE_SIZE);
+
+/**
+ * Keeps the team channel's newest page, and each thread's within the total limit.
+ * Removing only the oldest leaves no gap.
+ */
 function pruneMessages(store) {
-  const keptMessages = new Set(
-    [...selectStoredMessagesByChannel(store.getState()).values()]
-      .flatMap(messages => messages.slice(-MESSAGE_PAGE_SIZE))
+  const messagesByChannel = selectStoredMessagesByChannel(store.getState());
+  const keptMessages = new Set([
+    ...getNewestPage(messagesByChannel.get(TEAM_CHANNEL)),
+    ...[...messagesByChannel.values()]
+      .flatMap(getNewestPage)
       .sort(compareMessages)
       .slice(-MAX_STORED_MESSAGE_COUNT),
-  );
+  ]);
   store.dispatch(removeMessages(message => !keptMessages.has(message)));
 }
 
@@ -28,7 +39,7 @@ export function startChat(syncContext) {
   pruneMessages(store);
 
   const stopFunctions = [
-    store.dispatch(pullChannel(TEAM_CHANNEL)),
+    store.dispatch(pullTeamMessages()),
     member.role === 'owner'
       ? store.dispatch(pullMessageFeed())
       : pullAssignedThreads(syncContext),
