@@ -1,4 +1,4 @@
-import {findSendIssue} from '~domain/documents/validation';
+import {findExpiryIssue, findSendIssue} from '~domain/documents/validation';
 import {MAX_AMOUNT} from '~domain/limits';
 
 const BUSINESS = {taxRatePct: 10, currency: 'USD', locale: 'en-US'};
@@ -71,4 +71,14 @@ test('rejects a taxable discount above the taxable lines', () => {
   expect(findSendIssue({clientId: 'client', lineItems}, BUSINESS).message).toBe(
     'The before-tax discount is $40.00 more than the taxable lines. Lower it, or take it off after tax.',
   );
+});
+
+test.each([
+  [
+    '2027-01-20',
+    {field: 'validUntil', message: 'Choose today or a later date'},
+  ],
+  ['2027-01-21', null],
+])('checks validUntil %s against 2027-01-21', (validUntil, expectedIssue) => {
+  expect(findExpiryIssue({validUntil}, '2027-01-21')).toEqual(expectedIssue);
 });

@@ -1,4 +1,7 @@
-import {summarizeReceivables} from '~domain/invoices/receivables';
+import {
+  sumBalancesByClient,
+  summarizeReceivables,
+} from '~domain/invoices/receivables';
 
 const INVOICE = {
   status: 'sent',
@@ -27,4 +30,14 @@ test('excludes void and draft invoices', () => {
     overdueAmount: 5000,
     overdueCount: 1,
   });
+});
+
+test('sums the balances of unpaid invoices by client', () => {
+  const invoices = [
+    {clientId: 'a', status: 'sent', total: 10000, amountPaid: 0},
+    {clientId: 'a', status: 'partial', total: 5000, amountPaid: 2000},
+    {clientId: 'b', status: 'draft', total: 7000, amountPaid: 0},
+  ];
+
+  expect([...sumBalancesByClient(invoices)]).toEqual([['a', 13000]]);
 });

@@ -66,3 +66,10 @@ export function findSendIssue(document, business) {
   }
   return findLimitIssue(document, business);
 }
+
+/** Returns the issue of a quote that would be expired once it is sent, or null. */
+export function findExpiryIssue({validUntil}, today) {
+  return validUntil < today
+    ? {field: 'validUntil', message: 'Choose today or a later date'}
+    : null;
+}

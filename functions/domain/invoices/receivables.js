@@ -14,3 +14,13 @@ export function summarizeReceivables(invoices, today) {
     overdueCount: overdueInvoices.length,
   };
 }
+
+/** Returns a Map of client id → balance, for the clients with an unpaid invoice. */
+export function sumBalancesByClient(invoices) {
+  const balances = new Map();
+  for (const invoice of invoices.filter(isInvoiceUnpaid)) {
+    const balance = balances.get(invoice.clientId) ?? 0;
+    balances.set(invoice.clientId, balance + getBalanceDue(invoice));
+  }
+  return balances;
+}

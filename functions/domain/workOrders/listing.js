@@ -1,6 +1,6 @@
 import {isBookedDuring} from '../schedule/conflicts.js';
 import {getDayRange} from '../schedule/ranges.js';
-import {normalizeSearchText, splitSearchWords} from '../search.js';
+import {filterByQuery} from '../search.js';
 
 export function isWorkOrderOpen({status}) {
   return status === 'scheduled' || status === 'in_progress';
@@ -33,12 +33,9 @@ export function filterUninvoicedWorkOrders(workOrders, invoices) {
 
 /** Keeps those whose title, client name and address contain every word of `query`. */
 export function searchWorkOrders(workOrders, query) {
-  const words = splitSearchWords(query);
-  if (words.length === 0) {
-    return workOrders;
-  }
-  return workOrders.filter(({title, clientName, address}) => {
-    const text = normalizeSearchText(`${title} ${clientName} ${address}`);
-    return words.every(word => text.includes(word));
-  });
+  return filterByQuery(
+    workOrders,
+    query,
+    ({title, clientName, address}) => `${title} ${clientName} ${address}`,
+  );
 }
