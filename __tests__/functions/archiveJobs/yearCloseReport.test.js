@@ -37,6 +37,9 @@ test.each([
   'June $550.00 July -$50.00 August $0.00 September $0.00',
   'December $140.00 Total $1,740.00',
   'Check $800.00 Card $500.00 Cash $300.00 Transfer $140.00 Total $1,740.00',
+  'Unpaid at year start $0.00 Total invoiced $2,310.00 Revenue received -$1,740.00',
+  'reopen an invoice -$50.00',
+  'void invoices $0.00 Unpaid at year end $520.00',
   'INV-1003 · Maria Lopez · due Sep 1, 2024 $220.00',
   'INV-1005 · Zoë Nguyễn · due Nov 1, 2024 $300.00 Total $520.00',
 ])('prints %j in the summary', expectedText => {

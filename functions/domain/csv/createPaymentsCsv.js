@@ -3,7 +3,10 @@ import {getLocalDate} from '../dates/calendar.js';
 import {PAYMENT_METHOD_LABELS} from '../schemas/payment.js';
 import {createCsv, formatCsvAmount} from './createCsv.js';
 
-/** `entries` come from `listRevenueEntries`, so Amount adds up to the revenue. */
+/**
+ * `entries` come from `listRevenueEntries`, so Amount adds up to the revenue, and
+ * Client fee to the fees that were not refunded.
+ */
 export function createPaymentsCsv({entries, invoices, clients, business}) {
   const invoicesById = indexById(invoices);
   const clientsById = indexById(clients);
@@ -21,10 +24,8 @@ export function createPaymentsCsv({entries, invoices, clients, business}) {
         (invoice?.snapshot?.client ?? clientsById.get(invoice?.clientId))?.name,
       Method: ({payment}) => PAYMENT_METHOD_LABELS[payment.method],
       Amount: ({amount}) => formatCsvAmount(amount, business),
-      'Client fee': ({kind, payment}) =>
-        kind === 'payment' && payment.feeAmount > 0
-          ? formatCsvAmount(payment.feeAmount, business)
-          : '',
+      'Client fee': ({feeAmount}) =>
+        feeAmount ? formatCsvAmount(feeAmount, business) : '',
       Currency: () => business.currency,
       Reference: ({payment}) => payment.processorRef,
       Note: ({payment}) => payment.note,

@@ -1,28 +1,34 @@
-// A revenue entry is `{id, kind, payment, amount, occurredAt}`, where `kind` is
-// `payment` or `refund`. The revenue of a period is the sum of its entries.
+// A revenue entry is `{id, kind, payment, amount, feeAmount, occurredAt}`, where
+// `kind` is `payment` or `refund`. A period's revenue is the sum of `amount`.
 import {groupBy, sumBy} from '../collections.js';
 import {isPaymentActive} from '../invoices/payments.js';
 import {getRangeInstants, splitRangeByMonth} from './dateRanges.js';
 
 /** A refund of only the client fee has `amount` 0. */
 function listRefundEntries(payment) {
-  return payment.refunds
-    .filter(refund => refund.amount > 0)
-    .map(({id, amount, refundedAt}) => ({
-      id,
-      kind: 'refund',
-      payment,
-      amount: -amount,
-      occurredAt: refundedAt,
-    }));
+  return payment.refunds.map(({id, amount, feeAmount, refundedAt}) => ({
+    id,
+    kind: 'refund',
+    payment,
+    amount: -amount,
+    feeAmount: -feeAmount,
+    occurredAt: refundedAt,
+  }));
 }
 
 /** Returns the entries of the payments that are not reversed, oldest first. */
 export function listRevenueEntries(payments) {
   const entries = [];
   for (const payment of payments.filter(isPaymentActive)) {
-    const {id, amount, paidAt} = payment;
-    entries.push({id, kind: 'payment', payment, amount, occurredAt: paidAt});
+    const {id, amount, feeAmount, paidAt} = payment;
+    entries.push({
+      id,
+      kind: 'payment',
+      payment,
+      amount,
+      feeAmount,
+      occurredAt: paidAt,
+    });
     if (payment.refunds?.length > 0) {
       entries.push(...listRefundEntries(payment));
     }

@@ -1,8 +1,5 @@
-import {groupBy, sumBy} from '../collections.js';
-import {calculatePaymentFields} from '../invoices/payments.js';
-import {summarizeReceivables} from '../invoices/receivables.js';
-import {isInvoiceUnpaid} from '../invoices/status.js';
-import {getRangeInstants, getYearRange, isDateInRange} from './dateRanges.js';
+import {sumBy} from '../collections.js';
+import {getYearRange, isDateInRange} from './dateRanges.js';
 import {
   listRevenueEntries,
   sliceRevenueEntries,
@@ -10,21 +7,7 @@ import {
   sumRevenueByMethod,
   sumRevenueByMonth,
 } from './revenue.js';
-
-/** Returns `invoices` with only the payments dated before `epochMs` applied. */
-function getInvoicesAsOf(invoices, payments, epochMs) {
-  const paymentsByInvoiceId = groupBy(
-    payments.filter(payment => payment.paidAt < epochMs),
-    payment => payment.invoiceId,
-  );
-  return invoices.map(invoice => ({
-    ...invoice,
-    ...calculatePaymentFields(
-      invoice,
-      paymentsByInvoiceId.get(invoice.id) ?? [],
-    ),
-  }));
-}
+import {getYearEndBalances} from './yearEndBalances.js';
 
 /**
  * Returns the figures of the year-close confirmation and pack. Unpaid balances
@@ -38,22 +21,16 @@ export function summarizeYear({year, invoices, payments, timeZone}) {
     timeZone,
   );
   const issuedInvoices = invoices.filter(
-    ({status, issueDate}) =>
-      status !== 'draft' && status !== 'void' && issueDate <= range.endDate,
+    ({status}) => status !== 'draft' && status !== 'void',
   );
   const yearInvoices = issuedInvoices.filter(invoice =>
     isDateInRange(invoice.issueDate, range),
   );
-  const unpaidInvoices = getInvoicesAsOf(
-    issuedInvoices,
-    payments,
-    getRangeInstants(range, timeZone).end,
-  )
-    .filter(isInvoiceUnpaid)
-    .sort((first, second) => first.sentAt - second.sentAt);
+  const records = {issuedInvoices, payments, timeZone};
 
   return {
-    ...summarizeReceivables(unpaidInvoices, range.endDate),
+    ...getYearEndBalances({...records, year}),
+    openingBalances: getYearEndBalances({...records, year: year - 1}),
     year,
     range,
     entries,
@@ -62,7 +39,6 @@ export function summarizeYear({year, invoices, payments, timeZone}) {
     methods: sumRevenueByMethod(entries),
     invoicedAmount: sumBy(yearInvoices, invoice => invoice.total),
     invoicedTax: sumBy(yearInvoices, invoice => invoice.tax),
-    unpaidInvoices,
   };
 }
 
@@ -73,5 +49,24 @@ export function listYearTotals(summary) {
     {label: 'Total invoiced', amount: summary.invoicedAmount},
     {label: 'Tax invoiced', amount: summary.invoicedTax},
     {label: 'Unpaid at year end', amount: summary.outstandingAmount},
+  ];
+}
+
+/** Returns `{label, amount}` rows that add up to `summary.outstandingAmount`. */
+export function listReconciliationRows(summary) {
+  const {openingBalances, entries} = summary;
+  const refunds = entries.filter(entry => entry.kind === 'refund');
+  return [
+    {label: 'Unpaid at year start', amount: openingBalances.outstandingAmount},
+    {label: 'Total invoiced', amount: summary.invoicedAmount},
+    {label: 'Revenue received', amount: sumBy(entries, entry => -entry.amount)},
+    {
+      label: 'Refunds, which do not reopen an invoice',
+      amount: sumRevenue(refunds),
+    },
+    {
+      label: 'Change in deposits, overpayments and payments on void invoices',
+      amount: summary.unappliedAmount - openingBalances.unappliedAmount,
+    },
   ];
 }

@@ -1,12 +1,10 @@
 import {archiveInvoice} from '../archive/archiveInvoice.js';
-import {readRecords} from '../firestore/records.js';
-import {queryBusinessRecords} from './queryBusinessRecords.js';
+import {listBusinessRecords, queryBusinessRecords} from './businessRecords.js';
 
 const ITEM_FIELDS = ['kind', 'year', 'month', 'label', 'fileUrl', 'fileName'];
 
-async function listItems(context) {
-  const query = queryBusinessRecords(context, 'archiveItems');
-  return readRecords(await query.select(...ITEM_FIELDS).get());
+function listItems(context) {
+  return listBusinessRecords(context, 'archiveItems', ITEM_FIELDS);
 }
 
 async function listIds(query) {

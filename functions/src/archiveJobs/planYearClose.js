@@ -3,13 +3,12 @@ import {getPackId} from '../../domain/archive/yearClose.js';
 import {createPaymentsCsv} from '../../domain/csv/createPaymentsCsv.js';
 import {getLocalDate} from '../../domain/dates/calendar.js';
 import {summarizeYear} from '../../domain/reports/yearSummary.js';
-import {createRecord, readRecords} from '../firestore/records.js';
-import {queryBusinessRecords} from './queryBusinessRecords.js';
+import {createRecord} from '../firestore/records.js';
+import {listBusinessRecords} from './businessRecords.js';
 
 /** Excludes `lineItems`, which can be 200 KB per invoice. */
 const INVOICE_FIELDS = [
   'clientId',
-  'deletedAt',
   'dueDate',
   'issueDate',
   'number',
@@ -20,17 +19,26 @@ const INVOICE_FIELDS = [
   'total',
 ];
 
+const PAYMENT_FIELDS = [
+  'amount',
+  'feeAmount',
+  'invoiceId',
+  'method',
+  'note',
+  'paidAt',
+  'processorRef',
+  'refunds',
+  'reversedAt',
+];
+
 async function createReportEntries(context, year) {
   const {clock, business} = context;
   const {timeZone} = business;
-  const snapshots = await Promise.all([
-    queryBusinessRecords(context, 'invoices')
-      .select(...INVOICE_FIELDS)
-      .get(),
-    queryBusinessRecords(context, 'payments').get(),
-    queryBusinessRecords(context, 'clients').select('name').get(),
+  const [invoices, payments, clients] = await Promise.all([
+    listBusinessRecords(context, 'invoices', INVOICE_FIELDS),
+    listBusinessRecords(context, 'payments', PAYMENT_FIELDS),
+    listBusinessRecords(context, 'clients', ['name']),
   ]);
-  const [invoices, payments, clients] = snapshots.map(readRecords);
   const summary = summarizeYear({year, invoices, payments, timeZone});
 
   const {renderYearSummaryPdf} = await import('./renderYearSummaryPdf.js');

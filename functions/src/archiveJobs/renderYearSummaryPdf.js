@@ -3,7 +3,10 @@ import {getPaperSize} from '../../domain/documents/buildDocumentView.js';
 import {getBalanceDue} from '../../domain/invoices/status.js';
 import {formatMoney} from '../../domain/money/format.js';
 import {formatDateRange} from '../../domain/reports/dateRanges.js';
-import {listYearTotals} from '../../domain/reports/yearSummary.js';
+import {
+  listReconciliationRows,
+  listYearTotals,
+} from '../../domain/reports/yearSummary.js';
 import {PAYMENT_METHOD_LABELS} from '../../domain/schemas/payment.js';
 import {
   PALETTE,
@@ -30,7 +33,7 @@ const TITLE_STYLE = {...STYLES.strong, size: 20, lineHeight: 30};
 const TOTAL_STYLE = {...STYLES.strong, size: 13, lineHeight: 20};
 
 const BASIS_TEXT =
-  'Revenue is payments received, including tax, by payment date, less reversals and refunds. It excludes client fees, and the card processor’s fees are not deducted. Invoiced amounts are by issue date. Void invoices are left out.';
+  'Revenue is payments received, including tax, by payment date, less reversals and refunds. It excludes client fees, and the card processor’s fees are not deducted. Invoiced amounts are by issue date. Void invoices are left out. The year-start balance reflects corrections made since an earlier year was closed.';
 
 function createTotalTile({label, amount}, business) {
   return createBox(
@@ -43,7 +46,10 @@ function createTotalTile({label, amount}, business) {
 }
 
 /** `rows` are `{label, amount}`. */
-function createAmountTable({title, rows, total}, business) {
+function createAmountTable(
+  {title, rows, totalLabel = 'Total', total},
+  business,
+) {
   const createLayout = style => ({
     paddingX: 8,
     paddingY: 3.5,
@@ -70,7 +76,7 @@ function createAmountTable({title, rows, total}, business) {
         rows: rows.map(formatRow),
         paintRow: createBottomRulePainter(PALETTE.border),
       }),
-      createRow(formatRow({label: 'Total', amount: total}), {
+      createRow(formatRow({label: totalLabel, amount: total}), {
         ...createLayout(STYLES.strong),
         paint: createFillPainter(PALETTE.band),
       }),
@@ -95,6 +101,12 @@ function listTables(summary, business) {
         amount,
       })),
       total: summary.revenue,
+    },
+    {
+      title: 'Reconciliation',
+      rows: listReconciliationRows(summary),
+      totalLabel: 'Unpaid at year end',
+      total: summary.outstandingAmount,
     },
     {
       title: `Unpaid balances on ${formatDate(summary.range.endDate, business)}`,
@@ -122,10 +134,10 @@ export function renderYearSummaryPdf({summary, business, today}) {
   const totalTiles = listYearTotals(summary).map(total => ({
     content: createTotalTile(total, business),
   }));
-  const [monthTable, methodTable, unpaidTable] = listTables(
-    summary,
-    business,
-  ).map(table => createAmountTable(table, business));
+  const [monthTable, methodTable, reconciliationTable, unpaidTable] =
+    listTables(summary, business).map(table =>
+      createAmountTable(table, business),
+    );
   const basisNote = createBox(createText(BASIS_TEXT, STYLES.small), {
     padding: [16, 8, 0],
   });
@@ -153,6 +165,7 @@ export function renderYearSummaryPdf({summary, business, today}) {
           ],
           24,
         ),
+        reconciliationTable,
         unpaidTable,
       ],
       20,

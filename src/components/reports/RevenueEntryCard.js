@@ -7,8 +7,16 @@ import {useBusiness} from '~hooks/useBusiness';
 import {useOpenDocument} from '~hooks/useOpenDocument';
 import {useRecord} from '~hooks/useRecords';
 
+function getEntryLabel({kind, payment, amount}) {
+  if (kind === 'payment') {
+    return PAYMENT_METHOD_LABELS[payment.method];
+  }
+  return amount === 0 ? 'Client fee refund' : 'Refund';
+}
+
 /** A payment or a refund. Pressing it opens its invoice. */
-const RevenueEntryCard = ({entry: {kind, payment, amount, occurredAt}}) => {
+const RevenueEntryCard = ({entry}) => {
+  const {payment, amount, occurredAt} = entry;
   const business = useBusiness();
   const invoice = useRecord('invoices', payment.invoiceId);
   const client = useRecord('clients', invoice?.clientId);
@@ -21,7 +29,7 @@ const RevenueEntryCard = ({entry: {kind, payment, amount, occurredAt}}) => {
         subtitle={joinDetails(
           formatLocalDate(occurredAt, business),
           invoice?.number ?? 'Deposit',
-          kind === 'refund' ? 'Refund' : PAYMENT_METHOD_LABELS[payment.method],
+          getEntryLabel(entry),
         )}
         value={formatMoney(amount, business)}
         hasChevron={false}
