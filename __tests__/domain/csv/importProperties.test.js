@@ -25,6 +25,8 @@ const FRAGMENTS = [
   ':::',
   '#',
   'Ada',
+  'Total',
+  '2027 at 9:30',
   'é',
   '王',
   '🔧',
@@ -58,7 +60,12 @@ const layoutArbitrary = fc.record({
   delimiter: fc.constantFrom(',', ';', '\t', '|'),
   newline: fc.constantFrom('\n', '\r\n', '\r', '\n\n'),
   byteOrderMark: fc.constantFrom('', '\uFEFF'),
-  titleRows: fc.constantFrom([], [['Client list']], [['Customer', '', '']]),
+  titleRows: fc.constantFrom(
+    [],
+    [['Client list']],
+    [['Clients'], ['January 5, 2027']],
+    [['Customer', '', '']],
+  ),
 });
 
 function formatFile(rows, {delimiter, newline, byteOrderMark, titleRows}) {

@@ -21,6 +21,7 @@ test.each([
     'Xero',
     '*ItemCode,ItemName,SalesDescription,SalesUnitPrice\nV1,Valve,Valve,20.0000',
   ],
+  ['European Excel', 'Prices 2027\n\nItem;Price excl. VAT\nValve;20,00'],
   ['spreadsheet', 'Item,Qty,Price ($),Amount\nValve,2,20,40'],
 ])('reads the %s columns', (_source, text) => {
   expect(parseCatalogCsv(text, USD)).toEqual({
@@ -43,6 +44,7 @@ test.each([
   ['1.249,50', USD, 124950],
   ['85,00 €', EUR, 8500],
   ['(10.00)', USD, -1000],
+  ['$(10.00)', USD, -1000],
   ['0', USD, 0],
   ['1500.00', JPY, 1500],
 ])('reads the price %s', (text, business, unitPrice) => {
@@ -63,7 +65,34 @@ test.each([
 });
 
 test.each([
+  ['SalesTaxRate', '20% (VAT on Income)', true],
+  ['SalesTaxRate', 'Tax Exempt', false],
+  ['SalesTaxRate', 'Zero Rated Income', false],
+  ['SalesTaxRate', 'GST Free Income', false],
+  ['Sales Tax Code', 'Tax', true],
+  ['Sales Tax Code', 'Non', false],
+  ['VAT', '0,00', false],
+])('reads %s "%s" as taxable %s', (header, text, taxable) => {
+  const {catalogItems} = parseCatalogCsv(
+    `Item;Price;${header}\nValve;20;${text}`,
+    USD,
+  );
+
+  expect(catalogItems).toMatchObject([{taxable}]);
+});
+
+test('skips an inactive item', () => {
+  expect(
+    parseCatalogCsv('Name,Price,Active\nValve,20,false', USD),
+  ).toMatchObject({
+    catalogItems: [],
+    skippedRows: [{reason: 'Is marked as inactive'}],
+  });
+});
+
+test.each([
   [';20;Yes', 'Has no description'],
+  ['Total;20;', 'Looks like a total row'],
   ['Valve;;Yes', 'Has no price'],
   ['Valve;call us;Yes', '“call us” isn’t a price in USD'],
   ['Valve;1.234;Yes', '“1.234” isn’t a price in USD'],

@@ -24,6 +24,11 @@ test.each([
     ',Ada Novak,Phone: +1 512 555 0111 Fax: 444 Mobile: 555,ada@example.com,"9 Quarry Court, Millbrook"',
   ],
   [
+    'QuickBooks Desktop',
+    'Active Status,Customer,Main Phone,Main Email,Bill to 1,Bill to 2,Ship to 1',
+    'Active,Ada Novak,+1 512 555 0111,ada@example.com,9 Quarry Court,Millbrook,',
+  ],
+  [
     'Jobber',
     'Display Name,E-mails,Main Phone #s,Billing Street 1,Service Street 1,Service City',
     'Ada Novak,"ada@example.com,b@example.com",+1 512 555 0111;555,PO Box 1,9 Quarry Court,Millbrook',
@@ -60,6 +65,29 @@ test('keeps the leading zeros of a phone number and a formula postal code', () =
   ]);
 });
 
+test.each([
+  ['a title', 'Client list\n\nName;Phone\nAda;555'],
+  ['a title with commas', 'Reyes, LLC\nJan 5, 2027\nName\tPhone\nAda\t555'],
+  ['a separator hint', 'sep=;\nName;Phone\nAda;555'],
+  ['a multi-line header cell', 'ID,"Account\nno",Name,Phone\n1,2,Ada,555'],
+])('reads the columns after %s', (_layout, text) => {
+  expect(parseClientCsv(text)).toEqual({
+    clients: [{name: 'Ada', email: '', phone: '555', address: ''}],
+    skippedRows: [],
+  });
+});
+
+test.each([
+  ['a client named Total', 'Total,,5125550111,', {name: 'Total'}],
+  ['an Exchange directory name', 'Ada,/o=Org/cn=ada,,', {email: ''}],
+  ['bidi embeddings', 'Ada,,\u202a+1 512\u202c,', {phone: '+1 512'}],
+  ['an inactive status', 'Ada,,,Not-active', {archived: true}],
+])('reads a row with %s', (_feature, row, expectedClient) => {
+  const {clients} = parseClientCsv(`Name,Email,Phone,Active Status\n${row}`);
+
+  expect(clients).toMatchObject([expectedClient]);
+});
+
 test('uses the company when a row has no personal name', () => {
   const {clients} = parseClientCsv('First Name,Company\n,Juniper Cafe');
 
@@ -81,6 +109,7 @@ test.each([
   ['Name,Email,Phone', 'Repeats the header'],
   ['---,,', 'Looks like a divider'],
   ['TOTAL,,', 'Looks like a total row'],
+  ['Total:,,25', 'Looks like a total row'],
   [
     '"Tuesday, January 5, 2027 10:04 AM GMT-06:00",,',
     'Looks like a report’s date',

@@ -32,6 +32,7 @@ const HEADERS_BY_PART = {
     'Address line 1',
     'Address 1',
     'Address',
+    'To 1', // QuickBooks Desktop: `Bill to 1` to `Bill to 5`
   ],
   line2: [
     'Street 2',
@@ -41,12 +42,29 @@ const HEADERS_BY_PART = {
     'Unit',
     'Suite',
     'Apt',
+    'Extended address',
+    'To 2',
   ],
-  line3: ['Street 3', 'Address line 3', 'Address 3'],
-  line4: ['Address line 4'],
+  line3: ['Street 3', 'Address line 3', 'Address 3', 'To 3'],
+  line4: ['Address line 4', 'To 4'],
+  line5: ['To 5'],
   city: ['City', 'Town', 'Town/City', 'City/Town', 'Suburb'],
-  region: ['State', 'Province', 'State/Province', 'Region', 'County'],
-  postalCode: ['ZIP', 'ZIP code', 'Postal code', 'Postcode', 'ZIP/Postal code'],
+  region: [
+    'State',
+    'Province',
+    'State/Province',
+    'Province/State',
+    'Region',
+    'County',
+  ],
+  postalCode: [
+    'ZIP',
+    'ZIP code',
+    'Postal code',
+    'Postcode',
+    'ZIP/Postal code',
+    'Postal/ZIP code',
+  ],
   country: ['Country', 'Country/Region'],
 };
 
@@ -94,7 +112,7 @@ export function buildAddress(values) {
     getPart('formatted') ||
     joinParts(
       [
-        ...['line1', 'line2', 'line3', 'line4', 'city'].map(getPart),
+        ...['line1', 'line2', 'line3', 'line4', 'line5', 'city'].map(getPart),
         joinParts([getPart('region'), getPart('postalCode')], ' '),
         getPart('country'),
       ],

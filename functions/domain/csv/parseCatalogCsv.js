@@ -2,56 +2,10 @@ import {getDescriptionKey} from '../catalog/search.js';
 import {CURRENCIES, getDecimalCount} from '../money/currencies.js';
 import {parseAmount} from '../money/parse.js';
 import {catalogItemSchema} from '../schemas/catalogItem.js';
-import {parseBoolean} from './booleans.js';
-import {parseCsv, validateContent} from './parseCsv.js';
-
-// Cost is not a synonym of price: it is what the business pays.
-const HEADERS_BY_FIELD = {
-  name: [
-    'Product/Service name',
-    'Product/Service full name',
-    'Product/Service',
-    'Item name',
-    'Product name',
-    'Service name',
-    'Part name',
-    'Task name',
-    'Name',
-    'Item',
-    'Line item',
-    'Product',
-    'Service',
-    'Part',
-    'Title',
-  ],
-  description: [
-    'Description',
-    'Sales description',
-    'Item description',
-    'Product description',
-    'Service description',
-    'Desc',
-  ],
-  unitPrice: [
-    'Unit price',
-    'Sales price / Rate',
-    'Sales unit price',
-    'Sales price',
-    'Sale price',
-    'Selling price',
-    'Sell price',
-    'Price',
-    'Price each',
-    'Price per unit',
-    'Retail price',
-    'List price',
-    'Rate',
-    'Hourly rate',
-    'Flat rate',
-  ],
-  amount: ['Amount'],
-  taxable: ['Taxable', 'Is taxable', 'Taxed', 'Tax'],
-};
+import {isInactive} from './activeStatus.js';
+import {CATALOG_HEADERS_BY_FIELD} from './catalogColumns.js';
+import {parseCsv, TOTAL_LABEL, validateContent} from './parseCsv.js';
+import {parseTaxable} from './parseTaxable.js';
 
 const LABELS_BY_FIELD = {description: 'Description', unitPrice: 'Price'};
 
@@ -61,10 +15,10 @@ function buildDescription({name = '', description = ''}) {
     : `${name}\n${description}`;
 }
 
-/** Also reads `(10.00)` as negative, and Xero's four decimals. */
+/** Also reads `$(10.00)` as negative, and Xero's four decimals. */
 function parsePrice(text, business) {
   const amountText = text
-    .replace(/^\((.+)\)$/, '-$1')
+    .replace(/^(\D*)\((.+)\)$/, '-$1$2')
     .replace(/([.,]\d\d)00$/, '$1');
   const hasMinorUnits = getDecimalCount(business.currency) > 0;
   return parseAmount(
@@ -81,28 +35,22 @@ function hasForeignCurrency(text, {currency}) {
   return code in CURRENCIES && code !== currency;
 }
 
-/** An empty cell has the default of a new line. Returns null if unreadable. */
-function parseTaxable(text) {
-  if (!text || /^tax(?:able|ed)?$/i.test(text)) {
-    return true;
-  }
-  if (/^[\d.,]+\s*%$/.test(text)) {
-    return /[1-9]/.test(text);
-  }
-  return /^(?:non|none|no tax|no[nt][- ]?taxable|(?:tax )?exempt)$/i.test(text)
-    ? false
-    : parseBoolean(text);
-}
-
 function parseValues(values, business) {
   const description = buildDescription(values);
   // Beside a price column, Amount is a line total.
   const priceText = values.unitPrice ?? values.amount;
   const unitPrice = parsePrice(priceText, business);
-  const taxable = parseTaxable(values.taxable);
+  const taxable = parseTaxable(values);
 
   if (description === '') {
     return {reason: 'Has no description'};
+  }
+  // An item named Total has a tax status, which a sum does not.
+  if (TOTAL_LABEL.test(description) && !values.taxable && !values.taxCode) {
+    return {reason: 'Looks like a total row'};
+  }
+  if (isInactive(values.activeStatus)) {
+    return {reason: 'Is marked as inactive'};
   }
   if (priceText === '') {
     return {reason: 'Has no price'};
@@ -129,7 +77,7 @@ function getKeys({description, unitPrice, taxable}) {
 }
 
 export const CATALOG_CSV_FORMAT = {
-  headersByField: HEADERS_BY_FIELD,
+  headersByField: CATALOG_HEADERS_BY_FIELD,
   hasRequiredFields: fields =>
     ('name' in fields || 'description' in fields) &&
     ('unitPrice' in fields || 'amount' in fields),

@@ -1,89 +1,10 @@
 import {clientSchema} from '../schemas/client.js';
 import {splitSearchWords} from '../search.js';
-import {ADDRESS_HEADERS_BY_FIELD, buildAddress} from './addressColumns.js';
+import {isInactive} from './activeStatus.js';
+import {buildAddress} from './addressColumns.js';
 import {parseBoolean} from './booleans.js';
-import {parseCsv, validateContent} from './parseCsv.js';
-
-const HEADERS_BY_FIELD = {
-  name: [
-    'Display name',
-    'Customer display name',
-    'Customer full name',
-    'Customer name',
-    'Client name',
-    'Name',
-    'Customer',
-    'Client',
-    'Full name',
-    'Contact name',
-  ],
-  firstName: ['First name', 'Given name', 'Forename', 'First'],
-  middleName: ['Middle name'],
-  lastName: ['Last name', 'Family name', 'Surname', 'Last'],
-  company: [
-    'Company',
-    'Company name',
-    'Business name',
-    'Organization',
-    'Organisation',
-    'Organization name',
-    'Organization 1 - Name',
-  ],
-  email: [
-    'Email',
-    'Emails',
-    'Email address',
-    'Email 1',
-    'Email 1 - Value',
-    'Main email',
-    'Primary email',
-    'Customer email',
-    'Client email',
-    'Contact email',
-    'Work email',
-    'Home email',
-    'Email 2 - Value',
-    'Email 2 address',
-  ],
-  phone: [
-    'Phone',
-    'Phone number',
-    'Phone no',
-    'Phone 1',
-    'Main phone',
-    'Primary phone',
-    'Customer phone',
-    'Client phone',
-    'Contact phone',
-    'Contact number',
-    'Mobile',
-    'Mobile phone',
-    'Mobile number',
-    'Cell',
-    'Cell phone',
-    'Telephone',
-    'Telephone number',
-    'Tel',
-    'Home phone',
-    'Home number',
-    'Work phone',
-    'Work number',
-    'Business phone',
-    'Other phone',
-  ],
-  phoneList: [
-    'Phone numbers',
-    'Phone 1 - Value',
-    'Phone 2 - Value',
-    'Main phone #s',
-    'Mobile phone #s',
-    'Home phone #s',
-    'Work phone #s',
-    'Other phone #s',
-  ],
-  archived: ['Archived'],
-  ...ADDRESS_HEADERS_BY_FIELD,
-};
+import {CLIENT_HEADERS_BY_FIELD} from './clientColumns.js';
+import {parseCsv, TOTAL_LABEL, validateContent} from './parseCsv.js';
 
 const LABELS_BY_FIELD = {
   name: 'Name',
@@ -95,8 +16,10 @@ const LABELS_BY_FIELD = {
 const LIST_SEPARATOR = /:::|[,;\n]/;
 const PHONE_LABEL = /\b(?:phone|mobile|other)\s*:/i;
 const FAX_NUMBER = /\bfax\s*:[^a-z]*/i;
-const EMAIL_PLACEHOLDER = /^(?:#?n\/?a|none|null|[-–—]+)$/i;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+\d+$/i;
+
+/** A placeholder, or the directory name that Outlook exports for a colleague. */
+const NON_EMAIL = /^(?:#?n\/?a|none|null|[-–—]+|\/o=.*)$/i;
 
 /** QuickBooks ends a report with its date and time, in the name column. */
 const REPORT_TIMESTAMP = /\b20\d\d\b.{0,12}\d:\d\d/;
@@ -121,7 +44,7 @@ function getFirstEmail({email = ''}) {
   const address =
     /<([^<>]+)>/.exec(email)?.[1] ??
     findNonEmptyText(email.split(LIST_SEPARATOR));
-  return EMAIL_PLACEHOLDER.test(address) ? '' : address;
+  return NON_EMAIL.test(address) ? '' : address;
 }
 
 function getFirstPhone({phone, phoneList = ''}) {
@@ -136,14 +59,34 @@ function getFirstPhone({phone, phoneList = ''}) {
   );
 }
 
+/** A footer has no `details` other than a row count, unlike a client named Total. */
+function findFooterReason(name, details) {
+  if (details.some(text => text && !/^\d{1,5}$/.test(text))) {
+    return null;
+  }
+  if (TOTAL_LABEL.test(name)) {
+    return 'Looks like a total row';
+  }
+  return REPORT_TIMESTAMP.test(name) ? 'Looks like a report’s date' : null;
+}
+
 function parseValues(values) {
+  const {archived = '', activeStatus} = values;
   const name = buildName(values);
+  const email = getFirstEmail(values);
   const phone = getFirstPhone(values);
+  const address = buildAddress(values);
   if (!name) {
     return {reason: 'Has no name'};
   }
-  if (REPORT_TIMESTAMP.test(name)) {
-    return {reason: 'Looks like a report’s date'};
+  const footerReason = findFooterReason(name, [
+    email,
+    phone,
+    address,
+    archived,
+  ]);
+  if (footerReason) {
+    return {reason: footerReason};
   }
   if (SCIENTIFIC_NOTATION.test(phone)) {
     return {
@@ -154,10 +97,10 @@ function parseValues(values) {
     clientSchema,
     {
       name,
-      email: getFirstEmail(values),
+      email,
       phone,
-      address: buildAddress(values),
-      archived: parseBoolean(values.archived ?? '') ?? false,
+      address,
+      archived: parseBoolean(archived) ?? isInactive(activeStatus),
     },
     LABELS_BY_FIELD,
   );
@@ -177,7 +120,7 @@ function getKeys({name, email, phone, address}) {
 }
 
 export const CLIENT_CSV_FORMAT = {
-  headersByField: HEADERS_BY_FIELD,
+  headersByField: CLIENT_HEADERS_BY_FIELD,
   hasRequiredFields: fields =>
     ['name', 'firstName', 'lastName', 'company'].some(field => field in fields),
   requiredColumns: ['Name'],

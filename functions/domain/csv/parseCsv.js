@@ -9,7 +9,8 @@ import {unescapeCell} from './readCsvRows.js';
 import {readCsvTable} from './readCsvTable.js';
 
 const PUNCTUATION_ONLY = /^[\s`~*#=_.–—-]*$/;
-const TOTAL_LABEL = /^(?:sub|grand )?totals?:?$/i;
+
+export const TOTAL_LABEL = /^(?:sub|grand )?totals?:?$/i;
 
 /** A field takes its first non-empty column, and is undefined without a column. */
 function getValuesByField(cells, columns) {
@@ -29,11 +30,9 @@ function findLayoutReason(cells, header) {
   if (header.cells.every((cell, index) => cell === cells[index])) {
     return 'Repeats the header';
   }
-  if (cells.every(cell => PUNCTUATION_ONLY.test(cell))) {
-    return 'Looks like a divider';
-  }
-  const firstText = cells.find(cell => cell.trim()).trim();
-  return TOTAL_LABEL.test(firstText) ? 'Looks like a total row' : null;
+  return cells.every(cell => PUNCTUATION_ONLY.test(cell))
+    ? 'Looks like a divider'
+    : null;
 }
 
 /** Returns `{content}`, or the `{reason}` of the first issue. */

@@ -7,28 +7,31 @@ const FORMULA_ESCAPE = /^'(?='*(?:\s*[=+\-@]|\t))/;
 /** Other products write `="07601"` to keep a leading zero. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
+/** A phone's address book wraps numbers in these invisible characters. */
+const BIDI_EMBEDDINGS = /[\u202a-\u202e]/g;
+
 function countLineBreaks(text) {
   return text.split('\n').length - 1;
 }
 
 /** Returns a cell's text without padding and spreadsheet escapes. */
 export function unescapeCell(cell) {
-  return cell.trim().replace(TEXT_FORMULA, '$1').replace(FORMULA_ESCAPE, '');
+  return cell
+    .replace(BIDI_EMBEDDINGS, '')
+    .trim()
+    .replace(TEXT_FORMULA, '$1')
+    .replace(FORMULA_ESCAPE, '');
 }
 
 /**
- * Returns the first `maxRowCount` non-blank rows as `{rowNumber, cells}`.
- * `rowNumber` is a spreadsheet's: it counts blank rows, and not the line breaks
- * inside a cell.
+ * Parses `lines` from `startIndex`, and returns the first `maxRowCount` non-blank
+ * rows as `{rowNumber, cells}`. `rowNumber` is a spreadsheet's: it counts blank
+ * rows, and not the line breaks inside a cell.
  */
-export function readCsvRows(text, maxRowCount) {
-  if (text.includes('\0')) {
-    throw new CsvError('csv-not-text', 'text contains a NUL character');
-  }
-  // Papa's `cursor` does not count a byte order mark.
-  const source = text.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+export function readCsvRows(lines, {startIndex, maxRowCount}) {
+  const source = lines.slice(startIndex).join('\n');
   const rows = [];
-  let rowNumber = 0;
+  let rowNumber = startIndex;
   let cursor = 0;
 
   Papa.parse(source, {

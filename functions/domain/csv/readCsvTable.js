@@ -46,6 +46,17 @@ function findHeader(rows, {headersByField, hasRequiredFields}) {
   return header;
 }
 
+/** Papa infers the delimiter from the first rows, so titles must not be among them. */
+function countTitleLines(lines, format) {
+  const firstRows = lines
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map(line => ({cells: line.split(/[,;|\t]/)}));
+  const lineCount = findHeader(firstRows, format)?.rowIndex ?? 0;
+  const quoteCount = lines.slice(0, lineCount).join('').split('"').length - 1;
+  // After an odd quoteCount, the line continues a multi-line header cell.
+  return quoteCount % 2 === 0 ? lineCount : 0;
+}
+
 function listNonEmptyCells(cells) {
   return cells.map(cell => cell.trim()).filter(Boolean);
 }
@@ -66,10 +77,14 @@ function createHeaderError(rows, {requiredColumns}) {
  * header. Throws a CsvError if the file cannot be imported.
  */
 export function readCsvTable(text, format) {
-  const allRows = readCsvRows(
-    text,
-    HEADER_SEARCH_ROW_COUNT + MAX_CSV_ROW_COUNT + 1,
-  );
+  if (text.includes('\0')) {
+    throw new CsvError('csv-not-text', 'text contains a NUL character');
+  }
+  const lines = text.replace(/^\uFEFF/, '').split(/\r\n?|\n/);
+  const allRows = readCsvRows(lines, {
+    startIndex: countTitleLines(lines, format),
+    maxRowCount: HEADER_SEARCH_ROW_COUNT + MAX_CSV_ROW_COUNT + 1,
+  });
   if (allRows.length === 0) {
     throw new CsvError('csv-empty', 'text has no rows');
   }
