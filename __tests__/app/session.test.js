@@ -56,3 +56,16 @@ test('returns to Home on Retry after a render error', async () => {
 
   expect(await app.findByText('Welcome, Dana')).toBeOnTheScreen();
 });
+
+test('clears the temporary files at sign-out', async () => {
+  const {app} = await launchOwnerApp();
+  for (const name of ['More', 'Settings', 'Sign out']) {
+    await app.press(name);
+  }
+  await app.findByText('Sign out?');
+
+  await app.press('Sign out');
+
+  await app.findByText('Email me a code');
+  expect(app.device.fileStore.clearTemporaryFiles).toHaveBeenCalledTimes(1);
+});

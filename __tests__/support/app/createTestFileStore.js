@@ -65,6 +65,7 @@ export function createTestFileStore() {
       return {status: response.status, body: bytes.toString()};
     },
 
+    clearTemporaryFiles: jest.fn(async () => {}),
     readBytes,
     storeBytes,
   };

@@ -47,6 +47,13 @@ export function createSession(adapters, onStateChange) {
     return lastTransition;
   }
 
+  async function clearDeviceCaches() {
+    await mediaStore.clearCache();
+    // The system also writes temporary files, and one in use must not block a sign-out.
+    await fileStore.clearTemporaryFiles().catch(reportError);
+    await notifier.clearNotifications();
+  }
+
   async function applyIdentity({user, member}) {
     const status = getSessionStatus({user, member});
     const activeMember = status === 'active' ? member : null;
@@ -66,8 +73,7 @@ export function createSession(adapters, onStateChange) {
         activeMember,
       );
       if (removedKeyCount > 0) {
-        await mediaStore.clearCache();
-        await notifier.clearNotifications();
+        await clearDeviceCaches();
       }
     }
     const account = activeMember && (await openAccount(adapters, activeMember));
@@ -94,8 +100,7 @@ export function createSession(adapters, onStateChange) {
         await state.account?.close();
         await removeUserData(storage, uid);
         await fileStore.deletePath(getUploadDirectory(uid));
-        await mediaStore.clearCache();
-        await notifier.clearNotifications();
+        await clearDeviceCaches();
         await backend.signOut();
       });
     },
