@@ -314,13 +314,14 @@ service cloud.firestore {
           && isSubscribedRecordOwner('senderId')
           && message.clientTempId == id
           && isText(message.body, 4000)
+          && message.hasPhoto is bool
           && isOptionalMediaUrl(message.photoUrl)
           && isEpochMs(message.sentAt);
       }
 
       allow read: if hasOwnerRole(resource.data) || canAccessChannel(resource.data);
       allow create: if canWriteMessage(request.resource.data)
-        && isValidCreate(id, ['senderId', 'channel', 'clientTempId', 'sentAt', 'body', 'photoUrl']);
+        && isValidCreate(id, ['senderId', 'channel', 'clientTempId', 'sentAt', 'body', 'hasPhoto', 'photoUrl']);
       allow update: if canWriteMessage(request.resource.data)
         && isValidUpdate(['body', 'photoUrl']);
     }

@@ -28,7 +28,13 @@ const createChannelDriver = channel =>
     ownerUid: 'assignedCrew',
     ownerField: 'senderId',
     idField: 'clientTempId',
-    fields: {channel, body: 'On my way', photoUrl: null, sentAt: CREATED_AT},
+    fields: {
+      channel,
+      body: 'On my way',
+      hasPhoto: false,
+      photoUrl: null,
+      sentAt: CREATED_AT,
+    },
   });
 const teamDriver = createChannelDriver('team');
 
@@ -76,7 +82,7 @@ test('denies a clientTempId that differs from the document id', async () => {
   expect(await teamDriver.tryCreate({clientTempId: 'otherId'})).toBe('denied');
 });
 
-test.each([{channel: WORK_ORDER_ID}, {sentAt: 1}])(
+test.each([{channel: WORK_ORDER_ID}, {hasPhoto: true}, {sentAt: 1}])(
   'denies the update %j',
   async changes => {
     expect(await teamDriver.tryUpdate(changes)).toBe('denied');
