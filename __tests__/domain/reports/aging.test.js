@@ -1,5 +1,5 @@
 import {addDaysToDate} from '~domain/dates/calendar';
-import {groupInvoicesByAge} from '~domain/reports/aging';
+import {groupInvoicesByAge, mergeAgingBuckets} from '~domain/reports/aging';
 
 const TODAY = '2027-03-15';
 
@@ -35,4 +35,22 @@ test.each([
   {status: 'paid', amountPaid: 900},
 ])('excludes an invoice with %j', overrides => {
   expect(listFilledBuckets(10, overrides)).toEqual([]);
+});
+
+test('merges buckets in dueDate order', () => {
+  const invoices = ['2027-03-10', '2026-10-01', '2027-03-01'].map(dueDate => ({
+    status: 'sent',
+    total: 500,
+    amountPaid: 0,
+    dueDate,
+  }));
+
+  expect(mergeAgingBuckets(groupInvoicesByAge(invoices, TODAY))).toMatchObject({
+    amount: 1500,
+    documents: [
+      {dueDate: '2026-10-01'},
+      {dueDate: '2027-03-01'},
+      {dueDate: '2027-03-10'},
+    ],
+  });
 });

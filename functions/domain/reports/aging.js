@@ -28,3 +28,11 @@ export function groupInvoicesByAge(invoices, today) {
     return {value, label, documents, amount: sumBy(documents, getBalanceDue)};
   });
 }
+
+/** Returns the `{documents, amount}` of `buckets` together, earliest due date first. */
+export function mergeAgingBuckets(buckets) {
+  return {
+    documents: [...buckets].reverse().flatMap(bucket => bucket.documents),
+    amount: sumBy(buckets, bucket => bucket.amount),
+  };
+}

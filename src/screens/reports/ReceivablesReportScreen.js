@@ -1,6 +1,6 @@
 import DocumentReport from '~components/reports/DocumentReport';
-import {sumBy} from '~domain/collections';
 import {formatMoney} from '~domain/money/format';
+import {mergeAgingBuckets} from '~domain/reports/aging';
 import {joinDetails} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
 import {useAgingBuckets} from '~hooks/useReports';
@@ -8,18 +8,19 @@ import {useAgingBuckets} from '~hooks/useReports';
 const ReceivablesReportScreen = () => {
   const business = useBusiness();
   const buckets = useAgingBuckets();
-  const allInvoices = {
-    value: 'all',
-    label: 'All',
-    documents: [...buckets].reverse().flatMap(bucket => bucket.documents),
-    amount: sumBy(buckets, bucket => bucket.amount),
-  };
+  const [notDueBucket, ...overdueBuckets] = buckets;
+  const groups = [
+    {value: 'all', label: 'All', ...mergeAgingBuckets(buckets)},
+    notDueBucket,
+    {value: 'overdue', label: 'Overdue', ...mergeAgingBuckets(overdueBuckets)},
+    ...overdueBuckets,
+  ];
 
   return (
     <DocumentReport
       kind="invoice"
       title="Outstanding today"
-      groups={[allInvoices, ...buckets].map(group => ({
+      groups={groups.map(group => ({
         ...group,
         subtitle: joinDetails(group.label, formatMoney(group.amount, business)),
       }))}
