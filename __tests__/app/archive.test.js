@@ -63,6 +63,15 @@ test('retries an interrupted export', async () => {
   expect(await app.findByText('Your ZIP is ready')).toBeOnTheScreen();
 });
 
+test('counts the items archived after a completed export', async () => {
+  await app.press('Export All');
+  await app.findByText('Your ZIP is ready');
+
+  await createTestArchiveItem(fixture, {paidDate: '2026-03-02'});
+
+  expect(await app.findByText(/add 1 newer file$/)).toBeOnTheScreen();
+});
+
 test('warns that the pack excludes a payment dated in a closed year', async () => {
   await createTestArchiveItem(fixture, {
     kind: 'year_close',

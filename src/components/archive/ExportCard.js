@@ -1,13 +1,21 @@
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {StyleSheet} from 'react-native';
-import {Button, Card, IconButton, IconTile, ListRow} from '~components/common';
+import {
+  Button,
+  Card,
+  IconButton,
+  IconTile,
+  ListRow,
+  Text,
+} from '~components/common';
 import {formatFileSize} from '~domain/archive/formatFileSize';
 import {formatExpiry} from '~domain/archive/jobs';
 import {formatCount, joinDetails} from '~domain/text';
 import {useArchiveJob} from '~hooks/useArchiveJob';
 import {useAsyncAction} from '~hooks/useAsyncAction';
 import {useOfflineReason} from '~hooks/useIsOnline';
+import {useRecords} from '~hooks/useRecords';
 import {useNow} from '~hooks/useTime';
 import {SPACING} from '~theme';
 import ExportActions from './ExportActions';
@@ -15,6 +23,7 @@ import JobProgress from './JobProgress';
 
 const ExportCard = () => {
   const now = useNow();
+  const itemCount = useRecords('archiveItems').length;
   const offlineReason = useOfflineReason();
   const {job, status, startJob} = useArchiveJob('export');
   const {run: startExport, isPending} = useAsyncAction(startJob);
@@ -36,6 +45,7 @@ const ExportCard = () => {
       formatCount(job.fileCount, 'file'),
       formatFileSize(job.byteLength),
     );
+    const newItemCount = itemCount - job.fileCount;
     return (
       <Card style={styles.expandedCard}>
         <ListRow
@@ -51,6 +61,11 @@ const ExportCard = () => {
             />
           }
         />
+        {newItemCount > 0 && (
+          <Text variant="captionMedium" style={styles.hint}>
+            Export again to add {formatCount(newItemCount, 'newer file')}
+          </Text>
+        )}
         <ExportActions job={job} />
       </Card>
     );
@@ -84,6 +99,7 @@ const ExportCard = () => {
 const styles = StyleSheet.create({
   card: {paddingVertical: SPACING.xs},
   expandedCard: {paddingTop: SPACING.xs},
+  hint: {marginBottom: SPACING.sm},
 });
 
 export default ExportCard;
