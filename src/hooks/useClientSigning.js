@@ -3,7 +3,7 @@ import {useContext, useEffect, useState} from 'react';
 import {useGetNow} from './useTime';
 
 /** On these routes a client holds the phone, and must not see others' names or amounts. */
-const CLIENT_FACING_ROUTES = ['QuoteApproval', 'SignOff'];
+export const CLIENT_FACING_ROUTES = ['QuoteApproval', 'SignOff'];
 
 export function isClientSigning(containerRef) {
   return CLIENT_FACING_ROUTES.includes(containerRef.getCurrentRoute()?.name);
