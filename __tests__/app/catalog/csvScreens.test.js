@@ -21,12 +21,15 @@ test('imports the price book from its empty list', async () => {
   const app = await pickFileFromList(
     fixture,
     'Price book',
-    'Item;Price\nValve;20,50',
+    'Our prices\nItem;Price\nValve;20,50\nValve;20,50\nPipe;',
   );
 
   await app.press('Import 1 item');
 
   await app.findByText('1 item imported');
+  expect(
+    app.getByText('Left out: 1 duplicate and 1 skipped row.'),
+  ).toBeOnTheScreen();
   await waitForRecords(fixture, 'catalogItems', [
     {description: 'Valve', unitPrice: 2050, ownerId: fixture.owner.id},
   ]);

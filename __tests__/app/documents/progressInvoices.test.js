@@ -2,11 +2,13 @@ import {server} from '~support/app';
 import {launchQuoteScreen} from '~support/documentScreens';
 import {
   createInvoiceFixture,
+  createTestLineItem,
   recordTestPayment,
   sendTestInvoice,
   voidTestInvoice,
 } from '~support/invoices';
 import {createApprovedQuote, createTestProgressInvoice} from '~support/quotes';
+import {runOperationAs} from '~support/server';
 
 let fixture;
 let quote;
@@ -45,6 +47,27 @@ test('shows the invoiced, paid and remaining amounts', async () => {
   expect(await app.findByLabelText('Invoiced, $55.00')).toBeOnTheScreen();
   expect(app.getByLabelText('Paid, $20.00')).toBeOnTheScreen();
   expect(app.getByLabelText('Remaining, $165.00')).toBeOnTheScreen();
+});
+
+test('states the excess of a quote’s only invoice, on the quote and in the editor', async () => {
+  const {invoiceId} = await runOperationAs(
+    server,
+    fixture.owner,
+    'convertQuoteToInvoice',
+    {quoteId: quote.id},
+  );
+  await server.db.doc(`invoices/${invoiceId}`).update({
+    lineItems: [createTestLineItem({unitPrice: 25000, taxable: true})],
+    total: 27500,
+  });
+  const app = await launchQuoteScreen(fixture);
+  await app.findByText('That’s $55.00 more than the client approved.');
+
+  await app.press('Open invoice');
+
+  expect(
+    await app.findByText('$55.00 more than quote Q-1001'),
+  ).toBeOnTheScreen();
 });
 
 test('updates the final draft’s deductions after the deposit is voided', async () => {

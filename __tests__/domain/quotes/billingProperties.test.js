@@ -127,6 +127,7 @@ test('revenue counts each payment once, and equals the quote’s total within th
       paidAmount: revenue,
       remainingAmount: 0,
       roundingAmount: revenue - quote.total,
+      excessAmount: 0,
     });
     expect(Math.abs(revenue - quote.total)).toBeLessThanOrEqual(
       payments.length / 2,

@@ -74,6 +74,7 @@ export function calculateRemainingAmount(quote, invoices) {
 /**
  * A draft counts as invoiced, and a void invoice's payments count as paid.
  * `roundingAmount` is what rounding the tax per invoice adds to the quote's total.
+ * `excessAmount` is what the invoices' lines add to it, with tax.
  */
 export function summarizeBilling(quote, invoices) {
   const invoicedAmount = sumBy(
@@ -81,12 +82,13 @@ export function summarizeBilling(quote, invoices) {
     ({total}) => total,
   );
   const remainingAmount = calculateRemainingAmount(quote, invoices);
+  const difference = invoicedAmount + remainingAmount - quote.total;
+  const hasExcess = isExceeded(calculateRemainingShares(quote, invoices));
   return {
     invoicedAmount,
     paidAmount: sumBy(invoices, invoice => invoice.amountPaid),
     remainingAmount,
-    roundingAmount: isExceeded(calculateRemainingShares(quote, invoices))
-      ? 0
-      : invoicedAmount + remainingAmount - quote.total,
+    roundingAmount: hasExcess ? 0 : difference,
+    excessAmount: hasExcess ? Math.max(difference, 0) : 0,
   };
 }

@@ -39,8 +39,13 @@ const BillingCard = ({quote, invoices}) => {
   const openDocument = useOpenDocument();
   const requireSubscription = useSubscriptionGuard();
   const [sheetProps, setSheetProps] = useState(null);
-  const {invoicedAmount, paidAmount, remainingAmount, roundingAmount} =
-    summarizeBilling(quote, invoices);
+  const {
+    invoicedAmount,
+    paidAmount,
+    remainingAmount,
+    roundingAmount,
+    excessAmount,
+  } = summarizeBilling(quote, invoices);
   const title = isDepositNext(invoices)
     ? 'Invoice a deposit'
     : 'New progress invoice';
@@ -68,6 +73,11 @@ const BillingCard = ({quote, invoices}) => {
             label="Part of the quote invoiced"
             progress={invoicedAmount / quote.total}
           />
+          {excessAmount > 0 && (
+            <Text variant="caption" color="textSecondary">
+              {`That’s ${formatMoney(excessAmount, business)} more than the client approved.`}
+            </Text>
+          )}
           {roundingAmount !== 0 && (
             <Text variant="caption" color="textSecondary">
               {`Rounding the tax on each invoice ${roundingAmount > 0 ? 'adds' : 'takes off'} ${formatMoney(Math.abs(roundingAmount), business)}.`}

@@ -36,6 +36,15 @@ const UNCONVERTIBLE_REASONS = {
   expired: 'This quote has expired',
 };
 
+function describeStatusDate(quote, {business, today}) {
+  if (isQuoteApproved(quote)) {
+    return `Approved ${formatLocalDate(quote.approvedAt, business)}`;
+  }
+  return quote.status === 'declined'
+    ? `Declined ${formatLocalDate(quote.declinedAt, business)}`
+    : `Valid until ${describeDeadline(quote.validUntil, {business, today})}`;
+}
+
 const QuoteDetail = ({quote}) => {
   const business = useBusiness();
   const today = useToday();
@@ -101,14 +110,13 @@ const QuoteDetail = ({quote}) => {
                 label="Revise"
                 onPress={openRevision}
               />
-              <Button
-                variant="outline"
-                label="Mark approved"
-                disabledReason={
-                  quote.validUntil < today && 'Revise the date first'
-                }
-                onPress={() => requireSubscription(() => approveQuote(quote))}
-              />
+              {today <= quote.validUntil && (
+                <Button
+                  variant="outline"
+                  label="Mark approved"
+                  onPress={() => requireSubscription(() => approveQuote(quote))}
+                />
+              )}
             </Columns>
           )}
           {isApproved && <Button variant="outline" {...workOrderAction} />}
@@ -127,17 +135,20 @@ const QuoteDetail = ({quote}) => {
         status={status}
         label="Quote total"
         amount={quote.total}
-        caption={
-          isApproved
-            ? `Approved ${formatLocalDate(quote.approvedAt, business)}`
-            : `Valid until ${describeDeadline(quote.validUntil, {business, today})}`
-        }
+        caption={describeStatusDate(quote, {business, today})}
       />
       {status === 'declined' && (
         <Notice
           tone="red"
           title="Why the client declined"
-          message={quote.declineReason || 'No reason given'}
+          message={quote.declineReason}
+        />
+      )}
+      {status === 'expired' && !quote.pendingRevision && (
+        <Notice
+          tone="orange"
+          title="This can no longer be approved"
+          message="Revise it with a later date and send it again. The link stays the same."
         />
       )}
       {isApproved && <BillingCard quote={quote} invoices={invoices} />}

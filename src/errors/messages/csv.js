@@ -1,7 +1,7 @@
 import {MAX_CSV_ROW_COUNT} from '~domain/limits';
 import {formatCount} from '~domain/text';
 
-const MAX_COLUMN_LIST_LENGTH = 300;
+const MAX_COLUMN_LIST_LENGTH = 160;
 
 function describeMissingHeader({requiredColumns, foundColumns}) {
   const requiredList = requiredColumns.map(name => `“${name}”`).join(' and ');

@@ -9,7 +9,7 @@ export const QUOTE_ERROR_MESSAGES = {
     'This quote has already been approved, so it can’t be changed. Duplicate it to quote again.',
   'quote-declined': 'This quote was declined. Revise it to send it again.',
   'quote-exceeded': ({excessText}) =>
-    `This is ${excessText} more, before tax, than is left on the quote. Lower it, and put extra work on a separate invoice.`,
+    `This is ${excessText} more, before tax, than is left on the quote. A quote billed in parts can’t be exceeded, so put extra work on a separate invoice.`,
   'quote-expired':
     'This quote’s valid-until date has passed. Choose a later date first.',
   'quote-not-approved': 'Only an approved quote can be converted.',

@@ -1,5 +1,7 @@
+import {useState} from 'react';
 import {IMPORT_LABELS} from '~components/csv/importLabels';
 import {useImportPreview} from '~hooks/useCsvImport';
+import CompletedStep from './CompletedStep';
 import FileStep from './FileStep';
 import PreviewStep from './PreviewStep';
 
@@ -7,12 +9,21 @@ import PreviewStep from './PreviewStep';
 const CsvImportScreen = ({route}) => {
   const {table} = route.params;
   const {pickFile, preview} = useImportPreview(table);
-  const stepProps = {labels: IMPORT_LABELS[table], pickFile};
+  const [isCompleted, setIsCompleted] = useState(false);
+  const labels = IMPORT_LABELS[table];
 
-  return preview ? (
-    <PreviewStep {...stepProps} preview={preview} />
+  if (!preview) {
+    return <FileStep labels={labels} pickFile={pickFile} />;
+  }
+  return isCompleted ? (
+    <CompletedStep labels={labels} preview={preview} />
   ) : (
-    <FileStep {...stepProps} />
+    <PreviewStep
+      labels={labels}
+      pickFile={pickFile}
+      preview={preview}
+      onCompleted={() => setIsCompleted(true)}
+    />
   );
 };
 

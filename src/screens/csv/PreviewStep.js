@@ -14,7 +14,6 @@ import {formatCount} from '~domain/text';
 import {getErrorMessage} from '~errors/getErrorMessage';
 import {useImportRun} from '~hooks/useCsvImport';
 import {useOfflineReason} from '~hooks/useIsOnline';
-import {showToast} from '~utils/toast';
 
 const STOP_DIALOG = {
   title: 'Stop the import?',
@@ -24,17 +23,16 @@ const STOP_DIALOG = {
   cancelLabel: 'Keep importing',
 };
 
-const PreviewStep = ({labels, pickFile, preview}) => {
+const PreviewStep = ({labels, pickFile, preview, onCompleted}) => {
   const {goBack} = useNavigation();
   const offlineReason = useOfflineReason();
   const totalCount = preview.newRows.length;
   const totalText = formatCount(totalCount, labels.noun);
-  const {run, isPending, error, importedCount} = useImportRun(preview, () => {
-    showToast(`${totalText} imported`);
-    allowLeaving();
-    goBack();
-  });
-  const allowLeaving = useDiscardGuard(isPending, STOP_DIALOG);
+  const {run, isPending, error, importedCount} = useImportRun(
+    preview,
+    onCompleted,
+  );
+  useDiscardGuard(isPending, STOP_DIALOG);
   const progressText = `${importedCount.toLocaleString('en-US')} of ${totalText} imported`;
 
   const progress = (
