@@ -11,6 +11,33 @@
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/favicon.png" />
     <style>
+      /* A style names one family, so a letter that Poppins lacks would be drawn
+         in the default serif font. The browser tries a family's earlier face
+         before that. */
+      @font-face {
+        font-family: Poppins-Regular;
+        src:
+          local('Arial'), local('Roboto'), local('Liberation Sans'),
+          local('DejaVu Sans');
+      }
+      @font-face {
+        font-family: Poppins-Medium;
+        src:
+          local('Arial'), local('Roboto'), local('Liberation Sans'),
+          local('DejaVu Sans');
+      }
+      @font-face {
+        font-family: Poppins-SemiBold;
+        src:
+          local('Arial Bold'), local('Roboto Bold'),
+          local('Liberation Sans Bold'), local('DejaVu Sans Bold');
+      }
+      @font-face {
+        font-family: Poppins-Bold;
+        src:
+          local('Arial Bold'), local('Roboto Bold'),
+          local('Liberation Sans Bold'), local('DejaVu Sans Bold');
+      }
       @font-face {
         font-family: Poppins-Regular;
         src: url(/fonts/Poppins-Regular.ttf);
@@ -52,6 +79,11 @@
          FlashList measures rows as empty and renders all of them. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
+        visibility: hidden;
+      }
+      /* The tab navigator only lowers an inactive tab, which would leave its
+         controls in the keyboard's focus order. */
+      [style*='z-index: -1'] > [aria-hidden='true'] {
         visibility: hidden;
       }
     </style>

@@ -107,6 +107,16 @@ test('keeps a covered list virtualized', async () => {
   );
 });
 
+test('hides the controls of an inactive tab screen', async () => {
+  await page.goto('/');
+  await page.getByText('New work order').waitFor();
+
+  await openDrawerItem('Clients');
+
+  await waitForHeading(page, 'Clients');
+  expect(await page.getByText('New work order').isVisible()).toBe(false);
+});
+
 test('opens the store in a second tab only after the first has left', async () => {
   await openClientFromList();
   const [secondPage] = await Promise.all([
