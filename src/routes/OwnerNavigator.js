@@ -1,3 +1,4 @@
+import {useLogoPrefetch} from '~hooks/useLogoPrefetch';
 import {usePurchaseRecovery} from '~hooks/usePurchaseSync';
 import ArchiveItemScreen from '~screens/archive/ArchiveItemScreen';
 import ClientScreen from '~screens/clients/ClientScreen';
@@ -23,6 +24,7 @@ import OwnerTabs from './OwnerTabs';
 import {SHARED_SCREENS} from './sharedScreens';
 
 const OwnerNavigator = () => {
+  useLogoPrefetch();
   usePurchaseRecovery();
 
   return (
