@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {connect, createServer} from 'node:net';
 import {getDevAddresses} from '~dev/addresses';
+import {startFirestoreRelay} from './startFirestoreRelay';
 
 const PROXIED_SERVICES = ['auth', 'firestore', 'functions'];
 
@@ -17,6 +18,8 @@ export async function createTestNetwork() {
   const {host, ports, serverUrl} = getDevAddresses({
     basePort: process.env.CREWSLIP_BASE_PORT,
   });
+  const relay = await startFirestoreRelay({host, port: ports.firestore});
+  const serverPorts = {...ports, firestore: relay.port};
   const listeners = new Set();
   const deviceSockets = new Set();
   let mode = 'online';
@@ -62,7 +65,7 @@ export async function createTestNetwork() {
   const proxyPorts = {};
   for (const service of PROXIED_SERVICES) {
     const proxy = createServer({noDelay: true}, socket =>
-      forwardConnection(socket, ports[service]),
+      forwardConnection(socket, serverPorts[service]),
     );
     await once(proxy.listen(0, host), 'listening');
     proxies.push(proxy);
@@ -89,6 +92,7 @@ export async function createTestNetwork() {
     close() {
       setMode('offline');
       proxies.forEach(proxy => proxy.close());
+      return relay.close();
     },
   };
 }

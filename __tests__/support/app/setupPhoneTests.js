@@ -13,6 +13,11 @@ jest.mock(
 // Updates arrive from the emulators at any time, so they cannot be inside act().
 global.IS_REACT_ACT_ENVIRONMENT = false;
 
+// Node parses a response outside Jest's realm, where `Array` is another constructor.
+jest.spyOn(Response.prototype, 'json').mockImplementation(async function () {
+  return JSON.parse(await this.text());
+});
+
 // Covers a function's cold start on a loaded machine.
 configure({asyncUtilTimeout: 30000});
 
