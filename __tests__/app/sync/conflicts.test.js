@@ -1,4 +1,6 @@
 import {retryRejectedOp} from '~redux/sync/enqueue';
+import {approveQuote} from '~server/quotes/clientReplies';
+import {launchApp} from '~support/app';
 import {launchSessionAs} from '~support/app/launchSession';
 import {server} from '~support/app/server';
 import {
@@ -7,7 +9,9 @@ import {
   recordTestPayment,
   reloadInvoice,
 } from '~support/invoices';
+import {buildQuoteContent, createSentQuote, reloadQuote} from '~support/quotes';
 import {applySyncOpAs, createTestMember, getTestRecord} from '~support/server';
+import {createTestSignature} from '~support/signatures';
 
 let fixture;
 
@@ -75,6 +79,22 @@ describe('an offline edit that is older than the stored one', () => {
   });
 });
 
+test('keeps a rejected edit that a later op overwrites only in part', async () => {
+  const invoice = await createSentInvoice(fixture);
+  const session = await queueOfflineEdit('invoices', invoice.id, {
+    dueDate: '2099-01-30',
+    notes: 'Gate code 4411',
+  });
+  session.recordPayment(invoice.id, 5000);
+  session.updateRecord('invoices', invoice.id, {dueDate: '2099-01-31'});
+
+  await replayQueue(session);
+
+  expect(session.getRejectedOps()).toMatchObject([
+    {payload: {notes: 'Gate code 4411'}, error: {code: 'invoice-sent'}},
+  ]);
+});
+
 test('keeps both a part payment and an offline edit of the due date', async () => {
   const invoice = await createSentInvoice(fixture);
   const session = await queueOfflineEdit('invoices', invoice.id, {
@@ -105,5 +125,35 @@ test('rejects a later offline edit of a paid invoice', async () => {
   expect(await reloadInvoice(fixture, invoice)).toMatchObject({
     status: 'paid',
     dueDate: invoice.dueDate,
+  });
+});
+
+test('rejects a later offline edit of an approved quote, and tells the owner', async () => {
+  const quote = await createSentQuote(fixture);
+  const session = await launchSessionAs(fixture.owner);
+  session.device.network.setMode('offline');
+  await approveQuote(server, {
+    quoteId: quote.id,
+    revision: 1,
+    name: 'Maria Lopez',
+    signature: await createTestSignature(),
+  });
+  session.updateRecord('quotes', quote.id, {
+    pendingRevision: buildQuoteContent(fixture, quote, {notes: 'Add a valve'}),
+  });
+  await session.kill();
+  const app = launchApp(session.device);
+  await app.findByText('Offline – 1 change will sync');
+
+  app.device.network.setMode('online');
+  await app.press('1 change not saved – tap to review');
+
+  expect(await app.findByText(/Add a valve/)).toBeOnTheScreen();
+  expect(
+    app.getByText(/^This quote has already been approved/),
+  ).toBeOnTheScreen();
+  expect(await reloadQuote(fixture, quote)).toMatchObject({
+    status: 'approved',
+    notes: '',
   });
 });

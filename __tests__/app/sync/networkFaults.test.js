@@ -93,6 +93,25 @@ test('applies a payment once when its response is lost', async () => {
   expect(await readOutcome()).toEqual(APPLIED_ONCE);
 });
 
+test('reports no conflict between its own ops when their response is lost', async () => {
+  await completeFirstReplay();
+  session.device.network.setMode('dropping-responses');
+  session.updateRecord('invoices', invoice.id, {
+    dueDate: '2099-01-30',
+    reminderDays: [5],
+  });
+  session.recordPayment(invoice.id, 5000);
+  session.updateRecord('invoices', invoice.id, {dueDate: '2099-01-31'});
+  session.createClient('Helen Marsh');
+  await waitFor(async () =>
+    expect((await reloadInvoice(fixture, invoice)).dueDate).toBe('2099-01-31'),
+  );
+
+  session.device.network.setMode('online');
+
+  expect(await readOutcome()).toEqual(APPLIED_ONCE);
+});
+
 test('continues a replay that a dropped connection interrupted', async () => {
   for (let index = 0; index < 30; index++) {
     session.recordPayment(invoice.id, 100);

@@ -19,10 +19,12 @@ const outboxSlice = createSlice({
         syncQueue.push(syncOp);
       }
     },
-    opsSent({syncQueue}, {payload: {opCount}}) {
-      for (const syncOp of syncQueue.slice(0, opCount)) {
-        syncOp.isSent = true;
-      }
+    // Keeps the capped `updatedAt`, so that a resent op is not a newer edit.
+    opsSent({syncQueue}, {payload: {syncOps}}) {
+      syncOps.forEach(({payload}, index) => {
+        syncQueue[index].isSent = true;
+        syncQueue[index].payload.updatedAt = payload.updatedAt;
+      });
     },
     opsApplied({syncQueue}, {payload: {opIds}}) {
       opIds.forEach(opId => removeOp(syncQueue, opId));

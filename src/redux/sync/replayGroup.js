@@ -14,6 +14,7 @@ import {
 import {recordsReceived} from '../reducers/recordsSlice';
 import {selectStoredRecord, selectUnsyncedRecords} from '../selectors/records';
 import {selectServerTime, selectSyncQueue} from '../selectors/sync';
+import {isSupersededOp} from './isSupersededOp';
 import {TABLES} from './tables';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -73,11 +74,15 @@ async function writeThroughServer({store, adapters}, syncOps) {
     store.dispatch(recordsReceived({table, records: [record]}));
   }
   for (const [index, {opId, status, error}] of results.entries()) {
-    if (status === 'applied') {
+    const syncOp = syncOps[index];
+    if (
+      status === 'applied' ||
+      (status === 'rejected' && isSupersededOp(store.getState(), syncOp))
+    ) {
       store.dispatch(opsApplied({opIds: [opId]}));
     } else if (status === 'rejected') {
       store.dispatch(opRejected({opId, error}));
-    } else if (syncOps[index].attempts + 1 >= MAX_ATTEMPT_COUNT) {
+    } else if (syncOp.attempts + 1 >= MAX_ATTEMPT_COUNT) {
       store.dispatch(opRejected({opId, error: {code: 'server-error'}}));
     } else {
       store.dispatch(opAttemptFailed({opId}));
@@ -92,7 +97,7 @@ export async function replayGroup(syncContext) {
   const group = selectNextGroup(store.getState(), member);
   const serverTime = selectServerTime(store.getState(), adapters.clock);
   const syncOps = group.syncOps.map(syncOp => capUpdatedAt(syncOp, serverTime));
-  store.dispatch(opsSent({opCount: syncOps.length}));
+  store.dispatch(opsSent({syncOps}));
 
   if (group.isDirect) {
     try {
