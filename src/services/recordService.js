@@ -41,7 +41,8 @@ export function createRecordService({db}) {
      * Calls `onChange({records, listResultIds, isCurrent})`. `records` are those
      * that changed since the last call, and `listResultIds()` covers the whole
      * result. `isCurrent` is false while the result may be incomplete.
-     * A query on `syncedAt` may set `isPaged`, which limits the result to a page.
+     * A query on `syncedAt` may set `isPaged`, which limits the result to a page
+     * and adds `hasNextPage`.
      */
     subscribeToRecords(recordQuery, onChange) {
       const subscribe = recordQuery.isPaged
@@ -55,6 +56,7 @@ export function createRecordService({db}) {
             .map(change => convertSnapshotToRecord(change.doc)),
           listResultIds: () => snapshot.docs.map(({id}) => id),
           isCurrent: !snapshot.metadata.fromCache && !hasNextPage,
+          hasNextPage,
         });
       });
     },

@@ -1,5 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
+import {selectServerTime} from '~redux/selectors/sync';
 import {CURSOR_OVERLAP_MS, pullTable} from '~redux/sync/pullTable';
 import {createRecord} from '~server/firestore/records';
 import {PAGE_RECORD_COUNT} from '~services/subscribeInPages';
@@ -63,3 +64,21 @@ test.each([
     );
   },
 );
+
+test('holds the cursor at the time at which a page became full', async () => {
+  const {owner} = await createTestBusiness(server);
+  const session = await launchSessionAs(owner);
+  const {clock} = session.adapters;
+  const subscribeToRecords = jest.fn();
+  const adapters = {clock, backend: {subscribeToRecords}};
+  pullTable({store: session, adapters, member: owner}, 'clients');
+  const [, emitChange] = subscribeToRecords.mock.lastCall;
+  clock.setTime(Date.now());
+  const syncedAt = selectServerTime(session.getState(), clock);
+
+  emitChange({records: [{id: 'client-1', syncedAt}], hasNextPage: true});
+  clock.advanceTime(2 * CURSOR_OVERLAP_MS);
+  emitChange({records: [], isCurrent: true});
+
+  expect(session.getState().cursors.clients).toBe(syncedAt);
+});

@@ -9,15 +9,16 @@ export const recordsRemoved = createAction('records/removed');
 
 /** Snapshots and replay responses can arrive in either order. */
 function isNewerVersion(record, storedRecord) {
-  if (!storedRecord) {
+  // An edit that waited for a lock can have the earlier `syncedAt`.
+  if (!storedRecord || record.updatedAt > storedRecord.updatedAt) {
     return true;
   }
   // A record that this phone wrote has no `syncedAt` until its snapshot arrives.
   if (!record.syncedAt) {
-    return record.updatedAt > storedRecord.updatedAt;
+    return false;
   }
   if (!storedRecord.syncedAt) {
-    return record.updatedAt >= storedRecord.updatedAt;
+    return record.updatedAt === storedRecord.updatedAt;
   }
   return record.syncedAt >= storedRecord.syncedAt;
 }

@@ -11,11 +11,17 @@ export const CURSOR_OVERLAP_MS = 10 * MINUTE_MS;
 export function pullTable({store, adapters, member}, table) {
   const storedCursor = store.getState().cursors[table] ?? 0;
   let latestSyncedAt = storedCursor - CURSOR_OVERLAP_MS;
+  // A full page can miss a write that commits late, so the next launch reads
+  // again from the time at which the first page became full.
+  let maxCursor = Infinity;
+
+  const getServerTime = () =>
+    selectServerTime(store.getState(), adapters.clock);
 
   /** Once the overlap has elapsed, later launches need not read it again. */
   function calculateCursor() {
     const overlapEnd = latestSyncedAt + CURSOR_OVERLAP_MS;
-    return selectServerTime(store.getState(), adapters.clock) > overlapEnd
+    return getServerTime() > overlapEnd
       ? overlapEnd
       : Math.max(storedCursor, latestSyncedAt);
   }
@@ -27,13 +33,17 @@ export function pullTable({store, adapters, member}, table) {
       filters: [['syncedAt', '>', latestSyncedAt]],
       isPaged: true,
     },
-    ({records, isCurrent}) => {
+    ({records, isCurrent, hasNextPage}) => {
       store.dispatch(recordsReceived({table, records}));
       for (const record of records) {
         latestSyncedAt = Math.max(latestSyncedAt, record.syncedAt);
       }
+      if (hasNextPage) {
+        maxCursor = Math.min(maxCursor, getServerTime());
+      }
       if (isCurrent) {
-        store.dispatch(cursorAdvanced({table, syncedAt: calculateCursor()}));
+        const syncedAt = Math.min(calculateCursor(), maxCursor);
+        store.dispatch(cursorAdvanced({table, syncedAt}));
       }
     },
   );
