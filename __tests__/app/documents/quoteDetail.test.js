@@ -1,3 +1,6 @@
+import {randomUUID} from 'node:crypto';
+import {waitFor} from '@testing-library/react-native';
+import {writeFile} from '~server/files/fileStorage';
 import {launchAppAs, server} from '~support/app';
 import {
   launchQuoteScreen,
@@ -85,6 +88,30 @@ test('discards pendingRevision after confirmation', async () => {
   await app.press('Discard revision');
 
   await waitForRecords(fixture, 'quotes', [{notes: '', pendingRevision: null}]);
+});
+
+test('shows the logo on the signing screen offline', async () => {
+  const businessId = fixture.business.id;
+  const file = {
+    id: randomUUID(),
+    businessId,
+    scope: 'owner',
+    contentType: 'image/png',
+  };
+  await writeFile(server.db, file, Buffer.from('logo'));
+  const logoUrl = `/media/${file.id}`;
+  await updateTestRecord(server, 'businesses', businessId, {logoUrl});
+  await createSentQuote(fixture);
+  const app = await launchQuoteScreen(fixture);
+  const {fileStore, network} = app.device;
+  await waitFor(async () =>
+    expect(await fileStore.getFileUri(`media/${file.id}`)).not.toBeNull(),
+  );
+  network.setMode('offline');
+
+  await app.press('Approve in person');
+
+  expect(await app.findByLabelText('Your logo')).toBeOnTheScreen();
 });
 
 test('shows the decline reason', async () => {
