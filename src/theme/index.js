@@ -1,4 +1,4 @@
 export {TONES} from './colors';
 export {CONTENT_COLUMN, RADII, SIZES, SPACING} from './metrics';
-export {FONTS, MAX_BAR_FONT_SCALE, TYPOGRAPHY} from './typography';
+export {MAX_BAR_FONT_SCALE, TYPOGRAPHY} from './typography';
 export {createThemedStyles, useColor, useTheme} from './useTheme';

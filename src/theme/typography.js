@@ -1,5 +1,5 @@
 // Each weight is its own family, so no style sets `fontWeight`.
-export const FONTS = {
+const FONTS = {
   regular: 'Poppins-Regular',
   medium: 'Poppins-Medium',
   semiBold: 'Poppins-SemiBold',

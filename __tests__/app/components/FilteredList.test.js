@@ -3,7 +3,7 @@ import {
   NavigationRouteContext,
 } from '@react-navigation/native';
 import {render, screen} from '@testing-library/react-native';
-import FilteredList from '~components/common/FilteredList';
+import {FilteredList} from '~components/common';
 import UiProviders from '~components/UiProviders';
 
 afterEach(() => screen.unmount());

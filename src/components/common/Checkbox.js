@@ -4,19 +4,19 @@ import ControlLabel from './ControlLabel';
 import Pressable from './Pressable';
 import SelectionMark from './SelectionMark';
 
-const Checkbox = ({label, description, value, isDisabled, onChange}) => (
+const Checkbox = ({label, value, isDisabled, onChange}) => (
   <Pressable
     role="checkbox"
     aria-label={label}
     aria-checked={value}
-    accessibilityHint={description}
+
     disabled={isDisabled}
     style={styles.row}
     onPress={() => onChange(!value)}>
     <SelectionMark isSelected={value} />
     <ControlLabel
       label={label}
-      description={description}
+
       isDisabled={isDisabled}
     />
   </Pressable>

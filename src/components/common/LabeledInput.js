@@ -13,7 +13,6 @@ const LabeledInput = ({
   icon,
   suffix,
   trailing,
-  onFocus,
   onBlur,
   style,
   ...props
@@ -34,10 +33,7 @@ const LabeledInput = ({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           style={[styles.input, props.multiline && styles.multiline, style]}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);
             onBlur?.(event);

@@ -8,11 +8,13 @@ import InputBox from './InputBox';
 import Pressable from './Pressable';
 import Text from './Text';
 
+const PLACEHOLDER = 'Choose';
+
 /** Looks like an input, shows `text`, and opens a picker through `onPress`. */
 const PickerInput = ({
   label,
   text,
-  placeholder = 'Choose',
+
   hint,
   error,
   icon,
@@ -27,7 +29,7 @@ const PickerInput = ({
     hint={hint}
     error={error}>
     <Pressable
-      aria-label={[label, text || placeholder].filter(Boolean).join(', ')}
+      aria-label={[label, text || PLACEHOLDER].filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={() => {
         Keyboard.dismiss();
@@ -39,7 +41,7 @@ const PickerInput = ({
           color={text ? 'text' : 'textSecondary'}
           numberOfLines={2}
           style={styles.text}>
-          {text || placeholder}
+          {text || PLACEHOLDER}
         </Text>
         <Icon
           icon={isDisabled ? Lock : trailingIcon}

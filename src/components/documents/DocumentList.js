@@ -1,6 +1,5 @@
 import {useDeferredValue, useState} from 'react';
-import {EmptyListPrompt, Screen} from '~components/common';
-import FilteredList from '~components/common/FilteredList';
+import {EmptyListPrompt, FilteredList, Screen} from '~components/common';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import {useCreateDocument} from '~hooks/useCreateDocument';
 import {useDocumentList} from '~hooks/useDocumentList';

@@ -26,7 +26,7 @@ const OptionRow = ({option, isSelected, onSelect}) => (
   />
 );
 
-const SearchableOptions = ({options, value, header, onSelect}) => {
+const SearchableOptions = ({options, value, onSelect}) => {
   const [query, setQuery] = useState('');
   const searchText = query.trim().toLowerCase();
   const matchingOptions = options.filter(({label, description = ''}) =>
@@ -35,14 +35,11 @@ const SearchableOptions = ({options, value, header, onSelect}) => {
   return (
     <List
       toolbar={
-        <>
-          <SearchInput
-            placeholder="Search"
-            value={query}
-            onChangeText={setQuery}
-          />
-          {header}
-        </>
+        <SearchInput
+          placeholder="Search"
+          value={query}
+          onChangeText={setQuery}
+        />
       }
       data={matchingOptions}
       keyExtractor={option => String(option.value)}
@@ -67,9 +64,9 @@ const SearchableOptions = ({options, value, header, onSelect}) => {
 
 /**
  * Picks one of `options`, which are `{value, label, description}`. A long list
- * is searchable. `header` is shown above the options.
+ * is searchable.
  */
-const SelectSheet = ({options, value, header, onChange, onClose, ...props}) => {
+const SelectSheet = ({options, value, onChange, onClose, ...props}) => {
   const isSearchable = options.length > MAX_UNSEARCHABLE_OPTION_COUNT;
   const selectValue = selectedValue => {
     onChange(selectedValue);
@@ -82,12 +79,11 @@ const SelectSheet = ({options, value, header, onChange, onClose, ...props}) => {
         <SearchableOptions
           options={options}
           value={value}
-          header={header}
+
           onSelect={selectValue}
         />
       ) : (
         <View>
-          {header}
           {options.map(option => (
             <OptionRow
               key={option.value}

@@ -1,7 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useDeferredValue, useState} from 'react';
-import {EmptyListPrompt, Screen} from '~components/common';
-import FilteredList from '~components/common/FilteredList';
+import {EmptyListPrompt, FilteredList, Screen} from '~components/common';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import WorkOrderCard from '~components/workOrders/WorkOrderCard';
 import {formatCount} from '~domain/text';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {SectionCard, Stack, Text} from '~components/common';
-import TextEntrySheet from '~components/form/TextEntrySheet';
+import {TextEntrySheet} from '~components/form';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {noteSchema} from '~domain/schemas/workOrder';
 import {useMember} from '~hooks/useMember';

@@ -10,7 +10,7 @@ import {
   Text,
   useConfirm,
 } from '~components/common';
-import TextEntrySheet from '~components/form/TextEntrySheet';
+import {TextEntrySheet} from '~components/form';
 import {photoSchema} from '~domain/schemas/photo';
 import {canDeletePhoto} from '~domain/workOrders/access';
 import {getErrorMessage} from '~errors/getErrorMessage';
