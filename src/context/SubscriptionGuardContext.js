@@ -5,11 +5,15 @@ import {useBusiness} from '~hooks/useBusiness';
 // Route params must be serializable, so the interrupted action is held here.
 const InterruptedActionContext = createContext(null);
 
-export const SubscriptionGuardProvider = ({children}) => (
-  <InterruptedActionContext value={useRef(null)}>
-    {children}
-  </InterruptedActionContext>
-);
+export const SubscriptionGuardProvider = ({children}) => {
+  const interruptedActionRef = useRef(null);
+
+  return (
+    <InterruptedActionContext value={interruptedActionRef}>
+      {children}
+    </InterruptedActionContext>
+  );
+};
 
 /**
  * Returns `requireSubscription(action)`, which calls `action` at once, or opens

@@ -1,7 +1,11 @@
 import {View} from 'react-native';
 import {createThemedStyles} from '~theme';
 
-const Divider = () => <View style={useStyles().divider} />;
+const Divider = () => {
+  const styles = useStyles();
+
+  return <View style={styles.divider} />;
+};
 
 const useStyles = createThemedStyles(colors => ({
   divider: {height: 1, backgroundColor: colors.border},

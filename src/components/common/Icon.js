@@ -7,10 +7,14 @@ const Icon = ({
   size = 20,
   color = 'text',
   strokeWidth = 2,
-}) => (
-  <View aria-hidden>
-    <LucideIcon size={size} color={useColor(color)} strokeWidth={strokeWidth} />
-  </View>
-);
+}) => {
+  const strokeColor = useColor(color);
+
+  return (
+    <View aria-hidden>
+      <LucideIcon size={size} color={strokeColor} strokeWidth={strokeWidth} />
+    </View>
+  );
+};
 
 export default Icon;

@@ -22,36 +22,36 @@ const PickerInput = ({
   isDisabled,
   onPress,
   ref,
-}) => (
-  <FieldFrame
-    ref={useScrollOnFocus(ref)}
-    label={label}
-    hint={hint}
-    error={error}>
-    <Pressable
-      aria-label={[label, text || PLACEHOLDER].filter(Boolean).join(', ')}
-      disabled={isDisabled}
-      onPress={() => {
-        Keyboard.dismiss();
-        onPress();
-      }}>
-      <InputBox icon={icon} hasError={Boolean(error)} isDisabled={isDisabled}>
-        <Text
-          variant="large"
-          color={text ? 'text' : 'textSecondary'}
-          numberOfLines={2}
-          style={styles.text}>
-          {text || PLACEHOLDER}
-        </Text>
-        <Icon
-          icon={isDisabled ? Lock : trailingIcon}
-          size={18}
-          color="textSecondary"
-        />
-      </InputBox>
-    </Pressable>
-  </FieldFrame>
-);
+}) => {
+  const frameRef = useScrollOnFocus(ref);
+
+  return (
+    <FieldFrame ref={frameRef} label={label} hint={hint} error={error}>
+      <Pressable
+        aria-label={[label, text || PLACEHOLDER].filter(Boolean).join(', ')}
+        disabled={isDisabled}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}>
+        <InputBox icon={icon} hasError={Boolean(error)} isDisabled={isDisabled}>
+          <Text
+            variant="large"
+            color={text ? 'text' : 'textSecondary'}
+            numberOfLines={2}
+            style={styles.text}>
+            {text || PLACEHOLDER}
+          </Text>
+          <Icon
+            icon={isDisabled ? Lock : trailingIcon}
+            size={18}
+            color="textSecondary"
+          />
+        </InputBox>
+      </Pressable>
+    </FieldFrame>
+  );
+};
 
 const styles = StyleSheet.create({
   text: {flex: 1, minWidth: 0},

@@ -9,11 +9,15 @@ import Notice from './Notice';
 // Keeps the header's buttons reachable while a toast is shown.
 const HEADER_HEIGHT = 72;
 
-const ToastMessage = ({tone, text}) => (
-  <View style={useStyles().toast}>
-    <Notice tone={tone} title={text} />
-  </View>
-);
+const ToastMessage = ({tone, text}) => {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.toast}>
+      <Notice tone={tone} title={text} />
+    </View>
+  );
+};
 
 const TOAST_CONFIG = {
   success: ({text1, isVisible}) =>

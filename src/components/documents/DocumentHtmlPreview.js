@@ -12,6 +12,10 @@ import {renderPreviewHtml} from './renderPreviewHtml';
 const DocumentHtmlPreview = ({kind, document}) => {
   const {HtmlView} = useAdapters().components;
   const business = useBusiness();
+  const today = useToday();
+  const client = useRecord('clients', document.clientId);
+  const payments = useInvoicePayments(document);
+  const publicUrl = usePublicUrl(kind, document);
   const logo = useMediaUri(getPrintedBusiness(document, business).logoUrl, {
     asDataUrl: true,
   });
@@ -22,10 +26,10 @@ const DocumentHtmlPreview = ({kind, document}) => {
     kind,
     document,
     business,
-    client: useRecord('clients', document.clientId),
-    payments: useInvoicePayments(document),
-    today: useToday(),
-    publicUrl: usePublicUrl(kind, document),
+    client,
+    payments,
+    today,
+    publicUrl,
     logo: logo.uri,
     signature: signature.uri ?? document.signature,
   });

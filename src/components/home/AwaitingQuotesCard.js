@@ -18,13 +18,15 @@ import {useToday} from '~hooks/useTime';
 const MAX_ROW_COUNT = 3;
 
 const QuoteRow = ({quote}) => {
+  const business = useBusiness();
+  const today = useToday();
   const client = useRecord('clients', quote.clientId);
   const openDocument = useOpenDocument();
   const {status, amount, detail} = describeDocument({
     kind: 'quote',
     document: quote,
-    business: useBusiness(),
-    today: useToday(),
+    business,
+    today,
   });
 
   return (

@@ -19,13 +19,14 @@ import {describeNextReminder} from './describeNextReminder';
 export function useReminderEvent(invoice) {
   const business = useBusiness();
   const client = useRecord('clients', invoice.clientId);
+  const isUnsynced = useIsUnsynced('invoices', invoice.id);
   const confirm = useConfirm();
   const now = useNow();
   const offlineReason = useOfflineReason();
   const sendReminder = useOperation('sendReminder', {afterReplay: true});
   const {timeZone} = business;
   // The stored `nextReminderAt` does not reflect a queued payment or due date.
-  const reminderAt = useIsUnsynced('invoices', invoice.id)
+  const reminderAt = isUnsynced
     ? getNextReminderAt(invoice, {now, timeZone})
     : invoice.nextReminderAt;
   const blocker = findReminderBlocker({invoice, client, business}, now);

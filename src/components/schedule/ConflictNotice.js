@@ -13,10 +13,11 @@ import {useRecords} from '~hooks/useRecords';
  */
 const ConflictNotice = ({workOrder, isProposed, hasTitle, action}) => {
   const business = useBusiness();
+  const workOrders = useRecords('workOrders');
   const getMemberName = useGetMemberName();
   const [conflict, ...otherConflicts] = findWorkOrderConflicts(
     workOrder,
-    useRecords('workOrders'),
+    workOrders,
   );
   if (!conflict) {
     return null;

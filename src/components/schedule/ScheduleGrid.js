@@ -21,9 +21,10 @@ import {useScrollAxis} from './useScrollAxis';
 const ScheduleGrid = ({schedule, actions, lastMove, onOpenDay}) => {
   const styles = useStyles();
   const business = useBusiness();
+  const dimensions = useWindowDimensions();
   const isEditable = useIsOwner();
   const {view, date, range, rows, columns, blocks} = schedule;
-  const columnWidth = getColumnWidth(useWindowDimensions(), columns.length);
+  const columnWidth = getColumnWidth(dimensions, columns.length);
   const [xScrollProps, xAxis] = useScrollAxis({isHorizontal: true});
   const [yScrollProps, yAxis] = useScrollAxis({isHorizontal: false});
   const {controller, activeDrag} = useGridDrag({

@@ -14,6 +14,7 @@ const SignatureField = ({control, name, onDrawingChange}) => {
   const styles = useStyles();
   const {SignaturePad} = useAdapters().components;
   const {field, fieldState} = useController({control, name});
+  const frameRef = useScrollOnFocus(field.ref);
   const [clearCount, setClearCount] = useState(0);
   const [hasStrokes, setHasStrokes] = useState(false);
 
@@ -30,7 +31,7 @@ const SignatureField = ({control, name, onDrawingChange}) => {
 
   return (
     <FieldFrame
-      ref={useScrollOnFocus(field.ref)}
+      ref={frameRef}
       label="Signature"
       error={fieldState.error?.message}>
       <View style={[styles.pad, fieldState.invalid && styles.invalid]}>

@@ -9,15 +9,16 @@ import {formatRelativeDate} from './useWorkOrderLabels';
 /** Who added a note or a photo, and when. */
 const Byline = ({memberId, time}) => {
   const business = useBusiness();
-  const name = useGetMemberName()(memberId);
+  const today = useToday();
+  const getMemberName = useGetMemberName();
   const date = formatRelativeDate(getLocalDate(time, business.timeZone), {
     business,
-    today: useToday(),
+    today,
   });
 
   return (
     <Text variant="caption" color="textSecondary">
-      {`${name} · ${date}, ${formatTime(time, business)}`}
+      {`${getMemberName(memberId)} · ${date}, ${formatTime(time, business)}`}
     </Text>
   );
 };

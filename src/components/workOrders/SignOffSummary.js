@@ -14,7 +14,8 @@ import {splitAddress} from './splitAddress';
 
 /** What the client signs for. */
 const SignOffSummary = ({workOrder: {id, title, address, checklist}}) => {
-  const date = formatDate(useToday(), useBusiness());
+  const business = useBusiness();
+  const today = useToday();
   const photoCount = useWorkOrderPhotos(id).length;
   const doneCount = checklist.filter(item => item.done).length;
   const isAllDone = doneCount === checklist.length;
@@ -24,7 +25,10 @@ const SignOffSummary = ({workOrder: {id, title, address, checklist}}) => {
       <ListRow
         icon={ClipboardCheck}
         title={title}
-        subtitle={joinDetails(splitAddress(address).street, date)}
+        subtitle={joinDetails(
+          splitAddress(address).street,
+          formatDate(today, business),
+        )}
         style={styles.heading}
       />
       {checklist.length + photoCount > 0 && (

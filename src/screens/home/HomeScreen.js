@@ -21,11 +21,9 @@ import {useNow} from '~hooks/useTime';
 import {useOpenWorkOrderForm} from '~hooks/useWorkOrders';
 
 const HomeScreen = ({navigation}) => {
-  const greeting = getGreeting({
-    member: useMember(),
-    business: useBusiness(),
-    now: useNow(),
-  });
+  const member = useMember();
+  const business = useBusiness();
+  const now = useNow();
   const createDocument = useCreateDocument();
   const openWorkOrderForm = useOpenWorkOrderForm();
   const requireSubscription = useSubscriptionGuard();
@@ -55,7 +53,7 @@ const HomeScreen = ({navigation}) => {
     <Screen
       header={
         <TabScreenHeader
-          {...greeting}
+          {...getGreeting({member, business, now})}
           createAction={{label: 'Create', onPress: () => setIsMenuOpen(true)}}
         />
       }>

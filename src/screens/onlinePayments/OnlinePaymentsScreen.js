@@ -7,17 +7,15 @@ import {useForegroundRefresh} from '~hooks/useForegroundRefresh';
 import {useOperation} from '~hooks/useOperation';
 
 const OnlinePaymentsScreen = ({navigation}) => {
+  const refreshStatus = useOperation('refreshProcessorStatus');
   const isConnected = Boolean(useBusiness().processorAccountId);
   // Onboarding runs in the browser, and ends with a return to this screen.
-  useForegroundRefresh(useOperation('refreshProcessorStatus'), isConnected);
+  useForegroundRefresh(refreshStatus, isConnected);
 
   return (
     <Screen
       header={
-        <ScreenHeader
-          title="Online payments"
-          onBack={() => navigation.goBack()}
-        />
+        <ScreenHeader title="Online payments" onBack={navigation.goBack} />
       }>
       <ProcessorCard />
       <ClientFeeCard />

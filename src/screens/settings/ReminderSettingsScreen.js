@@ -8,7 +8,8 @@ import BusinessFormScreen from './BusinessFormScreen';
 const schema = businessSchema.pick({reminderDays: true});
 
 const ReminderSettingsScreen = () => {
-  const form = useBusinessForm(schema, useBusiness());
+  const business = useBusiness();
+  const form = useBusinessForm(schema, business);
   return (
     <BusinessFormScreen title="Payment reminders" form={form}>
       <Text color="textSecondary">

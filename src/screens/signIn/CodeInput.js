@@ -10,17 +10,22 @@ import {
   useColor,
 } from '~theme';
 
-const CodeInput = props => (
-  <OtpInput
-    numberOfDigits={CODE_LENGTH}
-    type="numeric"
-    focusColor={useColor('primary')}
-    textInputProps={{'aria-label': 'Six-digit code'}}
-    textProps={{maxFontSizeMultiplier: MAX_BAR_FONT_SCALE}}
-    theme={useStyles()}
-    {...props}
-  />
-);
+const CodeInput = props => {
+  const styles = useStyles();
+  const focusColor = useColor('primary');
+
+  return (
+    <OtpInput
+      numberOfDigits={CODE_LENGTH}
+      type="numeric"
+      focusColor={focusColor}
+      textInputProps={{'aria-label': 'Six-digit code'}}
+      textProps={{maxFontSizeMultiplier: MAX_BAR_FONT_SCALE}}
+      theme={styles}
+      {...props}
+    />
+  );
+};
 
 const useStyles = createThemedStyles(colors => ({
   containerStyle: {gap: SPACING.sm},

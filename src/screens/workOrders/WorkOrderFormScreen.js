@@ -29,7 +29,8 @@ const WorkOrderFormScreen = ({navigation, route: {params = {}}}) => {
     initialValues,
   );
   const {control, formState, handleSubmit, setError} = form;
-  const client = useRecord('clients', useWatch({control, name: 'clientId'}));
+  const clientId = useWatch({control, name: 'clientId'});
+  const client = useRecord('clients', clientId);
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   const {run: submitForm, isPending} = useAsyncAction(async values => {
