@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
-import {useState} from 'react';
-import {ActionSheet, IconButton, useConfirm} from '~components/common';
+import {MenuButton, useConfirm} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {useAsyncAction} from '~hooks/useAsyncAction';
 import {useOfflineReason} from '~hooks/useIsOnline';
@@ -19,7 +17,6 @@ const ClientMenu = ({client, hasDocuments}) => {
   const requireSubscription = useSubscriptionGuard();
   const deleteClient = useOperation('deleteClient', {afterReplay: true});
   const {updateRecord} = useRecordWriter();
-  const [isOpen, setIsOpen] = useState(false);
 
   const toggleArchived = () => {
     updateRecord('clients', client.id, {archived: !client.archived});
@@ -41,39 +38,29 @@ const ClientMenu = ({client, hasDocuments}) => {
   });
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label="More actions"
-        variant="header"
-        isDisabled={deletion.isPending}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        title={client.name}
-        isVisible={isOpen}
-        actions={[
-          {
-            label: client.archived ? 'Restore client' : 'Archive client',
-            description: client.archived
-              ? 'Show them in your client list again'
-              : 'Hide them from your list and keep their history',
-            icon: client.archived ? ArchiveRestore : Archive,
-            onPress: () => requireSubscription(toggleArchived),
-          },
-          {
-            label: 'Delete client',
-            icon: Trash,
-            isDestructive: true,
-            disabledReason: hasDocuments
-              ? 'They have jobs, quotes or invoices. Archive them instead.'
-              : offlineReason,
-            onPress: () => requireSubscription(deletion.run),
-          },
-        ]}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      title={client.name}
+      isDisabled={deletion.isPending}
+      actions={[
+        {
+          label: client.archived ? 'Restore client' : 'Archive client',
+          description: client.archived
+            ? 'Show them in your client list again'
+            : 'Hide them from your list and keep their history',
+          icon: client.archived ? ArchiveRestore : Archive,
+          onPress: () => requireSubscription(toggleArchived),
+        },
+        {
+          label: 'Delete client',
+          icon: Trash,
+          isDestructive: true,
+          disabledReason: hasDocuments
+            ? 'They have jobs, quotes or invoices. Archive them instead.'
+            : offlineReason,
+          onPress: () => requireSubscription(deletion.run),
+        },
+      ]}
+    />
   );
 };
 

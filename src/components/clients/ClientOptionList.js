@@ -4,8 +4,8 @@ import {
   Divider,
   List,
   ListRow,
+  RadioRow,
   SearchInput,
-  SelectionMark,
 } from '~components/common';
 import {useClients} from '~hooks/useClients';
 import {useClientSearch} from '~hooks/useClientSearch';
@@ -35,14 +35,10 @@ const ClientOptionList = ({selectedId, onSelect, onAdd}) => {
       }
       data={clients}
       renderItem={({item: client}) => (
-        <ListRow
-          role="radio"
-          aria-checked={client.id === selectedId}
+        <RadioRow
           title={client.name}
           subtitle={client.address}
-          trailing={
-            <SelectionMark isRound isSelected={client.id === selectedId} />
-          }
+          isSelected={client.id === selectedId}
           onPress={() => onSelect(client.id)}
         />
       )}

@@ -6,22 +6,20 @@ import {
   Divider,
   EmptyListPrompt,
   List,
-  ListRow,
+  RadioRow,
   SearchInput,
-  SelectionMark,
 } from '~components/common';
 
 const MAX_UNSEARCHABLE_OPTION_COUNT = 8;
 
 const OptionRow = ({option, isSelected, onSelect}) => (
-  <ListRow
-    role="radio"
+  <RadioRow
     aria-label={option.label}
-    aria-checked={isSelected}
+
     accessibilityHint={option.description}
     title={option.label}
     subtitle={option.description}
-    trailing={<SelectionMark isRound isSelected={isSelected} />}
+    isSelected={isSelected}
     onPress={() => onSelect(option.value)}
   />
 );

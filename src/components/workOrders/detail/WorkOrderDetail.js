@@ -1,7 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import ThreadButton from '~components/chat/ThreadButton';
-import {Button, Columns, Screen, ScreenHeader} from '~components/common';
-import DocumentHeader from '~components/documents/DocumentHeader';
+import {
+  Button,
+  Columns,
+  MenuButton,
+  Screen,
+  ScreenHeader,
+} from '~components/common';
 import RelatedDocument from '~components/documents/RelatedDocument';
 import ConflictNotice from '~components/schedule/ConflictNotice';
 import SignatureCard from '~components/signatures/SignatureCard';
@@ -15,20 +20,23 @@ const WorkOrderDetail = ({workOrder}) => {
   const navigation = useNavigation();
   const {footerActions, menuActions, editWorkOrder} =
     useWorkOrderActions(workOrder);
-  const headerProps = {
-    title: workOrder.title,
-    subtitle: workOrder.clientName,
-    actions: <ThreadButton workOrderId={workOrder.id} />,
-  };
 
   return (
     <Screen
       header={
-        menuActions ? (
-          <DocumentHeader {...headerProps} menuActions={menuActions} />
-        ) : (
-          <ScreenHeader {...headerProps} onBack={navigation.goBack} />
-        )
+        <ScreenHeader
+          title={workOrder.title}
+          subtitle={workOrder.clientName}
+          actions={
+            <>
+              <ThreadButton workOrderId={workOrder.id} />
+              {menuActions && (
+                <MenuButton title={workOrder.title} actions={menuActions} />
+              )}
+            </>
+          }
+          onBack={navigation.goBack}
+        />
       }
       footer={
         footerActions.length > 0 && (
