@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
-import {MenuButton, useConfirm} from '~components/common';
+import {MenuButton} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useConfirmedAction} from '~hooks/useConfirmedAction';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOperation} from '~hooks/useOperation';
 import {useRecordWriter} from '~hooks/useRecordWriter';
@@ -12,7 +12,6 @@ import {showToast} from '~utils/toast';
 
 const ClientMenu = ({client, hasDocuments}) => {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const offlineReason = useOfflineReason();
   const requireSubscription = useSubscriptionGuard();
   const deleteClient = useOperation('deleteClient', {afterReplay: true});
@@ -23,18 +22,18 @@ const ClientMenu = ({client, hasDocuments}) => {
     showToast(client.archived ? 'Client restored' : 'Client archived');
   };
 
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+  const deletion = useConfirmedAction({
+    getPrompt: () => ({
       title: `Delete ${client.name}?`,
       message: 'Their contact details are removed for good.',
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (isConfirmed) {
+    }),
+    onConfirm: async () => {
       await deleteClient({clientId: client.id});
       showToast('Client deleted');
       navigation.goBack();
-    }
+    },
   });
 
   return (

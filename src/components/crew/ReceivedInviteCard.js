@@ -7,9 +7,9 @@ import {
   IconTile,
   Stack,
   Text,
-  useConfirm,
 } from '~components/common';
 import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useConfirmedAction} from '~hooks/useConfirmedAction';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOperation} from '~hooks/useOperation';
 import {SPACING} from '~theme';
@@ -22,7 +22,6 @@ const INVITATIONS = {
 
 /** Accepting changes the member record, and the session then opens the business. */
 const ReceivedInviteCard = ({invite, onDeclined}) => {
-  const confirm = useConfirm();
   const offlineReason = useOfflineReason();
   const acceptInvite = useOperation('acceptInvite');
   const declineInvite = useOperation('declineInvite');
@@ -31,17 +30,17 @@ const ReceivedInviteCard = ({invite, onDeclined}) => {
   const acceptance = useAsyncAction(() => acceptInvite({inviteId}), {
     onError: null,
   });
-  const refusal = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+  const refusal = useConfirmedAction({
+    getPrompt: () => ({
       title: 'Decline this invite?',
       message: `You’ll need a new invite to join ${businessName}.`,
       confirmLabel: 'Decline invite',
       isDestructive: true,
-    });
-    if (isConfirmed) {
+    }),
+    onConfirm: async () => {
       await declineInvite({inviteId});
       onDeclined(inviteId);
-    }
+    },
   });
 
   return (

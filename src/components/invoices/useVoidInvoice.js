@@ -1,6 +1,5 @@
-import {useConfirm} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useConfirmedAction} from '~hooks/useConfirmedAction';
 import {useInvoicePayments} from '~hooks/useInvoicePayments';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOpenDocument} from '~hooks/useOpenDocument';
@@ -23,7 +22,6 @@ function describeConsequence({amountPaid}, shouldDuplicate) {
 
 /** Returns `{requestVoid({shouldDuplicate}), isPending, disabledReason}`. */
 export function useVoidInvoice(invoice) {
-  const confirm = useConfirm();
   const offlineReason = useOfflineReason();
   const openDocument = useOpenDocument();
   const requireSubscription = useSubscriptionGuard();
@@ -32,32 +30,28 @@ export function useVoidInvoice(invoice) {
     ({method}) => method === 'online',
   );
 
-  const {run, isPending} = useAsyncAction(async shouldDuplicate => {
-    const {duplicateId} = await voidInvoice({
-      invoiceId: invoice.id,
-      duplicateId: shouldDuplicate ? createId() : null,
-    });
-    showToast(`Invoice ${invoice.number} voided`);
-    if (duplicateId) {
-      openDocument('invoice', duplicateId);
-    }
-  });
-
-  async function confirmVoid(shouldDuplicate) {
-    const isConfirmed = await confirm({
+  const {run, isPending} = useConfirmedAction({
+    getPrompt: shouldDuplicate => ({
       title: `Void ${invoice.number}?`,
       message: describeConsequence(invoice, shouldDuplicate),
       confirmLabel: shouldDuplicate ? 'Void and copy' : 'Void invoice',
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await run(shouldDuplicate);
-    }
-  }
+    }),
+    onConfirm: async shouldDuplicate => {
+      const {duplicateId} = await voidInvoice({
+        invoiceId: invoice.id,
+        duplicateId: shouldDuplicate ? createId() : null,
+      });
+      showToast(`Invoice ${invoice.number} voided`);
+      if (duplicateId) {
+        openDocument('invoice', duplicateId);
+      }
+    },
+  });
 
   return {
     requestVoid: ({shouldDuplicate}) =>
-      requireSubscription(() => confirmVoid(shouldDuplicate)),
+      requireSubscription(() => run(shouldDuplicate)),
     isPending,
     disabledReason: isPaidOnline ? 'Has a card payment' : offlineReason,
   };

@@ -1,30 +1,25 @@
-import {Button, useConfirm} from '~components/common';
-import {useAsyncAction} from '~hooks/useAsyncAction';
+import {Button} from '~components/common';
+import {useConfirmedAction} from '~hooks/useConfirmedAction';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOperation} from '~hooks/useOperation';
 import {showToast} from '~utils/toast';
 
 const DisconnectButton = () => {
-  const confirm = useConfirm();
   const offlineReason = useOfflineReason();
   const disconnectProcessor = useOperation('disconnectProcessor');
-  const {run, isPending} = useAsyncAction(async () => {
-    await disconnectProcessor();
-    showToast('Stripe disconnected');
-  });
-
-  async function confirmDisconnect() {
-    const isConfirmed = await confirm({
+  const {run, isPending} = useConfirmedAction({
+    getPrompt: () => ({
       title: 'Disconnect Stripe?',
       message:
         'Clients can no longer pay by card. Your Stripe account and past payments stay as they are. Connecting again means a new Stripe setup.',
       confirmLabel: 'Disconnect',
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await run();
-    }
-  }
+    }),
+    onConfirm: async () => {
+      await disconnectProcessor();
+      showToast('Stripe disconnected');
+    },
+  });
 
   return (
     <Button
@@ -32,7 +27,7 @@ const DisconnectButton = () => {
       label="Disconnect Stripe"
       isPending={isPending}
       disabledReason={offlineReason}
-      onPress={confirmDisconnect}
+      onPress={run}
     />
   );
 };

@@ -1,12 +1,11 @@
 import {useState} from 'react';
-import {useConfirm} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {findPack} from '~domain/archive/yearClose';
 import {getLocalDate, splitDate} from '~domain/dates/calendar';
 import {isPaymentActive} from '~domain/invoices/payments';
 import {formatMoney} from '~domain/money/format';
-import {useAsyncAction} from '~hooks/useAsyncAction';
 import {useBusiness} from '~hooks/useBusiness';
+import {useConfirmedAction} from '~hooks/useConfirmedAction';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOperation} from '~hooks/useOperation';
 import {useRecords} from '~hooks/useRecords';
@@ -28,16 +27,23 @@ function describeConsequence({paidAt}, {timeZone}, archiveItems) {
 export function useReversalAction() {
   const business = useBusiness();
   const archiveItems = useRecords('archiveItems');
-  const confirm = useConfirm();
   const offlineReason = useOfflineReason();
   const requireSubscription = useSubscriptionGuard();
   const reversePayment = useOperation('reversePayment', {afterReplay: true});
   const [selectedPaymentId, setSelectedPaymentId] = useState(null);
 
-  const {run, isPending} = useAsyncAction(async paymentId => {
-    setSelectedPaymentId(paymentId);
-    await reversePayment({paymentId});
-    showToast('The payment was reversed');
+  const {run, isPending} = useConfirmedAction({
+    getPrompt: payment => ({
+      title: `Reverse this ${formatMoney(payment.amount, business)} payment?`,
+      message: describeConsequence(payment, business, archiveItems),
+      confirmLabel: 'Reverse payment',
+      isDestructive: true,
+    }),
+    onConfirm: async ({id: paymentId}) => {
+      setSelectedPaymentId(paymentId);
+      await reversePayment({paymentId});
+      showToast('The payment was reversed');
+    },
   });
 
   return function getReversalAction(payment) {
@@ -46,25 +52,13 @@ export function useReversalAction() {
     }
     const amount = formatMoney(payment.amount, business);
 
-    async function confirmReversal() {
-      const isConfirmed = await confirm({
-        title: `Reverse this ${amount} payment?`,
-        message: describeConsequence(payment, business, archiveItems),
-        confirmLabel: 'Reverse payment',
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        await run(payment.id);
-      }
-    }
-
     return {
       label: 'Reverse',
       'aria-label': `Reverse the ${amount} payment`,
       isPending: isPending && payment.id === selectedPaymentId,
       isDisabled: isPending,
       disabledReason: offlineReason,
-      onPress: () => requireSubscription(confirmReversal),
+      onPress: () => requireSubscription(() => run(payment)),
     };
   };
 }

@@ -1,10 +1,9 @@
-import {useConfirm} from '~components/common';
 import {getBalanceDue} from '~domain/invoices/status';
 import {formatMoney} from '~domain/money/format';
 import {findReminderBlocker} from '~domain/reminders/eligibility';
 import {getNextReminderAt} from '~domain/reminders/schedule';
-import {useAsyncAction} from '~hooks/useAsyncAction';
 import {useBusiness} from '~hooks/useBusiness';
+import {useConfirmedAction} from '~hooks/useConfirmedAction';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOperation} from '~hooks/useOperation';
 import {useIsUnsynced, useRecord} from '~hooks/useRecords';
@@ -20,7 +19,6 @@ export function useReminderEvent(invoice) {
   const business = useBusiness();
   const client = useRecord('clients', invoice.clientId);
   const isUnsynced = useIsUnsynced('invoices', invoice.id);
-  const confirm = useConfirm();
   const now = useNow();
   const offlineReason = useOfflineReason();
   const sendReminder = useOperation('sendReminder', {afterReplay: true});
@@ -31,22 +29,17 @@ export function useReminderEvent(invoice) {
     : invoice.nextReminderAt;
   const blocker = findReminderBlocker({invoice, client, business}, now);
 
-  const {run, isPending} = useAsyncAction(async () => {
-    await sendReminder({invoiceId: invoice.id});
-    showToast('Reminder on its way');
-  });
-
-  async function confirmReminder() {
-    const balance = formatMoney(getBalanceDue(invoice), business);
-    const isConfirmed = await confirm({
+  const {run, isPending} = useConfirmedAction({
+    getPrompt: () => ({
       title: 'Send a reminder now?',
-      message: `We’ll email ${client.email} about the ${balance} still to pay.`,
+      message: `We’ll email ${client.email} about the ${formatMoney(getBalanceDue(invoice), business)} still to pay.`,
       confirmLabel: 'Send reminder',
-    });
-    if (isConfirmed) {
-      await run();
-    }
-  }
+    }),
+    onConfirm: async () => {
+      await sendReminder({invoiceId: invoice.id});
+      showToast('Reminder on its way');
+    },
+  });
 
   if (blocker === 'nothing-due') {
     return null;
@@ -59,7 +52,7 @@ export function useReminderEvent(invoice) {
       label: 'Remind now',
       isPending,
       disabledReason: offlineReason,
-      onPress: confirmReminder,
+      onPress: run,
     },
   };
 }
