@@ -25,17 +25,23 @@ export function useMediaUri(url, {asDataUrl = false} = {}) {
   // `isOnline` is a dependency so that a failed load repeats on reconnection.
   useEffect(() => {
     let isCurrent = true;
+
+    async function loadMedia() {
+      try {
+        const uri = await mediaStore.get(url);
+        return {url, uri: asDataUrl ? await readDataUrl(uri) : uri};
+      } catch (error) {
+        reportError(error);
+        return {url, error};
+      }
+    }
+
     if (url) {
-      mediaStore
-        .get(url)
-        .then(uri => (asDataUrl ? readDataUrl(uri) : uri))
-        .then(
-          uri => isCurrent && setResult({url, uri}),
-          error => {
-            reportError(error);
-            return isCurrent && setResult({url, error});
-          },
-        );
+      loadMedia().then(loadResult => {
+        if (isCurrent) {
+          setResult(loadResult);
+        }
+      });
     }
     return () => {
       isCurrent = false;

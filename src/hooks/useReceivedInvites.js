@@ -1,28 +1,16 @@
-import {useEffect, useEffectEvent, useState} from 'react';
-import {useAsyncAction} from './useAsyncAction';
-import {useIsOnline} from './useIsOnline';
+import {useState} from 'react';
 import {useOperation} from './useOperation';
+import {useRemoteValue} from './useRemoteValue';
 
-/**
- * Loads the pending invites of a user without a business. `invites` is null until
- * the first load, which is repeated whenever the connection changes.
- */
+/** Loads the pending `invites` of a user without a business; undefined until then. */
 export function useReceivedInvites() {
   const listReceivedInvites = useOperation('listReceivedInvites');
-  const isOnline = useIsOnline();
-  const [invites, setInvites] = useState(null);
-  const request = useAsyncAction(
-    async () => setInvites((await listReceivedInvites()).invites),
-    {onError: null},
-  );
+  const {value, ...request} = useRemoteValue(listReceivedInvites);
+  const [removedInvites, setRemovedInvites] = useState([]);
 
-  const loadInvites = useEffectEvent(() => invites ?? request.run());
-  useEffect(() => {
-    loadInvites();
-  }, [isOnline]);
-
-  const removeInvite = inviteId =>
-    setInvites(current => current.filter(({id}) => id !== inviteId));
-
-  return {invites, request, removeInvite};
+  return {
+    invites: value?.invites.filter(invite => !removedInvites.includes(invite)),
+    request,
+    removeInvite: invite => setRemovedInvites(current => [...current, invite]),
+  };
 }

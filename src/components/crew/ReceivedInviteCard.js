@@ -39,7 +39,7 @@ const ReceivedInviteCard = ({invite, onDeclined}) => {
     }),
     onConfirm: async () => {
       await declineInvite({inviteId});
-      onDeclined(inviteId);
+      onDeclined(invite);
     },
   });
 

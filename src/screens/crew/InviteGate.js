@@ -16,7 +16,7 @@ const InviteGate = ({children}) => {
   return (
     <SessionScreen footer={(invites || request.error) && <SignOutButton />}>
       {request.error && (
-        <ErrorView error={request.error} onRetry={request.run} />
+        <ErrorView error={request.error} onRetry={request.reload} />
       )}
       {request.isPending && <LoadingView label="Checking for invites…" />}
       {invites?.map(invite => (

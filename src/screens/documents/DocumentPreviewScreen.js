@@ -25,7 +25,7 @@ const DocumentPreviewScreen = ({navigation, route}) => {
   const {components, sharing} = useAdapters();
   const offlineReason = useOfflineReason();
   const document = useRecord(DOCUMENT_KINDS[kind].table, documentId);
-  const {file, isPending, error, retry} = useDocumentPdf({
+  const {file, isPending, error, reload} = useDocumentPdf({
     kind,
     documentId,
     isRevision,
@@ -61,7 +61,7 @@ const DocumentPreviewScreen = ({navigation, route}) => {
               tone="orange"
               title="The PDF didn’t load"
               message={getErrorMessage(error)}
-              action={{label: 'Retry', onPress: retry}}
+              action={{label: 'Retry', onPress: reload}}
             />
           )}
           <Columns>

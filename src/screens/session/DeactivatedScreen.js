@@ -46,7 +46,7 @@ const DeactivatedScreen = ({navigation}) => {
         label="Check for invites"
         variant="outline"
         isPending={request.isPending}
-        onPress={request.run}
+        onPress={request.reload}
       />
       <Button
         label="Start my own business"
