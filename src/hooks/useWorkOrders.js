@@ -1,6 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {
   filterUninvoicedWorkOrders,
   filterWorkOrdersByDate,
@@ -66,19 +64,6 @@ export function useClientWorkOrders(clientId) {
       ),
     [clientId, workOrders],
   );
-}
-
-/** Returns a function that opens the form with its route params, or the paywall. */
-export function useOpenWorkOrderForm() {
-  const navigation = useNavigation();
-  const requireSubscription = useSubscriptionGuard();
-  return (params = {}) =>
-    requireSubscription(() => navigation.push('WorkOrderForm', params));
-}
-
-export function useOpenWorkOrder() {
-  const navigation = useNavigation();
-  return workOrderId => navigation.push('WorkOrder', {workOrderId});
 }
 
 export function useUninvoicedWorkOrderCount() {

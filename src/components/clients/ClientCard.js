@@ -1,6 +1,12 @@
 import {StyleSheet} from 'react-native';
-import {Avatar, Card, ListRow, Stack, Text} from '~components/common';
-import UnsyncedMarker from '~components/documents/UnsyncedMarker';
+import {
+  Avatar,
+  Card,
+  ListRow,
+  Stack,
+  Text,
+  UnsyncedMarker,
+} from '~components/common';
 import {formatMoney} from '~domain/money/format';
 import {useBusiness} from '~hooks/useBusiness';
 import {useIsUnsynced} from '~hooks/useRecords';

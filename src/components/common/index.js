@@ -45,3 +45,4 @@ export {default as Stack} from './Stack';
 export {default as StatusBadge, getStatusBadge} from './StatusBadge';
 export {default as SwitchRow} from './SwitchRow';
 export {default as Text} from './Text';
+export {default as UnsyncedMarker} from './UnsyncedMarker';

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Card, Row, StatusBadge, Text} from '~components/common';
+import {Card, Row, StatusBadge, Text, UnsyncedMarker} from '~components/common';
 import {DOCUMENT_KINDS} from '~domain/documents/kinds';
 import {useBusiness} from '~hooks/useBusiness';
 import {useOpenDocument} from '~hooks/useOpenDocument';
@@ -7,7 +7,6 @@ import {useIsUnsynced, useRecord} from '~hooks/useRecords';
 import {useToday} from '~hooks/useTime';
 import {SPACING} from '~theme';
 import {describeDocument} from './describeDocument';
-import UnsyncedMarker from './UnsyncedMarker';
 
 /** A quote or an invoice in a list. Pressing it opens the document. */
 const DocumentCard = ({kind, document}) => {

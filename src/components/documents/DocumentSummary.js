@@ -1,14 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import {View} from 'react-native';
-import {Card, ListRow, Row, StatusBadge, Text} from '~components/common';
+import {
+  Card,
+  ListRow,
+  Row,
+  StatusBadge,
+  Text,
+  UnsyncedMarker,
+} from '~components/common';
 import {DOCUMENT_KINDS} from '~domain/documents/kinds';
 import {formatMoney} from '~domain/money/format';
 import {formatCount, joinDetails} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
 import {useIsUnsynced} from '~hooks/useRecords';
 import {createThemedStyles, RADII, SPACING} from '~theme';
-import UnsyncedMarker from './UnsyncedMarker';
 
 function describeContent({lineItems, subtotal, tax}, business) {
   const taxText = tax === 0 ? '' : ` + ${formatMoney(tax, business)} tax`;

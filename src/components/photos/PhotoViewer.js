@@ -9,7 +9,7 @@ import ConfirmOutlet from '~components/common/ConfirmOutlet';
 import ToastOutlet from '~components/common/ToastOutlet';
 import {useAdapters} from '~context/AdaptersContext';
 import {useAsyncAction} from '~hooks/useAsyncAction';
-import {usePhotoSource} from '~hooks/useUploads';
+import {usePhotoSource} from '~hooks/usePhotoSource';
 import {CONTENT_COLUMN, createThemedStyles, RADII, SPACING} from '~theme';
 import PhotoPager from './PhotoPager';
 

@@ -1,21 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Wrench from 'lucide-react-native/icons/wrench';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {getStatusBadge, Icon, Row} from '~components/common';
+import {Icon, Row} from '~components/common';
 import {MAX_BAR_FONT_SCALE, SPACING, TYPOGRAPHY} from '~theme';
 import GridText from './GridText';
 
-const STATUS_ICONS = {in_progress: Wrench, completed: Check};
-const CONFLICT_STATUS = {label: 'Overlap', tone: 'red', icon: TriangleAlert};
 const NARROW_WIDTH = 80;
-
-/** Returns `{label, tone, icon}`. A scheduled work order has no icon. */
-export function getBlockStatus({status}, hasConflict) {
-  return hasConflict
-    ? CONFLICT_STATUS
-    : {...getStatusBadge(status), icon: STATUS_ICONS[status]};
-}
 
 /** Shows as many lines as fit in `frame`: title, time, status, then client. */
 const BlockContent = ({workOrder, timeText, status, color, frame}) => {

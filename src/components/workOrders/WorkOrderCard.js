@@ -1,11 +1,17 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
 import {StyleSheet} from 'react-native';
-import {Card, Icon, Row, StatusBadge, Text} from '~components/common';
-import UnsyncedMarker from '~components/documents/UnsyncedMarker';
+import {
+  Card,
+  Icon,
+  Row,
+  StatusBadge,
+  Text,
+  UnsyncedMarker,
+} from '~components/common';
 import {joinDetails} from '~domain/text';
+import {useOpenWorkOrder} from '~hooks/useOpenWorkOrder';
 import {useIsUnsynced} from '~hooks/useRecords';
-import {useOpenWorkOrder} from '~hooks/useWorkOrders';
 import {SPACING} from '~theme';
 import {splitAddress} from './splitAddress';
 import {useWorkOrderLabels} from './useWorkOrderLabels';

@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOpenWorkOrder, useOpenWorkOrderForm} from '~hooks/useWorkOrders';
+import {useOpenWorkOrder, useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
 
 /** Returns the props of the button that books an approved quote, or opens its work order. */
 export function useWorkOrderConversion({id, workOrderId}) {

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import ClientContactCard from '~components/clients/ClientContactCard';
 import ClientFormSheet from '~components/clients/ClientFormSheet';
+import ClientJobsCard from '~components/clients/ClientJobsCard';
 import ClientMenu from '~components/clients/ClientMenu';
 import {
   Button,
@@ -17,7 +18,6 @@ import {
 } from '~components/common';
 import DocumentCard from '~components/documents/DocumentCard';
 import MissingRecordScreen from '~components/sync/MissingRecordScreen';
-import ClientJobsCard from '~components/workOrders/ClientJobsCard';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatMoney} from '~domain/money/format';
 import {useBusiness} from '~hooks/useBusiness';

@@ -10,15 +10,15 @@ import AwaitingReplyMetric from '~components/home/AwaitingReplyMetric';
 import {getGreeting} from '~components/home/getGreeting';
 import QuickActions from '~components/home/QuickActions';
 import ReceivableMetrics from '~components/home/ReceivableMetrics';
+import TodaysJobsCard from '~components/home/TodaysJobsCard';
+import TodaysJobsMetric from '~components/home/TodaysJobsMetric';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
-import TodaysJobsCard from '~components/workOrders/TodaysJobsCard';
-import TodaysJobsMetric from '~components/workOrders/TodaysJobsMetric';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {useBusiness} from '~hooks/useBusiness';
 import {useCreateDocument} from '~hooks/useCreateDocument';
 import {useMember} from '~hooks/useMember';
+import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
 import {useNow} from '~hooks/useTime';
-import {useOpenWorkOrderForm} from '~hooks/useWorkOrders';
 
 const HomeScreen = ({navigation}) => {
   const member = useMember();

@@ -6,8 +6,9 @@ import WorkOrderCard from '~components/workOrders/WorkOrderCard';
 import {formatCount} from '~domain/text';
 import {isWorkOrderOpen} from '~domain/workOrders/listing';
 import {useIsOwner} from '~hooks/useMember';
+import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
 import {useRecords} from '~hooks/useRecords';
-import {useOpenWorkOrderForm, useWorkOrderFilters} from '~hooks/useWorkOrders';
+import {useWorkOrderFilters} from '~hooks/useWorkOrders';
 
 const WorkOrdersScreen = () => {
   const isOwner = useIsOwner();

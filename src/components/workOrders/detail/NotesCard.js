@@ -8,7 +8,7 @@ import {useMember} from '~hooks/useMember';
 import {useRecordWriter} from '~hooks/useRecordWriter';
 import {SPACING} from '~theme';
 import {createId} from '~utils/createId';
-import Byline from '../Byline';
+import AuthorCaption from './AuthorCaption';
 
 const NotesCard = ({workOrder: {id, notes}}) => {
   const member = useMember();
@@ -37,7 +37,7 @@ const NotesCard = ({workOrder: {id, notes}}) => {
         {notes.map(note => (
           <Stack key={note.id} gap="xxs" style={styles.note}>
             <Text selectable>{note.text}</Text>
-            <Byline memberId={note.authorId} time={note.createdAt} />
+            <AuthorCaption memberId={note.authorId} time={note.createdAt} />
           </Stack>
         ))}
       </SectionCard>

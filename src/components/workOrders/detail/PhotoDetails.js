@@ -18,7 +18,7 @@ import {useBusiness} from '~hooks/useBusiness';
 import {useMember} from '~hooks/useMember';
 import {useRecordWriter} from '~hooks/useRecordWriter';
 import {useUpload, useUploadActions} from '~hooks/useUploads';
-import Byline from '../Byline';
+import AuthorCaption from './AuthorCaption';
 
 /** The viewer's panel. Only the member who took `photo` can caption it. */
 const PhotoDetails = ({photo}) => {
@@ -58,7 +58,7 @@ const PhotoDetails = ({photo}) => {
         {photo.caption !== '' && (
           <Text variant="largeMedium">{photo.caption}</Text>
         )}
-        <Byline memberId={photo.ownerId} time={photo.takenAt} />
+        <AuthorCaption memberId={photo.ownerId} time={photo.takenAt} />
       </View>
       {canDeletePhoto(member, photo) && subscriptionActive && (
         <Columns>

@@ -10,8 +10,8 @@ import {useInvoiceAction} from '~components/invoices/useInvoiceAction';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {isWorkOrderOpen} from '~domain/workOrders/listing';
 import {useIsOwner} from '~hooks/useMember';
+import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
 import {useRecordWriter} from '~hooks/useRecordWriter';
-import {useOpenWorkOrderForm} from '~hooks/useWorkOrders';
 
 /**
  * Returns what the member can do with `workOrder`: `footerActions` as Button

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {EmptyListPrompt, SectionCard} from '~components/common';
-import {useOpenWorkOrderForm, useTodaysWorkOrders} from '~hooks/useWorkOrders';
-import WorkOrderRow from './WorkOrderRow';
+import WorkOrderRow from '~components/workOrders/WorkOrderRow';
+import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
+import {useTodaysWorkOrders} from '~hooks/useWorkOrders';
 
 const MAX_ROW_COUNT = 4;
 

@@ -1,7 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {StyleSheet} from 'react-native';
-import {Icon, Row, Text} from '~components/common';
 import {joinDetails} from '~domain/text';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
 
 const UnsyncedMarker = ({number, color = 'textSecondary'}) => (
   <Row gap="xs" style={styles.marker}>

@@ -4,10 +4,10 @@ import {formatTime} from '~domain/dates/format';
 import {useBusiness} from '~hooks/useBusiness';
 import {useGetMemberName} from '~hooks/useMembers';
 import {useToday} from '~hooks/useTime';
-import {formatRelativeDate} from './useWorkOrderLabels';
+import {formatRelativeDate} from '../useWorkOrderLabels';
 
 /** Who added a note or a photo, and when. */
-const Byline = ({memberId, time}) => {
+const AuthorCaption = ({memberId, time}) => {
   const business = useBusiness();
   const today = useToday();
   const getMemberName = useGetMemberName();
@@ -23,4 +23,4 @@ const Byline = ({memberId, time}) => {
   );
 };
 
-export default Byline;
+export default AuthorCaption;

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Button, ListRow, SectionCard} from '~components/common';
-import {useOpenWorkOrderForm} from '~hooks/useWorkOrders';
-import WorkOrderRow from './WorkOrderRow';
+import WorkOrderRow from '~components/workOrders/WorkOrderRow';
+import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
