@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
-import {groupBy, sumBy} from '~domain/collections';
-import {getBalanceDue, isInvoiceUnpaid} from '~domain/invoices/status';
+import {sumBalancesByClient} from '~domain/invoices/receivables';
 import {useRecords} from './useRecords';
 
 export function useClients() {
@@ -14,17 +13,10 @@ export function useClients() {
   );
 }
 
-/** Returns a function from a client id to the amount that the client owes. */
-export function useGetClientBalance() {
+/** Returns a Map of client id → balance, for the clients with an unpaid invoice. */
+export function useClientBalances() {
   const invoices = useRecords('invoices');
-  return useMemo(() => {
-    const invoicesByClient = groupBy(
-      invoices.filter(isInvoiceUnpaid),
-      invoice => invoice.clientId,
-    );
-    return clientId =>
-      sumBy(invoicesByClient.get(clientId) ?? [], getBalanceDue);
-  }, [invoices]);
+  return useMemo(() => sumBalancesByClient(invoices), [invoices]);
 }
 
 /** Returns the client's quotes and invoices as `{id, kind, document}`, newest first. */

@@ -1,6 +1,6 @@
 import {useStore} from 'react-redux';
+import {filterByOutdatedContact} from '~domain/workOrders/clientContact';
 import {getClientContactFields} from '~domain/workOrders/form';
-import {isWorkOrderOpen} from '~domain/workOrders/listing';
 import {selectRecords} from '~redux/selectors/records';
 import {useRecordWriter} from './useRecordWriter';
 
@@ -9,16 +9,11 @@ export function useUpdateClientContact() {
   const store = useStore();
   const {updateRecord} = useRecordWriter();
 
-  return function updateClientContact(clientId, client) {
-    const contact = getClientContactFields(client);
-    const isOutdated = workOrder =>
-      workOrder.clientId === clientId &&
-      Object.keys(contact).some(field => workOrder[field] !== contact[field]);
-
-    selectRecords(store.getState(), 'workOrders')
-      .filter(workOrder => isWorkOrderOpen(workOrder) && isOutdated(workOrder))
-      .forEach(({id}) =>
-        updateRecord('workOrders', id, {clientId, ...contact}),
-      );
+  return function updateClientContact(client) {
+    const workOrders = selectRecords(store.getState(), 'workOrders');
+    const changes = {clientId: client.id, ...getClientContactFields(client)};
+    for (const {id} of filterByOutdatedContact(workOrders, client)) {
+      updateRecord('workOrders', id, changes);
+    }
   };
 }

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
+import {buildWorkOrderFilters} from '~domain/workOrders/filters';
 import {
   filterUninvoicedWorkOrders,
   filterWorkOrdersByDate,
-  searchWorkOrders,
   sortWorkOrders,
 } from '~domain/workOrders/listing';
 import {useBusiness} from './useBusiness';
@@ -18,31 +18,18 @@ export function useWorkOrderFilters(query) {
   const today = useToday();
   const {timeZone} = useBusiness();
 
-  return useMemo(() => {
-    const matches = sortWorkOrders(searchWorkOrders(workOrders, query));
-    const createStatusFilter = (value, label) => ({
-      value,
-      label,
-      entries: matches.filter(({status}) => status === value),
-    });
-    return [
-      {value: 'all', label: 'All', entries: matches},
-      {
-        value: 'today',
-        label: 'Today',
-        entries: filterWorkOrdersByDate(matches, today, timeZone),
-      },
-      isOwner && {
-        value: 'uninvoiced',
-        label: 'Not invoiced',
-        entries: filterUninvoicedWorkOrders(matches, invoices),
-      },
-      createStatusFilter('scheduled', 'Scheduled'),
-      createStatusFilter('in_progress', 'In progress'),
-      createStatusFilter('completed', 'Completed'),
-      createStatusFilter('cancelled', 'Cancelled'),
-    ].filter(Boolean);
-  }, [invoices, isOwner, query, timeZone, today, workOrders]);
+  return useMemo(
+    () =>
+      buildWorkOrderFilters({
+        workOrders,
+        invoices,
+        query,
+        isOwner,
+        today,
+        timeZone,
+      }),
+    [invoices, isOwner, query, timeZone, today, workOrders],
+  );
 }
 
 export function useTodaysWorkOrders() {

@@ -2,7 +2,7 @@ import {waitFor} from '@testing-library/react-native';
 import {AppError} from '~errors/AppError';
 import {launchAppAs, server} from '~support/app';
 import {createApprovedQuote} from '~support/quotes';
-import {runOperationAs} from '~support/server';
+import {runOperationAs, updateTestRecord} from '~support/server';
 import {
   createPickedImage,
   createTestJpeg,
@@ -93,6 +93,22 @@ test('copies a client’s new phone number to their open work order', async () =
   await app.press('Save client');
 
   await waitForWorkOrder({clientPhone: '555 0199'});
+});
+
+test('keeps a client’s name that another device changed while the form was open', async () => {
+  await openWorkOrder();
+  await app.press('More actions');
+  await app.press('View client');
+  await app.press('Edit');
+  await app.enterText('Phone', '555 0199');
+  await updateTestRecord(server, 'clients', fixture.client.id, {
+    name: 'Maria Lind',
+  });
+  await app.findByText('Maria Lind');
+
+  await app.press('Save client');
+
+  await waitForWorkOrder({clientName: 'Maria Lind', clientPhone: '555 0199'});
 });
 
 test('requires a name and a signature to complete', async () => {

@@ -31,12 +31,9 @@ const ClientFormSheet = ({client, initialName = '', onSaved, onClosed}) => {
 
   const saveClient = handleSubmit(values => {
     if (client && isDirty) {
-      updateRecord(
-        'clients',
-        client.id,
-        pickFields(values, Object.keys(dirtyFields)),
-      );
-      updateClientContact(client.id, values);
+      const changes = pickFields(values, Object.keys(dirtyFields));
+      updateRecord('clients', client.id, changes);
+      updateClientContact({...client, ...changes});
     }
     const clientId = client?.id ?? createRecord('clients', values);
     closeSheet();

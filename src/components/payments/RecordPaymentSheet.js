@@ -8,29 +8,16 @@ import {
   useFormSheet,
   useSchemaForm,
 } from '~components/form';
-import {getEpochMs} from '~domain/dates/calendar';
 import {calculateDocumentTotals} from '~domain/documents/pricing';
+import {createPaymentFormSchema, getPaidAt} from '~domain/invoices/paymentForm';
 import {getBalanceDue} from '~domain/invoices/status';
 import {formatMoney} from '~domain/money/format';
-import {dateSchema} from '~domain/schemas/fields';
-import {manualPaymentSchema} from '~domain/schemas/payment';
 import {useBusiness} from '~hooks/useBusiness';
 import {useRecordWriter} from '~hooks/useRecordWriter';
 import {useGetNow, useToday} from '~hooks/useTime';
 import {createId} from '~utils/createId';
 import {showToast} from '~utils/toast';
 import PaymentMethodField from './PaymentMethodField';
-
-const BACKDATED_PAYMENT_TIME = '12:00';
-
-function createPaymentFormSchema(today) {
-  return manualPaymentSchema.omit({invoiceId: true, paidAt: true}).extend({
-    date: dateSchema.refine(
-      date => date <= today,
-      'Choose today or an earlier date',
-    ),
-  });
-}
 
 /** Queues a manual payment, which on a draft is a deposit. */
 const RecordPaymentSheet = ({invoice, onClosed}) => {
@@ -71,10 +58,11 @@ const RecordPaymentSheet = ({invoice, onClosed}) => {
     ) {
       return;
     }
-    const paidAt =
-      date === today
-        ? getNow()
-        : getEpochMs(date, BACKDATED_PAYMENT_TIME, business.timeZone);
+    const paidAt = getPaidAt(date, {
+      now: getNow(),
+      today,
+      timeZone: business.timeZone,
+    });
     createRecord(
       'payments',
       {...values, invoiceId: invoice.id, paidAt},

@@ -21,7 +21,7 @@ import MissingRecordScreen from '~components/sync/MissingRecordScreen';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatMoney} from '~domain/money/format';
 import {useBusiness} from '~hooks/useBusiness';
-import {useClientDocuments, useGetClientBalance} from '~hooks/useClients';
+import {useClientBalances, useClientDocuments} from '~hooks/useClients';
 import {useCreateDocument} from '~hooks/useCreateDocument';
 import {useRecord} from '~hooks/useRecords';
 import {useClientWorkOrders} from '~hooks/useWorkOrders';
@@ -33,7 +33,7 @@ const ClientScreen = ({navigation, route}) => {
   const client = useRecord('clients', clientId);
   const documents = useClientDocuments(clientId);
   const workOrders = useClientWorkOrders(clientId);
-  const balance = useGetClientBalance()(clientId);
+  const balance = useClientBalances().get(clientId) ?? 0;
   const createDocument = useCreateDocument();
   const requireSubscription = useSubscriptionGuard();
   const [isFormOpen, setIsFormOpen] = useState(false);

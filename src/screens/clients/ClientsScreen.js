@@ -14,12 +14,12 @@ import {useImportAction} from '~components/csv/useImportAction';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatCount} from '~domain/text';
-import {useClients, useGetClientBalance} from '~hooks/useClients';
+import {useClientBalances, useClients} from '~hooks/useClients';
 import {useClientSearch} from '~hooks/useClientSearch';
 
 const ClientsScreen = ({navigation}) => {
   const {activeClients, archivedClients} = useClients();
-  const getClientBalance = useGetClientBalance();
+  const balances = useClientBalances();
   const importAction = useImportAction('clients');
   const requireSubscription = useSubscriptionGuard();
   const [query, setQuery] = useState('');
@@ -80,7 +80,7 @@ const ClientsScreen = ({navigation}) => {
         renderItem={({item: client}) => (
           <ClientCard
             client={client}
-            balance={getClientBalance(client.id)}
+            balance={balances.get(client.id) ?? 0}
             onPress={() => navigation.navigate('Client', {clientId: client.id})}
           />
         )}

@@ -13,7 +13,7 @@ import {
 import InvoiceOptions from '~components/invoices/InvoiceOptions';
 import BillingConflictNotice from '~components/quotes/BillingConflictNotice';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {findSendIssue} from '~domain/documents/validation';
+import {findExpiryIssue, findSendIssue} from '~domain/documents/validation';
 import {useBusiness} from '~hooks/useBusiness';
 import {useDocumentDraft} from '~hooks/useDocumentDraft';
 import {useOfflineReason} from '~hooks/useIsOnline';
@@ -25,11 +25,6 @@ import EditorHeader from './EditorHeader';
 import LineItemList from './LineItemList';
 import TotalsBand from './TotalsBand';
 import {useNotesInput} from './useNotesInput';
-
-const EXPIRED_ISSUE = {
-  field: 'validUntil',
-  message: 'Choose today or a later date',
-};
 
 /** Edits a draft quote or invoice, or the revision of a sent quote. */
 const DocumentEditor = ({kind, documentId, clientId}) => {
@@ -56,7 +51,7 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
 
   const findIssue = () =>
     findSendIssue({...document, clientId: client?.id}, business) ??
-    (kind === 'quote' && document.validUntil < today ? EXPIRED_ISSUE : null);
+    (kind === 'quote' ? findExpiryIssue(document, today) : null);
   const shownIssue = hasSubmitted ? findIssue() : null;
   const errors = shownIssue ? {[shownIssue.field]: shownIssue.message} : {};
 
