@@ -1,4 +1,4 @@
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {
@@ -9,6 +9,7 @@ import {
   RadioRow,
   SearchInput,
 } from '~components/common';
+import {filterByQuery} from '~domain/search';
 
 const MAX_UNSEARCHABLE_OPTION_COUNT = 8;
 
@@ -26,9 +27,10 @@ const OptionRow = ({option, isSelected, onSelect}) => (
 
 const SearchableOptions = ({options, value, onSelect}) => {
   const [query, setQuery] = useState('');
-  const searchText = query.trim().toLowerCase();
-  const matchingOptions = options.filter(({label, description = ''}) =>
-    `${label} ${description}`.toLowerCase().includes(searchText),
+  const matchingOptions = filterByQuery(
+    options,
+    query,
+    ({label, description = ''}) => `${label} ${description}`,
   );
   return (
     <List
@@ -51,7 +53,7 @@ const SearchableOptions = ({options, value, onSelect}) => {
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={
         <EmptyListPrompt
-          icon={Search}
+          icon={SearchX}
           title="No matches"
           message="Check the spelling or try fewer letters."
         />

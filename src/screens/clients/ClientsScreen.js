@@ -1,4 +1,4 @@
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import ClientCard from '~components/clients/ClientCard';
@@ -97,7 +97,7 @@ const ClientsScreen = ({navigation}) => {
             />
           ) : (
             <EmptyListPrompt
-              icon={Search}
+              icon={SearchX}
               title="No matching clients"
               message="Check the spelling or try fewer letters."
             />
