@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import {Button, IconTile, Row, SectionCard, Text} from '~components/common';
+import {formatEventDate} from '~domain/dates/relativeFormat';
 import {useBusiness} from '~hooks/useBusiness';
 import {useToday} from '~hooks/useTime';
 import {createThemedStyles, SPACING} from '~theme';
-import {formatEventDate} from './describeDocument';
 
 const getSortTime = event => event.time ?? Number.MAX_SAFE_INTEGER;
 

@@ -1,9 +1,6 @@
-import {
-  countDaysBetween,
-  getLocalDate,
-  splitDate,
-} from '~domain/dates/calendar';
+import {countDaysBetween} from '~domain/dates/calendar';
 import {formatDate} from '~domain/dates/format';
+import {formatEventDate, formatShortDate} from '~domain/dates/relativeFormat';
 import {DOCUMENT_KINDS} from '~domain/documents/kinds';
 import {calculateDocumentTotals} from '~domain/documents/pricing';
 import {getBalanceDue, isInvoiceUnpaid} from '~domain/invoices/status';
@@ -19,19 +16,6 @@ const STATUS_EVENTS = {
   converted: {verb: 'Approved', timeField: 'approvedAt'},
   declined: {verb: 'Declined', timeField: 'declinedAt'},
 };
-
-/** Omits the year of a `date` in the current year. */
-export function formatShortDate(date, {business, today}) {
-  const isCurrentYear = splitDate(date).year === splitDate(today).year;
-  return formatDate(date, business, isCurrentYear ? 'monthDay' : 'medium');
-}
-
-export function formatEventDate(epochMs, {business, today}) {
-  return formatShortDate(getLocalDate(epochMs, business.timeZone), {
-    business,
-    today,
-  });
-}
 
 /** Returns `date` with its distance from `today`: `Jan 25, 2027 · in 4 days`. */
 export function describeDeadline(date, {business, today}) {

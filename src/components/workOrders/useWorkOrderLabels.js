@@ -1,20 +1,12 @@
-import {countDaysBetween, getLocalDate} from '~domain/dates/calendar';
-import {formatDate} from '~domain/dates/format';
+import {getLocalDate} from '~domain/dates/calendar';
+import {formatRelativeDate} from '~domain/dates/relativeFormat';
 import {formatTimeRange} from '~domain/schedule/format';
 import {getFirstName} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
 import {useGetMemberName} from '~hooks/useMembers';
 import {useToday} from '~hooks/useTime';
 
-const RELATIVE_DAY_NAMES = {[-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
-
-export function formatRelativeDate(date, {business, today}) {
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return (
-    RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
-    formatDate(date, business, isThisYear ? 'shortWeekday' : 'medium')
-  );
-}
+export {formatRelativeDate};
 
 /** Returns `{time: 'Today, 8:00–10:00 AM', crew: 'Marcus, Priya'}`. */
 export function useWorkOrderLabels({start, end, assigneeIds}) {

@@ -1,10 +1,10 @@
 import {Text} from '~components/common';
 import {getLocalDate} from '~domain/dates/calendar';
 import {formatTime} from '~domain/dates/format';
+import {formatRelativeDate} from '~domain/dates/relativeFormat';
 import {useBusiness} from '~hooks/useBusiness';
 import {useGetMemberName} from '~hooks/useMembers';
 import {useToday} from '~hooks/useTime';
-import {formatRelativeDate} from '../useWorkOrderLabels';
 
 /** Who added a note or a photo, and when. */
 const AuthorCaption = ({memberId, time}) => {
