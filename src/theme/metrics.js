@@ -6,6 +6,8 @@ export const SPACING = {
   lg: 16,
   xl: 20,
   xxl: 32,
+  compact: 6,
+  control: 10,
   card: 14,
   gutter: 16,
 };
@@ -28,6 +30,11 @@ export const SIZES = {
   maxContentWidth: 720,
   maxDialogWidth: 420,
 };
+
+export const ICON_SIZES = {xxs: 12, xs: 14, sm: 16, md: 18, lg: 20, xl: 22};
+
+/** For icon tiles, avatars and logos. */
+export const TILE_SIZES = {xxs: 24, xs: 28, sm: 36, md: 40, lg: 56, xl: 72};
 
 /** Centres a column and caps its width on tablets and desktops. */
 export const CONTENT_COLUMN = {

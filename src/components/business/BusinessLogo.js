@@ -2,10 +2,10 @@ import Store from 'lucide-react-native/icons/store';
 import {Image} from 'react-native';
 import {IconTile} from '~components/common';
 import {useMediaUri} from '~hooks/useMediaUri';
-import {useColor} from '~theme';
+import {TILE_SIZES, useColor} from '~theme';
 
 /** Shows a storefront icon while there is no logo to show. */
-const BusinessLogo = ({logoUrl, size = 40}) => {
+const BusinessLogo = ({logoUrl, size = TILE_SIZES.md}) => {
   const {uri} = useMediaUri(logoUrl);
   const backgroundColor = useColor('paper');
   return uri ? (

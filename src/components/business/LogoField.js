@@ -8,6 +8,7 @@ import {
   SectionCard,
 } from '~components/common';
 import {useOfflineReason} from '~hooks/useIsOnline';
+import {TILE_SIZES} from '~theme';
 import BusinessLogo from './BusinessLogo';
 
 /** `upload` is the result of `useLogoUpload`. */
@@ -17,7 +18,7 @@ const LogoField = ({control, upload}) => {
   return (
     <SectionCard>
       <ListRow
-        leading={<BusinessLogo logoUrl={field.value} size={56} />}
+        leading={<BusinessLogo logoUrl={field.value} size={TILE_SIZES.lg} />}
         title="Logo"
         subtitle={offlineReason ?? 'On your documents'}
         trailing={

@@ -64,14 +64,15 @@ const useStyles = createThemedStyles(colors => ({
   option: {
     flex: 1,
     gap: SPACING.sm,
-    padding: 9,
+    // Padding and border add up to those of `selected`, so the content does not move.
+    padding: SPACING.sm + 1,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADII.card,
     backgroundColor: colors.card,
   },
   selected: {
-    padding: 8,
+    padding: SPACING.sm,
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.band,

@@ -10,7 +10,7 @@ import {
 import {formatMoney} from '~domain/money/format';
 import {useBusiness} from '~hooks/useBusiness';
 import {useIsUnsynced} from '~hooks/useRecords';
-import {SPACING} from '~theme';
+import {SPACING, TILE_SIZES} from '~theme';
 
 const ClientCard = ({client, balance, onPress}) => {
   const business = useBusiness();
@@ -19,7 +19,7 @@ const ClientCard = ({client, balance, onPress}) => {
   return (
     <Card style={styles.card} onPress={onPress}>
       <ListRow
-        leading={<Avatar name={client.name} size={40} />}
+        leading={<Avatar name={client.name} size={TILE_SIZES.md} />}
         title={client.name}
         subtitle={client.address || client.phone || client.email}
         footer={isUnsynced && <UnsyncedMarker />}

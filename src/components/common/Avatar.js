@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {createThemedStyles, RADII} from '~theme';
+import {createThemedStyles, RADII, TILE_SIZES} from '~theme';
 import Text from './Text';
 
 function getInitials(name) {
@@ -10,7 +10,7 @@ function getInitials(name) {
   return [first, others.pop()].join('').toUpperCase();
 }
 
-const Avatar = ({name, size = 40, isAccent}) => {
+const Avatar = ({name, size = TILE_SIZES.md, isAccent}) => {
   const styles = useStyles();
   return (
     <View

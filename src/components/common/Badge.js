@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {RADII, TONES} from '~theme';
+import {ICON_SIZES, RADII, SPACING, TONES} from '~theme';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -9,7 +9,7 @@ const Badge = ({label, tone = 'grey', icon}) => {
   const {text: color, fill} = TONES[tone];
   return (
     <Row gap="xs" style={[styles.badge, {backgroundColor: fill}]}>
-      {icon && <Icon icon={icon} size={12} color={color} />}
+      {icon && <Icon icon={icon} size={ICON_SIZES.xxs} color={color} />}
       <Text variant="smallStrong" color={color}>
         {label}
       </Text>
@@ -18,7 +18,11 @@ const Badge = ({label, tone = 'grey', icon}) => {
 };
 
 const styles = StyleSheet.create({
-  badge: {paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADII.pill},
+  badge: {
+    paddingHorizontal: SPACING.control,
+    paddingVertical: 3,
+    borderRadius: RADII.pill,
+  },
 });
 
 export default Badge;

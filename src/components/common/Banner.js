@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {RADII, SIZES, SPACING, TONES} from '~theme';
+import {ICON_SIZES, RADII, SIZES, SPACING, TONES} from '~theme';
 import Icon from './Icon';
 import Pressable from './Pressable';
 import Text from './Text';
@@ -17,7 +17,7 @@ const Banner = ({icon, text, tone = 'orange', onPress}) => {
         {backgroundColor: fill},
       ]}
       onPress={onPress}>
-      <Icon icon={icon} size={14} color={color} />
+      <Icon icon={icon} size={ICON_SIZES.xs} color={color} />
       <Text variant="captionMedium" color={color}>
         {text}
       </Text>

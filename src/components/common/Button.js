@@ -1,5 +1,12 @@
 import {ActivityIndicator, View} from 'react-native';
-import {createThemedStyles, RADII, SIZES, SPACING, useColor} from '~theme';
+import {
+  createThemedStyles,
+  ICON_SIZES,
+  RADII,
+  SIZES,
+  SPACING,
+  useColor,
+} from '~theme';
 import Icon from './Icon';
 import Pressable from './Pressable';
 import Text from './Text';
@@ -54,7 +61,9 @@ const Button = ({
       {...props}>
       <View style={styles.content}>
         {isPending && <ActivityIndicator color={color} aria-hidden />}
-        {icon && !isPending && <Icon icon={icon} size={18} color={color} />}
+        {icon && !isPending && (
+          <Icon icon={icon} size={ICON_SIZES.md} color={color} />
+        )}
         <Text
           variant={getLabelVariant(isLink, isCompact)}
           color={color}

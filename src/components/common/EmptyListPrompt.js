@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {StyleSheet, View} from 'react-native';
-import {SIZES, SPACING} from '~theme';
+import {SIZES, SPACING, TILE_SIZES} from '~theme';
 import Button from './Button';
 import IconTile from './IconTile';
 import Row from './Row';
@@ -22,7 +22,7 @@ const EmptyListPrompt = ({
 }) =>
   isCompact ? (
     <Row gap="lg" style={styles.compact}>
-      <IconTile icon={icon} tone={tone} size={56} isRound />
+      <IconTile icon={icon} tone={tone} size={TILE_SIZES.lg} isRound />
       <View style={styles.compactTexts}>
         <Text variant="bodyMedium">{title}</Text>
         <Text variant="caption" color="textSecondary">
@@ -40,7 +40,7 @@ const EmptyListPrompt = ({
     </Row>
   ) : (
     <Stack gap="lg" align="center" style={styles.prompt}>
-      <IconTile icon={icon} tone={tone} size={72} isRound />
+      <IconTile icon={icon} tone={tone} size={TILE_SIZES.xl} isRound />
       <Stack gap="xs">
         <Text variant="heading" align="center">
           {title}

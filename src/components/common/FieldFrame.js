@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {SPACING} from '~theme';
 import Text from './Text';
 
 /** Puts `label` above a control, and its `error` text or `hint` below. */
@@ -20,7 +21,7 @@ const FieldFrame = ({label, hint, error, children, ref}) => (
 );
 
 const styles = StyleSheet.create({
-  frame: {gap: 6},
+  frame: {gap: SPACING.compact},
 });
 
 export default FieldFrame;

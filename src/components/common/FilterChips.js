@@ -48,7 +48,7 @@ const FilterChips = ({options, value, onChange}) => {
 
 const styles = StyleSheet.create({
   scrollView: {flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter},
-  content: {gap: 6, paddingHorizontal: SPACING.gutter},
+  content: {gap: SPACING.compact, paddingHorizontal: SPACING.gutter},
 });
 
 export default FilterChips;

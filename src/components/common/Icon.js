@@ -1,10 +1,10 @@
 import {View} from 'react-native';
-import {useColor} from '~theme';
+import {ICON_SIZES, useColor} from '~theme';
 
 /** Draws a decorative Lucide `icon` in a theme colour. */
 const Icon = ({
   icon: LucideIcon,
-  size = 20,
+  size = ICON_SIZES.lg,
   color = 'text',
   strokeWidth = 2,
 }) => {

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {createThemedStyles, RADII, SIZES} from '~theme';
+import {createThemedStyles, ICON_SIZES, RADII, SIZES} from '~theme';
 import Icon from './Icon';
 import Pressable from './Pressable';
 
@@ -28,7 +28,11 @@ const IconButton = ({
         style,
       ]}
       {...props}>
-      <Icon icon={icon} size={variant === 'header' ? 20 : 22} color={color} />
+      <Icon
+        icon={icon}
+        size={variant === 'header' ? ICON_SIZES.lg : ICON_SIZES.xl}
+        color={color}
+      />
       {hasDot && <View style={styles.dot} />}
     </Pressable>
   );

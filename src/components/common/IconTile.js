@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {RADII, TONES, useTheme} from '~theme';
+import {ICON_SIZES, RADII, TILE_SIZES, TONES, useTheme} from '~theme';
 import Icon from './Icon';
 
+const ICON_SIZE_RATIO = 0.48;
+
 /** An icon on a tinted square or circle. `tone` is a key of TONES. */
-const IconTile = ({icon, tone, size = 40, isRound}) => {
+const IconTile = ({icon, tone, size = TILE_SIZES.md, isRound}) => {
   const {colors} = useTheme();
   const {text, fill} = TONES[tone] ?? {text: colors.primary, fill: colors.band};
   const borderRadius = isRound ? RADII.pill : size / 4;
@@ -15,7 +17,7 @@ const IconTile = ({icon, tone, size = 40, isRound}) => {
       ]}>
       <Icon
         icon={icon}
-        size={Math.max(16, Math.round(size * 0.48))}
+        size={Math.max(ICON_SIZES.sm, Math.round(size * ICON_SIZE_RATIO))}
         color={text}
       />
     </View>

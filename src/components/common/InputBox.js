@@ -25,7 +25,7 @@ const useStyles = createThemedStyles(colors => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: SPACING.control,
     minHeight: SIZES.input,
     paddingHorizontal: SPACING.card,
   },

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
-import {SIZES, SPACING} from '~theme';
+import {ICON_SIZES, SIZES, SPACING} from '~theme';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Pressable from './Pressable';
@@ -43,7 +43,7 @@ const ListRow = ({
       {value ? <Text variant="bodyStrong">{value}</Text> : null}
       {trailing}
       {hasChevron && (
-        <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        <Icon icon={ChevronRight} size={ICON_SIZES.md} color="textSecondary" />
       )}
     </Container>
   );
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: SIZES.button,
-    paddingVertical: 10,
+    paddingVertical: SPACING.control,
   },
   texts: {flex: 1},
 });

@@ -1,10 +1,9 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {SPACING, TYPOGRAPHY} from '~theme';
+import {SPACING, TILE_SIZES, TYPOGRAPHY} from '~theme';
 import Card from './Card';
 import IconTile from './IconTile';
 import Text from './Text';
 
-const ICON_SIZE = 28;
 const CHARACTER_WIDTH_EM = 0.6;
 
 /** Returns the largest variant in which `value` fits a half-width card. */
@@ -29,7 +28,7 @@ const MetricCard = ({label, value, valueColor, caption, icon, onPress}) => {
       style={styles.card}
       onPress={onPress}>
       <View style={styles.icon}>
-        <IconTile icon={icon} size={ICON_SIZE} />
+        <IconTile icon={icon} size={TILE_SIZES.xs} />
       </View>
       <Text variant="captionMedium" color="textSecondary" style={styles.label}>
         {label}
@@ -52,7 +51,7 @@ const MetricCard = ({label, value, valueColor, caption, icon, onPress}) => {
 const styles = StyleSheet.create({
   card: {flexGrow: 1, paddingVertical: SPACING.md},
   icon: {position: 'absolute', top: SPACING.sm, right: SPACING.sm},
-  label: {flexGrow: 1, marginRight: ICON_SIZE - SPACING.xs},
+  label: {flexGrow: 1, marginRight: TILE_SIZES.xs - SPACING.xs},
   value: {lineHeight: TYPOGRAPHY.title.lineHeight},
 });
 

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {StyleSheet, View} from 'react-native';
-import {RADII, SIZES, SPACING, TONES} from '~theme';
+import {ICON_SIZES, RADII, SIZES, SPACING, TONES} from '~theme';
 import Icon from './Icon';
 import Pressable from './Pressable';
 import Row from './Row';
@@ -50,7 +50,7 @@ const Notice = ({
           <Text variant="captionStrong" color={color}>
             {action.label}
           </Text>
-          <Icon icon={ChevronRight} size={16} color={color} />
+          <Icon icon={ChevronRight} size={ICON_SIZES.sm} color={color} />
         </Pressable>
       )}
     </Row>

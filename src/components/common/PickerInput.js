@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useScrollOnFocus} from '~hooks/useScrollOnFocus';
+import {ICON_SIZES} from '~theme';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import InputBox from './InputBox';
@@ -44,7 +45,7 @@ const PickerInput = ({
           </Text>
           <Icon
             icon={isDisabled ? Lock : trailingIcon}
-            size={18}
+            size={ICON_SIZES.md}
             color="textSecondary"
           />
         </InputBox>

@@ -12,7 +12,7 @@ import {useAsyncAction} from '~hooks/useAsyncAction';
 import {useConfirmedAction} from '~hooks/useConfirmedAction';
 import {useOfflineReason} from '~hooks/useIsOnline';
 import {useOperation} from '~hooks/useOperation';
-import {SPACING} from '~theme';
+import {SPACING, TILE_SIZES} from '~theme';
 
 const INVITATIONS = {
   crew: 'invited you to join the crew. You’ll see your schedule and jobs here.',
@@ -47,7 +47,7 @@ const ReceivedInviteCard = ({invite, onDeclined}) => {
     <Card>
       <Stack gap="sm">
         <Stack gap="sm" align="center" style={styles.summary}>
-          <IconTile icon={MailOpen} size={72} isRound />
+          <IconTile icon={MailOpen} size={TILE_SIZES.xl} isRound />
           <Text role="heading" variant="title" align="center">
             {businessName}
           </Text>

@@ -3,7 +3,7 @@ import {Button, IconTile, Row, SectionCard, Text} from '~components/common';
 import {formatEventDate} from '~domain/dates/relativeFormat';
 import {useBusiness} from '~hooks/useBusiness';
 import {useToday} from '~hooks/useTime';
-import {createThemedStyles, SPACING} from '~theme';
+import {createThemedStyles, SPACING, TILE_SIZES} from '~theme';
 
 const getSortTime = event => event.time ?? Number.MAX_SAFE_INTEGER;
 
@@ -26,7 +26,12 @@ const ActivityCard = ({events, action}) => {
         {sortedEvents.map((event, index) => (
           <Row key={event.key} gap="md" align="stretch">
             <View style={styles.track}>
-              <IconTile icon={event.icon} tone={event.tone} size={36} isRound />
+              <IconTile
+                icon={event.icon}
+                tone={event.tone}
+                size={TILE_SIZES.sm}
+                isRound
+              />
               {index < sortedEvents.length - 1 && (
                 <View style={styles.connector} />
               )}

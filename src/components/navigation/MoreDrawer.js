@@ -13,7 +13,7 @@ import {
   SlideInView,
   Text,
 } from '~components/common';
-import {createThemedStyles, RADII, SPACING} from '~theme';
+import {createThemedStyles, ICON_SIZES, RADII, SIZES, SPACING} from '~theme';
 
 const DRAWER_WIDTH = 272;
 
@@ -41,7 +41,7 @@ const MoreDrawer = ({
         style={[styles.drawer, {paddingTop: top, paddingBottom: bottom}]}
         onAccessibilityEscape={onClose}>
         <Row gap="md" style={styles.section}>
-          <Avatar name={memberName} size={44} isAccent />
+          <Avatar name={memberName} size={SIZES.touchTarget} isAccent />
           <View style={styles.fill}>
             <Text variant="subheading" numberOfLines={2}>
               {memberName}
@@ -67,7 +67,7 @@ const MoreDrawer = ({
               accessibilityHint={badge?.label}
               style={[styles.item, name === activeName && styles.activeItem]}
               onPress={() => onSelect(name)}>
-              <Icon icon={icon} size={22} color="primary" />
+              <Icon icon={icon} size={ICON_SIZES.xl} color="primary" />
               <Text variant="largeMedium" style={styles.fill}>
                 {label}
               </Text>
@@ -77,7 +77,7 @@ const MoreDrawer = ({
         </ScrollView>
         <Divider />
         <Row style={styles.section}>
-          <Icon icon={status.icon} size={18} color="textSecondary" />
+          <Icon icon={status.icon} size={ICON_SIZES.md} color="textSecondary" />
           <Text variant="caption" color="textSecondary">
             {status.text}
           </Text>

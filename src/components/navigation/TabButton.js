@@ -1,6 +1,12 @@
 import {View} from 'react-native';
 import {Icon, Pressable, Text} from '~components/common';
-import {createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SPACING} from '~theme';
+import {
+  createThemedStyles,
+  ICON_SIZES,
+  MAX_BAR_FONT_SCALE,
+  RADII,
+  SPACING,
+} from '~theme';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -16,7 +22,7 @@ const TabButton = ({label, icon, badgeCount, isActive, onPress}) => {
       onPress={onPress}>
       {isActive && <View style={styles.indicator} />}
       <View>
-        <Icon icon={icon} size={22} color={color} />
+        <Icon icon={icon} size={ICON_SIZES.xl} color={color} />
         {badgeCount > 0 && (
           <View style={styles.badge}>
             <Text

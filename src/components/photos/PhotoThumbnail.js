@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Icon, Pressable, Row, Text} from '~components/common';
 import {useThumbnailSource} from '~hooks/usePhotoSource';
-import {createThemedStyles, RADII, SPACING, TONES} from '~theme';
+import {createThemedStyles, ICON_SIZES, RADII, SPACING, TONES} from '~theme';
 import PhotoImage from './PhotoImage';
 
 const UPLOAD_STATE_BADGES = {
@@ -27,7 +27,11 @@ const PhotoThumbnail = ({photo, label, style, onPress}) => {
           gap="xxs"
           justify="center"
           style={[styles.badge, {backgroundColor: badge.tone.fill}]}>
-          <Icon icon={badge.icon} size={12} color={badge.tone.text} />
+          <Icon
+            icon={badge.icon}
+            size={ICON_SIZES.xxs}
+            color={badge.tone.text}
+          />
           <Text
             variant="smallMedium"
             color={badge.tone.text}

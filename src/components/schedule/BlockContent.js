@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon, Row} from '~components/common';
-import {MAX_BAR_FONT_SCALE, SPACING, TYPOGRAPHY} from '~theme';
+import {ICON_SIZES, MAX_BAR_FONT_SCALE, SPACING, TYPOGRAPHY} from '~theme';
 import GridText from './GridText';
 
 const NARROW_WIDTH = 80;
@@ -15,7 +15,7 @@ const BlockContent = ({workOrder, timeText, status, color, frame}) => {
     (frame.height - SPACING.md) / (TYPOGRAPHY.small.lineHeight * fontScale),
   );
   const icon = status?.icon && (
-    <Icon icon={status.icon} size={12} color={color} />
+    <Icon icon={status.icon} size={ICON_SIZES.xxs} color={color} />
   );
   const isNarrow = frame.width < NARROW_WIDTH;
   const hasStatusLine = Boolean(icon) && lineCount >= 3;
@@ -51,7 +51,11 @@ const BlockContent = ({workOrder, timeText, status, color, frame}) => {
 };
 
 const styles = StyleSheet.create({
-  content: {paddingLeft: 6, paddingRight: SPACING.xxs, paddingTop: SPACING.xs},
+  content: {
+    paddingLeft: SPACING.compact,
+    paddingRight: SPACING.xxs,
+    paddingTop: SPACING.xs,
+  },
 });
 
 export default BlockContent;

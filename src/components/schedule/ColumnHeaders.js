@@ -3,11 +3,9 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {Avatar, Row} from '~components/common';
 import {UNASSIGNED_COLUMN_ID} from '~domain/schedule/columns';
 import {getFirstName} from '~domain/text';
-import {createThemedStyles, SPACING} from '~theme';
+import {createThemedStyles, SPACING, TILE_SIZES} from '~theme';
 import GridText from './GridText';
 import {GUTTER_WIDTH} from './metrics';
-
-const AVATAR_SIZE = 28;
 
 /** Stays above the grid and follows its horizontal `scrollOffset`. */
 const ColumnHeaders = ({columns, columnWidth, scrollOffset}) => {
@@ -31,7 +29,7 @@ const ColumnHeaders = ({columns, columnWidth, scrollOffset}) => {
               gap="xs"
               style={[styles.header, {width: columnWidth}]}>
               {isBookable && id !== UNASSIGNED_COLUMN_ID && (
-                <Avatar name={name} size={AVATAR_SIZE} />
+                <Avatar name={name} size={TILE_SIZES.xs} />
               )}
               <View style={styles.texts}>
                 <GridText aria-label={name} variant="captionMedium">
@@ -56,7 +54,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   viewport: {overflow: 'hidden'},
   headers: {flexDirection: 'row'},
-  header: {height: 46, paddingLeft: 6},
+  header: {height: 46, paddingLeft: SPACING.compact},
   texts: {flex: 1, paddingHorizontal: SPACING.xxs},
 }));
 

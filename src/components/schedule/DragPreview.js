@@ -9,7 +9,7 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import {Icon} from '~components/common';
 import {formatBlockTime} from '~domain/schedule/format';
-import {createThemedStyles, RADII, SPACING} from '~theme';
+import {createThemedStyles, ICON_SIZES, RADII, SPACING} from '~theme';
 import BlockContent from './BlockContent';
 import {getBlockFrame} from './metrics';
 
@@ -73,7 +73,7 @@ const DragPreview = ({block, movedWorkOrder, grid}) => {
         frame={frame}
       />
       <View style={styles.icon}>
-        <Icon icon={Move} size={14} color="onPrimary" />
+        <Icon icon={Move} size={ICON_SIZES.xs} color="onPrimary" />
       </View>
     </Animated.View>
   );

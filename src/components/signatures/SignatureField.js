@@ -5,7 +5,14 @@ import {View} from 'react-native';
 import {FieldFrame, Icon, Pressable, Text} from '~components/common';
 import {useAdapters} from '~context/AdaptersContext';
 import {useScrollOnFocus} from '~hooks/useScrollOnFocus';
-import {createThemedStyles, RADII, SIZES, SPACING, TONES} from '~theme';
+import {
+  createThemedStyles,
+  ICON_SIZES,
+  RADII,
+  SIZES,
+  SPACING,
+  TONES,
+} from '~theme';
 
 const PAD_HEIGHT = 260;
 
@@ -50,7 +57,11 @@ const SignatureField = ({control, name, onDrawingChange}) => {
             aria-label="Clear signature"
             style={styles.clearButton}
             onPress={clearSignature}>
-            <Icon icon={Eraser} size={16} color={TONES.orange.text} />
+            <Icon
+              icon={Eraser}
+              size={ICON_SIZES.sm}
+              color={TONES.orange.text}
+            />
             <Text variant="bodyMedium" color={TONES.orange.text}>
               Clear
             </Text>

@@ -12,13 +12,13 @@ import {
 import {joinDetails} from '~domain/text';
 import {useOpenWorkOrder} from '~hooks/useOpenWorkOrder';
 import {useIsUnsynced} from '~hooks/useRecords';
-import {SPACING} from '~theme';
+import {ICON_SIZES, SPACING} from '~theme';
 import {splitAddress} from './splitAddress';
 import {useWorkOrderLabels} from './useWorkOrderLabels';
 
 const Detail = ({icon, text}) => (
   <Row gap="xs" style={styles.detail}>
-    <Icon icon={icon} size={14} color="textSecondary" />
+    <Icon icon={icon} size={ICON_SIZES.xs} color="textSecondary" />
     <Text variant="captionMedium" numberOfLines={1}>
       {text}
     </Text>

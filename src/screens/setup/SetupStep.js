@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import {View} from 'react-native';
 import {Icon, Row, Screen, ScreenHeader, Stack, Text} from '~components/common';
-import {createThemedStyles, RADII, SPACING} from '~theme';
+import {createThemedStyles, ICON_SIZES, RADII, SPACING} from '~theme';
 
 const STEP_LABELS = ['Business', 'Billing', 'Documents'];
 
@@ -37,7 +37,9 @@ const SetupStep = ({
                   ]}
                 />
                 <Row gap="xs">
-                  {isDone && <Icon icon={Check} size={14} color="success" />}
+                  {isDone && (
+                    <Icon icon={Check} size={ICON_SIZES.xs} color="success" />
+                  )}
                   <Text
                     variant={isCurrent ? 'captionStrong' : 'caption'}
                     color={isCurrent ? 'text' : 'textSecondary'}
@@ -63,7 +65,7 @@ const SetupStep = ({
 
 const useStyles = createThemedStyles(colors => ({
   progress: {paddingTop: SPACING.xs, paddingBottom: SPACING.sm},
-  step: {flex: 1, gap: 6},
+  step: {flex: 1, gap: SPACING.compact},
   bar: {height: 8, borderRadius: RADII.pill, backgroundColor: colors.border},
   doneBar: {backgroundColor: colors.text},
   currentBar: {backgroundColor: colors.accent},

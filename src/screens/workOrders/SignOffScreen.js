@@ -18,6 +18,7 @@ import {useIsOnline} from '~hooks/useIsOnline';
 import {useRecord} from '~hooks/useRecords';
 import {useRecordWriter} from '~hooks/useRecordWriter';
 import {useGetNow} from '~hooks/useTime';
+import {ICON_SIZES} from '~theme';
 import {showToast} from '~utils/toast';
 
 /** In a shorter window the summary goes last, so that the whole pad is visible. */
@@ -64,7 +65,11 @@ const SignOffScreen = ({navigation, route}) => {
         <>
           {!isOnline && (
             <Row gap="xs" justify="center">
-              <Icon icon={Smartphone} size={14} color="textSecondary" />
+              <Icon
+                icon={Smartphone}
+                size={ICON_SIZES.xs}
+                color="textSecondary"
+              />
               <Text variant="caption" color="textSecondary">
                 Saves on this phone and syncs when you’re online.
               </Text>

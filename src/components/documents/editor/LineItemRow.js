@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 import {Icon, Pressable, Text} from '~components/common';
 import {useBusiness} from '~hooks/useBusiness';
-import {createThemedStyles, SPACING} from '~theme';
+import {createThemedStyles, ICON_SIZES, SPACING} from '~theme';
 import {describeLineItem} from '../describeLineItem';
 import {ReorderHandle} from './Reorder';
 
@@ -31,7 +31,7 @@ const LineItemRow = ({lineItem, index, hasTax, onPress}) => {
         <Text variant="bodyStrong" numberOfLines={1}>
           {amount}
         </Text>
-        <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        <Icon icon={ChevronRight} size={ICON_SIZES.md} color="textSecondary" />
       </Pressable>
     </View>
   );

@@ -11,7 +11,7 @@ import {
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {Icon} from '~components/common';
-import {createThemedStyles, SIZES} from '~theme';
+import {createThemedStyles, ICON_SIZES, SIZES} from '~theme';
 
 const ReorderContext = createContext(null);
 
@@ -94,7 +94,7 @@ export const ReorderHandle = ({index}) => {
         collapsable={false}
         style={styles.handle}
         onLayout={event => setRowHeight(event.nativeEvent.layout.height)}>
-        <Icon icon={GripVertical} size={18} color="textSecondary" />
+        <Icon icon={GripVertical} size={ICON_SIZES.md} color="textSecondary" />
       </View>
     </GestureDetector>
   );

@@ -14,7 +14,7 @@ import {
   Text,
 } from '~components/common';
 import {useContactActions} from '~hooks/useContactActions';
-import {SPACING} from '~theme';
+import {ICON_SIZES, SPACING} from '~theme';
 import {splitAddress} from '../splitAddress';
 import {useWorkOrderLabels} from '../useWorkOrderLabels';
 
@@ -74,7 +74,7 @@ const JobSiteCard = ({workOrder, onEdit}) => {
       )}
       {notes.length > 0 && (
         <Row style={styles.note}>
-          <Icon icon={StickyNote} size={16} color="textSecondary" />
+          <Icon icon={StickyNote} size={ICON_SIZES.sm} color="textSecondary" />
           <Text variant="caption" color="onMuted" numberOfLines={2}>
             {notes[0].text}
           </Text>
