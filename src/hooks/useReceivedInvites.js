@@ -6,6 +6,7 @@ import {useRemoteValue} from './useRemoteValue';
 export function useReceivedInvites() {
   const listReceivedInvites = useOperation('listReceivedInvites');
   const {value, ...request} = useRemoteValue(listReceivedInvites);
+  // Compared by identity, because a reload can return a new invite with the same id.
   const [removedInvites, setRemovedInvites] = useState([]);
 
   return {

@@ -4,7 +4,7 @@ import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 
-/** A word on a pill. `tone` is a key of TONES. */
+/** A short `label` on a rounded background. `tone` is a key of TONES. */
 const Badge = ({label, tone = 'grey', icon}) => {
   const {text: color, fill} = TONES[tone];
   return (

@@ -27,10 +27,10 @@ const ReceivedInviteCard = ({invite, onDeclined}) => {
   const declineInvite = useOperation('declineInvite');
   const {id: inviteId, businessName} = invite;
 
-  const acceptance = useAsyncAction(() => acceptInvite({inviteId}), {
+  const acceptAction = useAsyncAction(() => acceptInvite({inviteId}), {
     onError: null,
   });
-  const refusal = useConfirmedAction({
+  const declineAction = useConfirmedAction({
     getPrompt: () => ({
       title: 'Decline this invite?',
       message: `You’ll need a new invite to join ${businessName}.`,
@@ -55,20 +55,20 @@ const ReceivedInviteCard = ({invite, onDeclined}) => {
             {INVITATIONS[invite.role]}
           </Text>
         </Stack>
-        <ErrorNotice error={acceptance.error} />
+        <ErrorNotice error={acceptAction.error} />
         <Button
           label="Accept invite"
-          isPending={acceptance.isPending}
+          isPending={acceptAction.isPending}
           disabledReason={offlineReason}
-          onPress={acceptance.run}
+          onPress={acceptAction.run}
         />
         <Button
           label="Decline"
           variant="outline"
-          isPending={refusal.isPending}
-          isDisabled={acceptance.isPending}
+          isPending={declineAction.isPending}
+          isDisabled={acceptAction.isPending}
           disabledReason={offlineReason}
-          onPress={refusal.run}
+          onPress={declineAction.run}
         />
       </Stack>
     </Card>

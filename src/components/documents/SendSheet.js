@@ -51,7 +51,7 @@ const SendSheet = ({kind, document, client, sendEmail, onClosed}) => {
     },
     {onError: null},
   );
-  const submit = handleSubmit(run);
+  const submitForm = handleSubmit(run);
 
   const {total} = calculateDocumentTotals(document, business);
   const isInvoiceDraft = kind === 'invoice' && document.status === 'draft';
@@ -76,7 +76,7 @@ const SendSheet = ({kind, document, client, sendEmail, onClosed}) => {
             label="Send email"
             isPending={isPending}
             disabledReason={offlineReason}
-            onPress={submit}
+            onPress={submitForm}
           />
         </Columns>
       }
@@ -100,7 +100,7 @@ const SendSheet = ({kind, document, client, sendEmail, onClosed}) => {
             ? 'If you change it, it’s saved to this client.'
             : 'This client has no email yet. Add one here, or share the link by text.'
         }
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {isInvoiceDraft && (
         <Text variant="caption" color="textSecondary">

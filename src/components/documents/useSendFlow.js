@@ -12,7 +12,7 @@ export function useSendFlow({kind, document, isRevision, onSent}) {
   const {sendEmail, shareLink} = useSendDocument({kind, document, isRevision});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const sharing = useAsyncAction(async () => {
+  const shareAction = useAsyncAction(async () => {
     await shareLink();
     onSent?.();
   });
@@ -22,14 +22,14 @@ export function useSendFlow({kind, document, isRevision, onSent}) {
     if (outcome === 'sent') {
       onSent?.();
     } else if (outcome === 'link-requested') {
-      sharing.run();
+      shareAction.run();
     }
   }
 
   return {
     openSendSheet: () => requireSubscription(() => setIsSheetOpen(true)),
-    shareLink: sharing.run,
-    isSharing: sharing.isPending,
+    shareLink: shareAction.run,
+    isSharing: shareAction.isPending,
     sendSheet: isSheetOpen && client && (
       <SendSheet
         kind={kind}

@@ -54,12 +54,14 @@ const MoreDrawer = ({
             icon={X}
             label="Close menu"
             color="textSecondary"
-            style={styles.bleed}
+            style={styles.outdented}
             onPress={onClose}
           />
         </Row>
         <Divider />
-        <ScrollView style={styles.bleed} contentContainerStyle={styles.items}>
+        <ScrollView
+          style={styles.outdented}
+          contentContainerStyle={styles.items}>
           {items.map(({name, label, icon, badge}) => (
             <Pressable
               key={name}
@@ -98,7 +100,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   section: {paddingVertical: SPACING.lg},
   fill: {flex: 1},
-  bleed: {marginHorizontal: -SPACING.md},
+  outdented: {marginHorizontal: -SPACING.md},
   items: {paddingVertical: SPACING.sm},
   item: {
     flexDirection: 'row',

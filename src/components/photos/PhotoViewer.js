@@ -21,11 +21,11 @@ const PhotoViewer = ({photos, initialIndex = 0, renderDetails, onClose}) => {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const {sharing} = useAdapters();
-  const [selectedIndex, setIndex] = useState(initialIndex);
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   // A deletion can shorten `photos`.
   const index = Math.min(selectedIndex, photos.length - 1);
   const {uri} = usePhotoSource(photos[index]);
-  const hasSeveral = photos.length > 1;
+  const hasMultiplePhotos = photos.length > 1;
 
   const {run: sharePhoto} = useAsyncAction(() =>
     sharing.shareFile({uri, fileName: 'Photo.jpg', contentType: 'image/jpeg'}),
@@ -35,24 +35,26 @@ const PhotoViewer = ({photos, initialIndex = 0, renderDetails, onClose}) => {
     <Overlay label="Photo" isVisible onClose={onClose}>
       <View style={styles.viewer} onAccessibilityEscape={onClose}>
         <ScreenHeader
-          title={hasSeveral ? `${index + 1} of ${photos.length}` : 'Photo'}
+          title={
+            hasMultiplePhotos ? `${index + 1} of ${photos.length}` : 'Photo'
+          }
           actions={
             <>
-              {hasSeveral && (
+              {hasMultiplePhotos && (
                 <>
                   <IconButton
                     icon={ChevronLeft}
                     label="Previous photo"
                     variant="header"
                     isDisabled={index === 0}
-                    onPress={() => setIndex(index - 1)}
+                    onPress={() => setSelectedIndex(index - 1)}
                   />
                   <IconButton
                     icon={ChevronRight}
                     label="Next photo"
                     variant="header"
                     isDisabled={index === photos.length - 1}
-                    onPress={() => setIndex(index + 1)}
+                    onPress={() => setSelectedIndex(index + 1)}
                   />
                 </>
               )}
@@ -67,7 +69,11 @@ const PhotoViewer = ({photos, initialIndex = 0, renderDetails, onClose}) => {
           }
           onClose={onClose}
         />
-        <PhotoPager photos={photos} index={index} onChangeIndex={setIndex} />
+        <PhotoPager
+          photos={photos}
+          index={index}
+          onChangeIndex={setSelectedIndex}
+        />
         {renderDetails && (
           <View style={[styles.details, {paddingBottom: bottom + SPACING.md}]}>
             {renderDetails(photos[index])}

@@ -19,7 +19,7 @@ const BlockContent = ({workOrder, timeText, status, color, frame}) => {
   );
   const isNarrow = frame.width < NARROW_WIDTH;
   const hasStatusLine = Boolean(icon) && lineCount >= 3;
-  const spareLineCount = lineCount - (hasStatusLine ? 3 : 2);
+  const remainingLineCount = lineCount - (hasStatusLine ? 3 : 2);
 
   return (
     <View style={styles.content}>
@@ -28,12 +28,12 @@ const BlockContent = ({workOrder, timeText, status, color, frame}) => {
         <GridText
           variant={isNarrow ? 'smallStrong' : 'captionStrong'}
           color={color}
-          numberOfLines={spareLineCount >= 2 ? 2 : 1}>
+          numberOfLines={remainingLineCount >= 2 ? 2 : 1}>
           {workOrder.title}
         </GridText>
       </Row>
-      {spareLineCount >= 0 && <GridText color={color}>{timeText}</GridText>}
-      {spareLineCount >= 1 && (
+      {remainingLineCount >= 0 && <GridText color={color}>{timeText}</GridText>}
+      {remainingLineCount >= 1 && (
         <GridText color={color}>{workOrder.clientName}</GridText>
       )}
       {hasStatusLine && (

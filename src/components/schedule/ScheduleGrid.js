@@ -13,7 +13,7 @@ import JobBlock from './JobBlock';
 import {getColumnWidth} from './metrics';
 import NowLine from './NowLine';
 import RowLabels from './RowLabels';
-import ScheduleNotices, {NOTICE_CLEARANCE} from './ScheduleNotices';
+import ScheduleNotices, {NOTICE_INSET} from './ScheduleNotices';
 import {useColumnWindow} from './useColumnWindow';
 import {useGridDrag} from './useGridDrag';
 import {useScrollAxis} from './useScrollAxis';
@@ -124,7 +124,7 @@ const ScheduleGrid = ({schedule, actions, lastMove, onOpenDay}) => {
 
 const useStyles = createThemedStyles(colors => ({
   grid: {flex: 1, backgroundColor: colors.card},
-  content: {flexDirection: 'row', paddingBottom: NOTICE_CLEARANCE},
+  content: {flexDirection: 'row', paddingBottom: NOTICE_INSET},
 }));
 
 export default ScheduleGrid;

@@ -9,10 +9,10 @@ import {useGetMemberName} from '~hooks/useMembers';
 import {SPACING} from '~theme';
 import ConflictNotice from './ConflictNotice';
 
-/** The padding that lets the last row scroll clear of a notice. */
-export const NOTICE_CLEARANCE = 104;
+/** The bottom padding with which the last row can scroll above a notice. */
+export const NOTICE_INSET = 104;
 
-/** Floats over the bottom of the grid. */
+/** Positioned absolutely over the bottom of the grid. */
 const ScheduleNotices = ({schedule, activeDrag, lastMove, actions}) => {
   const business = useBusiness();
   const isOwner = useIsOwner();

@@ -55,7 +55,7 @@ const SignInScreen = ({navigation}) => {
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.container}>
-        <HeaderSurface style={styles.hero}>
+        <HeaderSurface style={styles.header}>
           <Logo height={92} />
           <Text
             role="heading"
@@ -120,7 +120,7 @@ const useStyles = createThemedStyles(colors => ({
     width: '100%',
     backgroundColor: colors.header,
   },
-  hero: {
+  header: {
     alignItems: 'center',
     gap: SPACING.xs,
     paddingTop: 44,

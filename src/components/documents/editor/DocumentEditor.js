@@ -56,7 +56,7 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
   const errors = shownIssue ? {[shownIssue.field]: shownIssue.message} : {};
 
   /** Runs `action` if the document can be issued, or scrolls to its error. */
-  const submit = action => {
+  const submitDocument = action => {
     const issue = findIssue();
     setHasSubmitted(true);
     if (notesInput.error || issue?.field === 'lineItems') {
@@ -69,7 +69,7 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
   };
 
   // The keyboard resizes the list, whose last field is the notes.
-  const revealFocusedNotes = () => {
+  const scrollToFocusedNotes = () => {
     if (notesRef.current?.isFocused()) {
       listRef.current.scrollToEnd();
     }
@@ -82,7 +82,7 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
         <EditorHeader
           kind={kind}
           draft={draft}
-          onSubmit={submit}
+          onSubmit={submitDocument}
           onShareLink={sendFlow.shareLink}
         />
       }
@@ -109,7 +109,7 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
             label="Send"
             isPending={sendFlow.isSharing}
             disabledReason={offlineReason}
-            onPress={() => submit(sendFlow.openSendSheet)}
+            onPress={() => submitDocument(sendFlow.openSendSheet)}
           />
         </Columns>
       }>
@@ -165,7 +165,7 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
             />
           </>
         }
-        onLayout={revealFocusedNotes}
+        onLayout={scrollToFocusedNotes}
       />
       {sendFlow.sendSheet}
     </Screen>
