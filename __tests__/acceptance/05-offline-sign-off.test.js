@@ -1,11 +1,6 @@
-import {fireEvent} from '@testing-library/react-native';
 import {launchAppAs, relaunchApp, server} from '~support/app';
-import {createTestSignature} from '~support/signatures';
-import {
-  createPickedImage,
-  createTestJpeg,
-  createWorkOrderFixture,
-} from '~support/workOrders';
+import {drawSignature, mockPickedPhotos} from '~support/appActions';
+import {createWorkOrderFixture} from '~support/workOrders';
 
 async function openJob(crewApp) {
   await crewApp.press('Jobs');
@@ -14,13 +9,9 @@ async function openJob(crewApp) {
 
 test('two photos and a sign-off made offline survive a relaunch and reach the owner', async () => {
   const {owner, assignee} = await createWorkOrderFixture(server);
-  const jpeg = await createTestJpeg();
   let crewApp = await launchAppAs(assignee);
   const {device} = crewApp;
-  device.imagePicker.pickImages.mockResolvedValue([
-    createPickedImage(device, jpeg),
-    createPickedImage(device, jpeg),
-  ]);
+  await mockPickedPhotos(crewApp, 2);
   await openJob(crewApp);
 
   device.network.setMode('offline');
@@ -29,11 +20,7 @@ test('two photos and a sign-off made offline survive a relaunch and reach the ow
   await crewApp.findByText('2 of 2 waiting to upload');
   await crewApp.press('Complete job');
   await crewApp.enterText('Signer’s name', 'Grace Lin');
-  fireEvent(
-    crewApp.getByTestId('SignaturePad'),
-    'change',
-    await createTestSignature(),
-  );
+  await drawSignature(crewApp);
   await crewApp.press('Confirm and complete');
   expect(await crewApp.findByText('Signed by Grace Lin')).toBeOnTheScreen();
 

@@ -30,18 +30,17 @@ test('requires the owner name and the business name', async () => {
   expect(app.getByText('Enter your business name')).toBeOnTheScreen();
 });
 
-test('rejects taxRatePct above 30 and termsDays above 90', async () => {
+test.each([
+  ['Tax rate', '30.5', /^Enter a rate from 0 to 30/],
+  ['Payment terms', '91', 'Enter a number of days from 0 to 90'],
+])('rejects %s %s', async (label, text, expectedError) => {
   const {app} = await launchSetup();
   await completeProfileStep(app);
 
-  await app.enterText('Tax rate', '30.5');
-  await app.enterText('Payment terms', '91');
+  await app.enterText(label, text);
   await app.press('Continue');
 
-  expect(await app.findByText(/^Enter a rate from 0 to 30/)).toBeOnTheScreen();
-  expect(
-    app.getByText('Enter a number of days from 0 to 90'),
-  ).toBeOnTheScreen();
+  expect(await app.findByText(expectedError)).toBeOnTheScreen();
 });
 
 test('keeps the input of a step after going back', async () => {

@@ -1,46 +1,38 @@
 import {waitFor} from '@testing-library/react-native';
-import {launchAppAs, server} from '~support/app';
+import {server} from '~support/app';
+import {launchAndPress, waitForRecord} from '~support/appActions';
+import {waitForRecords} from '~support/documentScreens';
 import {
   createTestBusiness,
   createTestClient,
   createTestRecord,
-  getTestRecord,
-  listTestRecords,
 } from '~support/server';
 
-async function openClientList(owner) {
-  const app = await launchAppAs(owner);
-  await app.press('More');
-  await app.press('Clients');
-  return app;
-}
+let business, owner;
 
-async function openClientMenu(owner) {
-  const app = await openClientList(owner);
-  await app.press(/Maria Lopez/);
-  await app.press('More actions');
-  return app;
-}
+beforeEach(async () => {
+  ({business, owner} = await createTestBusiness(server));
+});
+
+const openClientList = () => launchAndPress(owner, ['More', 'Clients']);
+const openClientMenu = () =>
+  launchAndPress(owner, ['More', 'Clients', /Maria Lopez/, 'More actions']);
 
 test('stores a new client on the server', async () => {
-  const {business, owner} = await createTestBusiness(server);
-  const app = await openClientList(owner);
+  const app = await openClientList();
 
   await app.press('Add a client');
   await app.enterText('Name', 'Helen Marsh');
   await app.enterText('Email', ' Helen@Example.com ');
   await app.press('Save client');
 
-  await waitFor(async () =>
-    expect(await listTestRecords(server, 'clients', business.id)).toMatchObject(
-      [{name: 'Helen Marsh', email: 'helen@example.com', ownerId: owner.id}],
-    ),
-  );
+  await waitForRecords({business}, 'clients', [
+    {name: 'Helen Marsh', email: 'helen@example.com', ownerId: owner.id},
+  ]);
 });
 
 test('keeps the typed name when the email is invalid', async () => {
-  const {owner} = await createTestBusiness(server);
-  const app = await openClientList(owner);
+  const app = await openClientList();
 
   await app.press('Add a client');
   await app.enterText('Name', 'Helen Marsh');
@@ -52,10 +44,9 @@ test('keeps the typed name when the email is invalid', async () => {
 });
 
 test('finds a client by a misspelled name', async () => {
-  const {business, owner} = await createTestBusiness(server);
   await createTestClient(server, business, {name: 'Sam Whitaker'});
   await createTestClient(server, business, {name: 'Nora Castillo'});
-  const app = await openClientList(owner);
+  const app = await openClientList();
 
   await app.enterText('Search name, phone or address', 'witaker');
 
@@ -64,32 +55,25 @@ test('finds a client by a misspelled name', async () => {
 });
 
 test('archives a client', async () => {
-  const {business, owner} = await createTestBusiness(server);
   const client = await createTestClient(server, business);
-  const app = await openClientMenu(owner);
+  const app = await openClientMenu();
 
   await app.press(/Archive client/);
 
-  await waitFor(async () =>
-    expect(await getTestRecord(server, 'clients', client.id)).toMatchObject({
-      archived: true,
-    }),
-  );
+  await waitForRecord('clients', client.id, {archived: true});
 });
 
 test('does not report an empty client list when all clients are archived', async () => {
-  const {business, owner} = await createTestBusiness(server);
   await createTestClient(server, business, {archived: true});
 
-  const app = await openClientList(owner);
+  const app = await openClientList();
 
   expect(await app.findByText('No active clients')).toBeOnTheScreen();
 });
 
 test('deletes a client without documents', async () => {
-  const {business, owner} = await createTestBusiness(server);
   await createTestClient(server, business);
-  const app = await openClientMenu(owner);
+  const app = await openClientMenu();
 
   await app.press(/Delete client/);
   await app.press('Delete');
@@ -98,7 +82,6 @@ test('deletes a client without documents', async () => {
 });
 
 test('disables deletion for a client with a document', async () => {
-  const {business, owner} = await createTestBusiness(server);
   const client = await createTestClient(server, business);
   await createTestRecord(server, 'quotes', {
     businessId: business.id,
@@ -108,7 +91,7 @@ test('disables deletion for a client with a document', async () => {
     validUntil: '2027-01-31',
   });
 
-  const app = await openClientMenu(owner);
+  const app = await openClientMenu();
 
   expect(
     await app.findByText(

@@ -1,29 +1,34 @@
 import {server} from '~support/app';
 import {launchAppAtInvoice} from '~support/app/paymentFlow';
+import {pressControls} from '~support/appActions';
 import {createInvoiceFixture, createSentInvoice} from '~support/invoices';
 import {updateTestRecord, waitForInboxMessage} from '~support/server';
 
-async function openSentInvoice() {
+let app, client;
+
+beforeEach(async () => {
   const fixture = await createInvoiceFixture({}, server);
   const invoice = await createSentInvoice(fixture);
-  return {...fixture, app: await launchAppAtInvoice({...fixture, invoice})};
-}
+  client = fixture.client;
+  app = await launchAppAtInvoice({...fixture, invoice});
+});
 
-test('Remind now emails the client, once a day', async () => {
-  const {app, client} = await openSentInvoice();
-
-  await app.press('Remind now');
-  await app.press('Send reminder');
+test('emails the client on Remind now', async () => {
+  await pressControls(app, ['Remind now', 'Send reminder']);
 
   expect((await waitForInboxMessage(client.email)).subject).toMatch(
     /^Reminder: invoice INV-1001/,
   );
+});
+
+test('hides Remind now after a reminder on the same day', async () => {
+  await pressControls(app, ['Remind now', 'Send reminder']);
+
   expect(await app.findByText('Reminder sent')).toBeOnTheScreen();
   expect(app.queryByText('Remind now')).toBeNull();
 });
 
 test('explains that a client without an email gets no reminder', async () => {
-  const {app, client} = await openSentInvoice();
   await app.findByText('Reminder queued');
 
   await updateTestRecord(server, 'clients', client.id, {email: ''});

@@ -1,31 +1,21 @@
 import {waitFor} from '@testing-library/react-native';
 import {launchAppAs, server} from '~support/app';
 import {
+  launchAndPress,
+  mockPickedPhotos,
+  waitForRecord,
+} from '~support/appActions';
+import {
   createTestBusiness,
-  getTestRecord,
   listTestRecords,
   updateTestRecord,
 } from '~support/server';
-import {
-  createPickedImage,
-  createTestJpeg,
-  createWorkOrderFixture,
-} from '~support/workOrders';
+import {createWorkOrderFixture} from '~support/workOrders';
 
 async function openSettings(businessOverrides) {
   const {business, owner} = await createTestBusiness(server, businessOverrides);
-  const app = await launchAppAs(owner);
-  await app.press('More');
-  await app.press('Settings');
+  const app = await launchAndPress(owner, ['More', 'Settings']);
   return {app, business};
-}
-
-function expectStoredBusiness({id}, expectedFields) {
-  return waitFor(async () =>
-    expect(await getTestRecord(server, 'businesses', id)).toMatchObject(
-      expectedFields,
-    ),
-  );
 }
 
 test('saves only the changed profile fields', async () => {
@@ -41,7 +31,7 @@ test('saves only the changed profile fields', async () => {
   });
   await app.press('Save');
 
-  await expectStoredBusiness(business, {
+  await waitForRecord('businesses', business.id, {
     name: 'Reyes & Sons',
     timeZone: 'America/Denver',
     phone: '555-0199',
@@ -80,7 +70,7 @@ test('disables the currency when currencyLocked is set', async () => {
   expect(await app.findByRole('button', {name: /^Currency/})).toBeDisabled();
 });
 
-test('saves the template and raises the next invoice number', async () => {
+test('saves a queued field and nextNumber in one submit', async () => {
   const {app} = await openSettings();
   await app.press(/Template and numbers/);
 
@@ -110,7 +100,7 @@ test('saves reminderDays in ascending order', async () => {
   await app.press('7 days before the due date');
   await app.press('Save');
 
-  await expectStoredBusiness(business, {reminderDays: [-7, -3, 7]});
+  await waitForRecord('businesses', business.id, {reminderDays: [-7, -3, 7]});
 });
 
 test('saves an empty reminderDays', async () => {
@@ -120,7 +110,7 @@ test('saves an empty reminderDays', async () => {
   await app.press('Remove reminder: On the due date');
   await app.press('Save');
 
-  await expectStoredBusiness(business, {reminderDays: []});
+  await waitForRecord('businesses', business.id, {reminderDays: []});
 });
 
 test('warns about unsynced changes before signing out', async () => {
@@ -141,9 +131,7 @@ test('counts a pending upload whose record has synced in the sign-out warning', 
   const {assignee} = await createWorkOrderFixture(server);
   const app = await launchAppAs(assignee);
   app.adapters.mediaStore.setFailing(true);
-  app.device.imagePicker.pickImages.mockResolvedValue([
-    createPickedImage(app.device, await createTestJpeg()),
-  ]);
+  await mockPickedPhotos(app);
   await app.press('Jobs');
   await app.press(/Kitchen sink repipe/);
   await app.press('Add photo');
@@ -173,5 +161,5 @@ test('completes a save after the purchase that it required', async () => {
   expect(
     await app.findByText('USD · 5% tax · Due in 14 days'),
   ).toBeOnTheScreen();
-  await expectStoredBusiness(business, {taxRatePct: 5});
+  await waitForRecord('businesses', business.id, {taxRatePct: 5});
 });

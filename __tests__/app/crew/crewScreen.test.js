@@ -1,4 +1,5 @@
-import {launchAppAs, server} from '~support/app';
+import {server} from '~support/app';
+import {launchAndPress} from '~support/appActions';
 import {createTestCrew, inviteTestUser} from '~support/crew';
 import {createTestUser, getTestRecord, runOperationAs} from '~support/server';
 
@@ -10,10 +11,12 @@ beforeEach(async () => {
 
 /** Presses `controlNames` on the Crew screen, and waits for `expectedToast`. */
 async function runCrewAction(controlNames, expectedToast) {
-  const app = await launchAppAs(owner);
-  for (const name of ['More', 'Settings', /^Crew/, ...controlNames]) {
-    await app.press(name);
-  }
+  const app = await launchAndPress(owner, [
+    'More',
+    'Settings',
+    /^Crew/,
+    ...controlNames,
+  ]);
   await app.findByText(expectedToast);
 }
 

@@ -1,5 +1,6 @@
 import {launchAppAs, server} from '~support/app';
 import {bookTestJob, launchAppAtSchedule} from '~support/app/schedule';
+import {getStoredText, launchAndPress} from '~support/appActions';
 import {createTestCrew, inviteTestUser} from '~support/crew';
 import {createTestBusiness, runOperationAs} from '~support/server';
 
@@ -16,23 +17,17 @@ const deactivateMember = () =>
 test('deactivating a member removes the work orders from their phone', async () => {
   const crewApp = await launchAppAtSchedule(member);
   await crewApp.findByText('Panel swap');
-  const ownerApp = await launchAppAs(owner);
-
-  for (const name of [
+  await launchAndPress(owner, [
     'More',
     'Settings',
     /^Crew/,
     /Sam Carter/,
     'Deactivate',
     'End access',
-  ]) {
-    await ownerApp.press(name);
-  }
+  ]);
 
   await crewApp.findByText('Your access has ended');
-  expect([...crewApp.device.storage.values.values()].join()).not.toContain(
-    'Panel swap',
-  );
+  expect(getStoredText(crewApp)).not.toContain('Panel swap');
 });
 
 test('warns a deactivated member before sign-out deletes an unsynced change', async () => {
@@ -61,17 +56,13 @@ test('a deactivated member accepts the invite of another business', async () => 
 });
 
 test('a member leaves and opens Business Setup', async () => {
-  const app = await launchAppAs(member);
-
-  for (const name of [
+  const app = await launchAndPress(member, [
     'More',
     'Settings',
     'Leave this business',
     'Leave',
     'Start my own business',
-  ]) {
-    await app.press(name);
-  }
+  ]);
 
   expect(await app.findByText('Tell us about your business')).toBeOnTheScreen();
 });

@@ -1,12 +1,15 @@
 import {launchAppAs, server} from '~support/app';
+import {launchAndPress} from '~support/appActions';
 import {createTestCrew, inviteTestUser} from '~support/crew';
 import {createTestUser, waitForInboxMessage} from '~support/server';
 
 async function submitInvite(owner, email) {
-  const app = await launchAppAs(owner);
-  for (const name of ['More', 'Settings', /^Crew/, 'Invite someone']) {
-    await app.press(name);
-  }
+  const app = await launchAndPress(owner, [
+    'More',
+    'Settings',
+    /^Crew/,
+    'Invite someone',
+  ]);
   await app.enterText('Name', 'Priya Shah');
   await app.enterText('Email', email);
   await app.press('Send invite');

@@ -1,5 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {launchAppAs, relaunchApp, server} from '~support/app';
+import {getStoredText} from '~support/appActions';
 import {
   launchInvoiceScreen,
   openInvoiceList,
@@ -30,10 +31,6 @@ function createLineItems(count) {
   return Array.from({length: count}, (_, sort) =>
     createTestLineItem({description: `Part ${sort + 1}`, sort}),
   );
-}
-
-function getStoredText(app) {
-  return [...app.device.storage.values.values()].join();
 }
 
 test('creates no draft when the editor closes without an edit', async () => {

@@ -1,4 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
+import {AppError} from '~errors/AppError';
 import {server} from '~support/app';
 import {
   launchInvoiceScreen,
@@ -16,7 +17,6 @@ import {
   createTestRecord,
   updateTestRecord,
 } from '~support/server';
-import {AppError} from '~errors/AppError';
 
 let fixture;
 

@@ -5,8 +5,9 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import {server} from '~support/app';
 import {bookTestJob, launchAppAtSchedule} from '~support/app/schedule';
+import {waitForRecord} from '~support/appActions';
 import {createTestCrew} from '~support/crew';
-import {getTestRecord, runOperationAs} from '~support/server';
+import {runOperationAs} from '~support/server';
 
 const DAY_START = Date.parse('2027-01-21T06:00:00Z');
 const ORIGINAL_BLOCK =
@@ -37,11 +38,7 @@ async function launchAppAndDrag() {
 }
 
 function waitForStoredFields(fields) {
-  return waitFor(async () =>
-    expect(
-      await getTestRecord(server, 'workOrders', workOrder.id),
-    ).toMatchObject(fields),
-  );
+  return waitForRecord('workOrders', workOrder.id, fields);
 }
 
 test('saves the time and the assignee of a drop', async () => {

@@ -1,15 +1,14 @@
 import {waitFor} from '@testing-library/react-native';
 import {AppError} from '~errors/AppError';
 import {launchAppAs, server} from '~support/app';
+import {
+  mockPickedPhotos,
+  pressControls,
+  waitForRecord,
+} from '~support/appActions';
 import {createApprovedQuote} from '~support/quotes';
 import {runOperationAs, updateTestRecord} from '~support/server';
-import {
-  createPickedImage,
-  createTestJpeg,
-  createWorkOrderFixture,
-  editTestWorkOrder,
-  reloadWorkOrder,
-} from '~support/workOrders';
+import {createWorkOrderFixture, editTestWorkOrder} from '~support/workOrders';
 
 let fixture, app;
 
@@ -21,9 +20,7 @@ beforeEach(async () => {
 const openWorkOrder = () => app.press(/Kitchen sink repipe/);
 
 function waitForWorkOrder(expectedFields) {
-  return waitFor(async () =>
-    expect(await reloadWorkOrder(fixture)).toMatchObject(expectedFields),
-  );
+  return waitForRecord('workOrders', fixture.workOrder.id, expectedFields);
 }
 
 test('creates a work order offline after an invalid end is corrected', async () => {
@@ -45,7 +42,7 @@ test('creates a work order offline after an invalid end is corrected', async () 
   expect(app.getByText('18 Oak Street')).toBeOnTheScreen();
 });
 
-test('keeps a tick that arrives while the form is open', async () => {
+test('keeps a checklist change that arrives while the form is open', async () => {
   await openWorkOrder();
   await app.press('More actions');
   await app.press('Edit work order');
@@ -138,18 +135,14 @@ describe('taking a photo', () => {
   });
 
   async function openSettingsWithPendingUpload() {
-    app.device.imagePicker.pickImages.mockResolvedValue([
-      createPickedImage(app.device, await createTestJpeg()),
-    ]);
+    await mockPickedPhotos(app);
     const upload = jest.spyOn(app.adapters.mediaStore, 'upload');
     app.adapters.mediaStore.setFailing(true);
     await app.press('Take a photo');
     await app.findByLabelText('Photo 1, pending');
     // An upload starts after its record's op has left the queue.
     await waitFor(() => expect(upload).toHaveBeenCalled());
-    for (const name of ['Back', 'More', 'Settings']) {
-      await app.press(name);
-    }
+    await pressControls(app, ['Back', 'More', 'Settings']);
   }
 
   test('counts a pending upload in the leave warning', async () => {
@@ -164,7 +157,7 @@ describe('taking a photo', () => {
     expect(await app.findByText(/1 unsynced change/)).toBeOnTheScreen();
   });
 
-  test('warns about a pending upload at sign-out, and then deletes its file', async () => {
+  test('deletes the file of a pending upload after a confirmed sign-out', async () => {
     const {fileStore} = app.device;
     const importFile = jest.spyOn(fileStore, 'importFile');
     await openSettingsWithPendingUpload();

@@ -53,6 +53,11 @@ function addPhoto(bytes = jpeg) {
   );
 }
 
+async function queueSignOff() {
+  const signOff = await buildTestSignOff(fixture);
+  session.updateRecord('workOrders', workOrderId, signOff);
+}
+
 function waitForSync() {
   setNetworkMode('online');
   return waitFor(() =>
@@ -64,11 +69,7 @@ describe('concurrent edits', () => {
   beforeEach(() => setNetworkMode('offline'));
 
   test('keeps an offline sign-off and a later reschedule', async () => {
-    session.updateRecord(
-      'workOrders',
-      workOrderId,
-      await buildTestSignOff(fixture),
-    );
+    await queueSignOff();
     await applyOwnerEdit({start: 1000, end: 2000});
 
     await waitForSync();
@@ -81,7 +82,7 @@ describe('concurrent edits', () => {
     });
   });
 
-  test('keeps two members’ ticks of different items', async () => {
+  test('keeps two members’ changes to different checklist items', async () => {
     session.updateRecord('workOrders', workOrderId, {
       checklistChanges: [{id: 'item-1', done: true}],
     });
@@ -97,11 +98,7 @@ describe('concurrent edits', () => {
 
   test('delivers the photo and sign-off of a reassigned work order', async () => {
     await addPhoto();
-    session.updateRecord(
-      'workOrders',
-      workOrderId,
-      await buildTestSignOff(fixture),
-    );
+    await queueSignOff();
     await applyOwnerEdit({assigneeIds: []});
 
     await waitForSync();
@@ -111,7 +108,7 @@ describe('concurrent edits', () => {
     expect(await listServerPhotos()).toMatchObject([{uploadState: 'uploaded'}]);
   });
 
-  test('delivers the tick and note of a reassigned work order', async () => {
+  test('delivers the checklist change and note of a reassigned work order', async () => {
     session.updateRecord('workOrders', workOrderId, {
       checklistChanges: [{id: 'item-1', done: true}],
       newNote: {id: 'note-1', text: 'Valve seized'},
@@ -126,7 +123,7 @@ describe('concurrent edits', () => {
     });
   });
 
-  test('keeps a superseded tick as a rejected op', async () => {
+  test('keeps a superseded checklist change as a rejected op', async () => {
     session.updateRecord('workOrders', workOrderId, {
       checklistChanges: [{id: 'item-1', done: true}],
     });
@@ -231,11 +228,7 @@ describe('the upload queue', () => {
   test('does not delay a sign-off behind a failing upload', async () => {
     session.adapters.mediaStore.setFailing(true);
     await addPhoto();
-    session.updateRecord(
-      'workOrders',
-      workOrderId,
-      await buildTestSignOff(fixture),
-    );
+    await queueSignOff();
 
     await session.waitForEmptyQueue();
 
@@ -269,7 +262,7 @@ describe('the upload queue', () => {
     ]);
   });
 
-  test('marks a file that is no image as failed, and uploads the next', async () => {
+  test('marks a non-image file as failed, and uploads the next', async () => {
     await addPhoto(Buffer.from('%PDF-1.7'));
     await addPhoto();
 
