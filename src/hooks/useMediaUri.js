@@ -13,6 +13,16 @@ async function readDataUrl(uri) {
   });
 }
 
+async function loadMedia(mediaStore, {url, asDataUrl}) {
+  try {
+    const uri = await mediaStore.get(url);
+    return {url, uri: asDataUrl ? await readDataUrl(uri) : uri};
+  } catch (error) {
+    reportError(error);
+    return {url, error};
+  }
+}
+
 /**
  * Returns `{uri, error, isLoading}` for a `/media/{id}` url, which may be null.
  * An HtmlView cannot read local files, so it needs `asDataUrl`.
@@ -26,18 +36,8 @@ export function useMediaUri(url, {asDataUrl = false} = {}) {
   useEffect(() => {
     let isCurrent = true;
 
-    async function loadMedia() {
-      try {
-        const uri = await mediaStore.get(url);
-        return {url, uri: asDataUrl ? await readDataUrl(uri) : uri};
-      } catch (error) {
-        reportError(error);
-        return {url, error};
-      }
-    }
-
     if (url) {
-      loadMedia().then(loadResult => {
+      loadMedia(mediaStore, {url, asDataUrl}).then(loadResult => {
         if (isCurrent) {
           setResult(loadResult);
         }
