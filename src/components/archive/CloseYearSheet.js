@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {
   BottomSheet,
   Button,
@@ -7,6 +7,7 @@ import {
   Row,
   Text,
 } from '~components/common';
+import {useFormSheet} from '~components/form';
 import {formatMoney} from '~domain/money/format';
 import {listYearTotals, summarizeYear} from '~domain/reports/yearSummary';
 import {useAsyncAction} from '~hooks/useAsyncAction';
@@ -19,7 +20,7 @@ const CloseYearSheet = ({year, onConfirm, onClosed}) => {
   const invoices = useRecords('invoices');
   const payments = useRecords('payments');
   const offlineReason = useOfflineReason();
-  const [isVisible, setIsVisible] = useState(true);
+  const {sheetProps, closeSheet} = useFormSheet(false);
   const {timeZone} = business;
   const totals = useMemo(
     () => listYearTotals(summarizeYear({year, invoices, payments, timeZone})),
@@ -28,19 +29,19 @@ const CloseYearSheet = ({year, onConfirm, onClosed}) => {
   const {run, isPending, error} = useAsyncAction(
     async () => {
       await onConfirm();
-      setIsVisible(false);
+      closeSheet();
     },
     {onError: null},
   );
 
   return (
     <BottomSheet
-      isVisible={isVisible}
+      {...sheetProps}
       title={`Close ${year}?`}
       subtitle="Your accountant gets one ZIP with a summary, the payments and every paid invoice."
       footer={
         <>
-          {error && <ErrorNotice error={error} />}
+          <ErrorNotice error={error} />
           <Button
             label="Close the year"
             isPending={isPending}
@@ -49,7 +50,7 @@ const CloseYearSheet = ({year, onConfirm, onClosed}) => {
           />
         </>
       }
-      onClose={() => setIsVisible(false)}
+
       onClosed={onClosed}>
       {totals.map(({label, amount}) => (
         <Row

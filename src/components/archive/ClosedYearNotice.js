@@ -6,8 +6,10 @@ import {useRecords} from '~hooks/useRecords';
 
 /** Shown while the payment date in the form's `name` field is in a closed year. */
 const ClosedYearNotice = ({control, name}) => {
-  const {year} = splitDate(useWatch({control, name}));
-  const pack = findPack(useRecords('archiveItems'), year);
+  const date = useWatch({control, name});
+  const archiveItems = useRecords('archiveItems');
+  const {year} = splitDate(date);
+  const pack = findPack(archiveItems, year);
 
   return pack ? (
     <Notice

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {StyleSheet} from 'react-native';
 import {Icon, Pressable, Row, Text} from '~components/common';
-import {SIZES, SPACING} from '~theme';
+import {ICON_SIZES, SIZES, SPACING} from '~theme';
 
 /** The header of a year or a month. `label` names it for screen readers. */
 const DisclosureRow = ({label, detail, isExpanded, onPress, children}) => (
@@ -19,7 +19,7 @@ const DisclosureRow = ({label, detail, isExpanded, onPress, children}) => (
     </Text>
     <Icon
       icon={isExpanded ? ChevronUp : ChevronRight}
-      size={18}
+      size={ICON_SIZES.md}
       color="textSecondary"
     />
   </Pressable>

@@ -6,7 +6,7 @@ import {Button, Divider, Icon, Text} from '~components/common';
 import {formatDate} from '~domain/dates/format';
 import {formatCount} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
-import {SPACING} from '~theme';
+import {ICON_SIZES, SPACING} from '~theme';
 import ArchiveItemRow from './ArchiveItemRow';
 import DisclosureRow from './DisclosureRow';
 
@@ -28,7 +28,7 @@ const MonthSection = ({items}) => {
         detail={formatCount(items.length, 'PDF')}
         isExpanded={isExpanded}
         onPress={() => setRowCount(isExpanded ? 0 : INITIAL_ROW_COUNT)}>
-        <Icon icon={isExpanded ? FolderOpen : Folder} size={22} />
+        <Icon icon={isExpanded ? FolderOpen : Folder} size={ICON_SIZES.xl} />
         <Text variant="bodyMedium">
           {formatDate(paidDate, business, 'longMonth')}
         </Text>

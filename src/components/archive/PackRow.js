@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Icon, Row, Text} from '~components/common';
 import {formatLocalDate} from '~domain/documents/formatting';
 import {useBusiness} from '~hooks/useBusiness';
-import {createThemedStyles, RADII, SPACING} from '~theme';
+import {createThemedStyles, ICON_SIZES, RADII, SPACING} from '~theme';
 import DownloadButton from './DownloadButton';
 
 const PackRow = ({pack}) => {
@@ -13,7 +13,7 @@ const PackRow = ({pack}) => {
 
   return (
     <Row gap="md" style={styles.row}>
-      <Icon icon={PackageCheck} size={22} />
+      <Icon icon={PackageCheck} size={ICON_SIZES.xl} />
       <View style={styles.texts}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="onBandSecondary">

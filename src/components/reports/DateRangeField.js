@@ -14,7 +14,7 @@ import CustomRangeSheet from './CustomRangeSheet';
 const DateRangeField = ({range, onChange}) => {
   const business = useBusiness();
   const today = useToday();
-  const [openSheet, setOpenSheet] = useState(null);
+  const [sheetName, setSheetName] = useState(null);
   const presetActions = Object.entries(RANGE_PRESETS).map(
     ([preset, {label}]) => ({
       label,
@@ -28,26 +28,26 @@ const DateRangeField = ({range, onChange}) => {
       <PickerInput
         icon={CalendarRange}
         text={formatDateRange(range, business)}
-        onPress={() => setOpenSheet('presets')}
+        onPress={() => setSheetName('presets')}
       />
       <ActionSheet
-        isVisible={openSheet === 'presets'}
+        isVisible={sheetName === 'presets'}
         title="Date range"
         actions={[
           ...presetActions,
           {
             label: 'Custom range',
             description: 'Choose the first and last day',
-            onPress: () => setOpenSheet('custom'),
+            onPress: () => setSheetName('custom'),
           },
         ]}
-        onClose={() => setOpenSheet(null)}
+        onClose={() => setSheetName(null)}
       />
-      {openSheet === 'custom' && (
+      {sheetName === 'custom' && (
         <CustomRangeSheet
           range={range}
           onSubmit={customRange => onChange({customRange})}
-          onClosed={() => setOpenSheet(null)}
+          onClosed={() => setSheetName(null)}
         />
       )}
     </>
