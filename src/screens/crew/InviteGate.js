@@ -14,7 +14,9 @@ const InviteGate = ({children}) => {
     return children;
   }
   return (
-    <SessionScreen footer={(invites || request.error) && <SignOutButton />}>
+    <SessionScreen
+      subtitle={user.email}
+      footer={(invites || request.error) && <SignOutButton />}>
       {request.error && (
         <ErrorView error={request.error} onRetry={request.reload} />
       )}
@@ -28,8 +30,7 @@ const InviteGate = ({children}) => {
       ))}
       {invites && (
         <Text variant="caption" color="textSecondary" align="center">
-          Signed in as {user.email}. Decline to set up your own business
-          instead.
+          Decline to set up your own business instead.
         </Text>
       )}
     </SessionScreen>
