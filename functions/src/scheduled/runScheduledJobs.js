@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import {SECOND_MS} from '../../domain/dates/durations.js';
 import {purgeOldRecords} from '../accounts/purgeOldRecords.js';
 import {runDueBusinessDeletions} from '../accounts/runBusinessDeletion.js';
 import {archiveDueInvoices} from '../archive/archiveDueInvoices.js';
@@ -26,8 +28,28 @@ const SCHEDULED_JOBS = [
   runDueBusinessDeletions,
 ];
 
+export const RUN_TIMEOUT_SECONDS = 540;
+
+/** Reserved for each job, and once more for the pages in progress at the end. */
+const MIN_JOB_TIMEOUT_MS = 30 * SECOND_MS;
+
+/**
+ * Starts each job when the previous one ends or times out. A job may use all the
+ * time that is not reserved; after its timeout it finishes only its current page.
+ */
 export async function runScheduledJobs(context) {
-  for (const runJob of SCHEDULED_JOBS) {
-    await runIsolated(runJob.name, () => runJob(context));
+  const {clock} = context;
+  const deadline = clock.now() + RUN_TIMEOUT_SECONDS * SECOND_MS;
+  const tasks = [];
+
+  for (const [index, runJob] of SCHEDULED_JOBS.entries()) {
+    const reservedMs = (SCHEDULED_JOBS.length - index) * MIN_JOB_TIMEOUT_MS;
+    const signal = AbortSignal.timeout(
+      Math.max(deadline - clock.now() - reservedMs, MIN_JOB_TIMEOUT_MS),
+    );
+    const task = runIsolated(runJob.name, () => runJob({...context, signal}));
+    tasks.push(task);
+    await Promise.race([task, once(signal, 'abort')]);
   }
+  await Promise.all(tasks);
 }
