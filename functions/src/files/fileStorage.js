@@ -109,9 +109,17 @@ export function readFile(db, file) {
   return buffer(readFileRange(db, file));
 }
 
+/**
+ * Marks a file, even a missing one, for the hourly deletion. Call it in the
+ * transaction that removes the last reference, in case `deleteFile` then fails.
+ */
+export function expireFile(db, transaction, fileId, expiresAt) {
+  transaction.set(getFileRef(db, fileId), {expiresAt}, {merge: true});
+}
+
+/** Deletes the metadata last, because a retry finds the chunks only through it. */
 export async function deleteFile(db, fileId) {
   const fileRef = getFileRef(db, fileId);
-  // The metadata is deleted first, so a reader never finds a partial file.
-  await fileRef.delete();
   await db.recursiveDelete(fileRef.collection('chunks'));
+  await fileRef.delete();
 }
