@@ -6,7 +6,8 @@ import {describeSyncOp} from './describeSyncOp';
 
 const RejectedOpCard = ({rejectedOp, onRetry, onDiscard}) => {
   const record = useRecord(rejectedOp.table, rejectedOp.recordId);
-  const {title, lines} = describeSyncOp(rejectedOp, record, useBusiness());
+  const business = useBusiness();
+  const {title, lines} = describeSyncOp(rejectedOp, record, business);
 
   return (
     <Card>

@@ -2,6 +2,7 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {Banner} from '~components/common';
 import {useSession} from '~context/SessionContext';
 import {SECOND_MS} from '~domain/dates/durations';
+import {CLIENT_FACING_ROUTES} from '~hooks/useClientSigning';
 import {useDelayedFlag} from '~hooks/useDelayedFlag';
 import {useSyncStatus} from '~hooks/useSyncStatus';
 import {describeSyncStatus} from './describeSyncStatus';
@@ -9,10 +10,17 @@ import {describeSyncStatus} from './describeSyncStatus';
 /** A normal save finishes sooner, and must not shift the screen's content. */
 const SLOW_SYNC_DELAY_MS = 6 * SECOND_MS;
 
+const ROUTES_WITHOUT_REVIEW_LINK = ['RejectedChanges', ...CLIENT_FACING_ROUTES];
+
 const AccountSyncBanner = () => {
   const navigation = useNavigation();
   const route = useRoute();
-  const {kind, text, ...bannerProps} = describeSyncStatus(useSyncStatus());
+  const syncStatus = useSyncStatus();
+  const {kind, text, ...bannerProps} = describeSyncStatus(
+    ROUTES_WITHOUT_REVIEW_LINK.includes(route.name)
+      ? {...syncStatus, rejectedOpCount: 0}
+      : syncStatus,
+  );
   const isSyncSlow = useDelayedFlag(kind === 'syncing', SLOW_SYNC_DELAY_MS);
 
   if (kind === 'synced' || (kind === 'syncing' && !isSyncSlow)) {
@@ -22,13 +30,11 @@ const AccountSyncBanner = () => {
     return <Banner {...bannerProps} text={text} />;
   }
   return (
-    route.name !== 'RejectedChanges' && (
-      <Banner
-        {...bannerProps}
-        text={`${text} – tap to review`}
-        onPress={() => navigation.navigate('RejectedChanges')}
-      />
-    )
+    <Banner
+      {...bannerProps}
+      text={`${text} – tap to review`}
+      onPress={() => navigation.navigate('RejectedChanges')}
+    />
   );
 };
 
