@@ -1,6 +1,8 @@
 import {waitFor} from '@testing-library/react-native';
 import {selectHasStorageError} from '~redux/selectors/sync';
+import {countStoredChanges} from '~redux/store/countStoredChanges';
 import {openStore} from '~redux/store/openStore';
+import {updateRecord} from '~redux/sync/enqueue';
 import {CURSOR_OVERLAP_MS, pullTable} from '~redux/sync/pullTable';
 import {
   launchSession,
@@ -96,6 +98,23 @@ describe('when writes fail', () => {
       {payload: {name: 'Helen Marsh'}},
     ]);
   });
+});
+
+test('repeats a failed write when the store closes', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  await session.kill();
+  const {clock, storage} = session.device;
+  const {store, close} = await openStore({clock, storage}, owner);
+  storage.setFailure('write');
+  store.dispatch(updateRecord('clients', client.id, {name: 'Maria Lind'}));
+  await waitFor(() =>
+    expect(selectHasStorageError(store.getState())).toBe(true),
+  );
+  storage.setFailure(null);
+
+  await close();
+
+  expect(await countStoredChanges(storage, owner.id)).toBe(1);
 });
 
 test('writes no table shard when an op is queued', async () => {

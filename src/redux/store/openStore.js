@@ -44,6 +44,8 @@ export function openStore(adapters, member) {
     async function close() {
       persistor.pause();
       await persistor.flush();
+      // Repeats a failed write now, and waits for a retry that is in progress.
+      await storage.setItem('root', store.getState());
       clearTimeout(writeRetryTimer);
     }
 
