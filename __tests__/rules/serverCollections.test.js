@@ -14,6 +14,7 @@ describe.each([
   'checkoutSessions',
   'processorAccounts',
   'purchases',
+  'businessDeletions',
   'unknownCollection',
 ])('%s', table => {
   const driver = createTableDriver({table, fields: {status: 'queued'}});

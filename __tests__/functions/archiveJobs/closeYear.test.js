@@ -1,3 +1,4 @@
+import {getPackId} from '~domain/archive/yearClose';
 import {HOUR_MS} from '~domain/dates/durations';
 import {runArchiveJob} from '~server/archiveJobs/runArchiveJob';
 import {
@@ -6,7 +7,7 @@ import {
   readStoredFile,
   runTestJob,
 } from '~support/archive';
-import {createInvoiceFixture} from '~support/invoices';
+import {createInvoiceFixture, createSentInvoice} from '~support/invoices';
 import {
   createTestMember,
   listTestRecords,
@@ -39,6 +40,16 @@ test('rejects a year that has a pack', async () => {
   await closeYear(2026);
 
   await expect(closeYear(2026)).rejects.toMatchObject({code: 'year-closed'});
+});
+
+test('issues no invoice whose archive item would have the id of a pack', async () => {
+  const otherFixture = await createInvoiceFixture({}, fixture.context);
+  const id = getPackId(fixture.business.id, 2026);
+
+  await expect(createSentInvoice(otherFixture, {id})).rejects.toMatchObject({
+    code: 'invalid-input',
+    details: {field: 'invoiceId'},
+  });
 });
 
 test('rejects a year until it ends in the business time zone', async () => {

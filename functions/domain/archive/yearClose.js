@@ -1,8 +1,12 @@
 import {getLocalDate, splitDate} from '../dates/calendar.js';
 import {isPaymentActive} from '../invoices/payments.js';
 
+/**
+ * Every other archive item has the id of its invoice, which a phone chooses.
+ * `idSchema` rejects a leading underscore, so no invoice can take this id.
+ */
 export function getPackId(businessId, year) {
-  return `${businessId}-${year}`;
+  return `_${businessId}-${year}`;
 }
 
 /** A year is closed only once this returns its `year_close` item. */
