@@ -29,6 +29,16 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+/** Returns a Map of each key → the sum of its items' values. */
+export function sumByKey(items, getKey, getValue) {
+  const sums = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    sums.set(key, (sums.get(key) ?? 0) + getValue(item));
+  }
+  return sums;
+}
+
 export function splitIntoChunks(items, chunkSize) {
   return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),

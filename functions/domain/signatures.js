@@ -8,7 +8,7 @@ function getExtent(values) {
 /**
  * Whether `strokes`, the `toData()` of a pad of `width` × `height`, draw an image
  * that `storeSignature` accepts. A queued signature reaches the server after
- * the signer has left, so the pad has to refuse it first.
+ * the signer has left, so the pad has to reject it first.
  */
 export function hasSignatureExtent(strokes, {width, height}) {
   const drawnPoints = strokes

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 // Jest's process.env is a copy, so TZ takes effect only in a child process.
 const SCRIPT = `
-  import {addDaysToDate, getEpochMs, getLocalDate} from './calendar.js';
+  import {addDaysToDate, getEpochMs, getLocalDate, getLocalTime} from './calendar.js';
   import {formatDate} from './format.js';
 
   console.log(JSON.stringify([
@@ -11,6 +11,8 @@ const SCRIPT = `
     new Date(getEpochMs('2027-03-31', '09:00', 'America/Chicago')),
     addDaysToDate('2027-03-01', 30),
     formatDate('2027-03-31', {locale: 'en-US'}),
+    // This local time is in the daylight-saving gap of America/Los_Angeles.
+    getLocalTime(Date.parse('2027-03-14T09:30Z'), 'America/Phoenix'),
   ]));
 `;
 
@@ -31,6 +33,7 @@ test.each(['America/Los_Angeles', 'Pacific/Kiritimati'])(
       '2027-03-31T14:00:00.000Z',
       '2027-03-31',
       'Mar 31, 2027',
+      '02:30',
     ]);
   },
 );

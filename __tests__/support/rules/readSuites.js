@@ -10,11 +10,7 @@ import {
 import {BUSINESS_ID, CREATED_AT} from './fixtures';
 
 export const BUSINESS_FILTER = where('businessId', '==', BUSINESS_ID);
-export const CURSOR_FILTER = where(
-  'syncedAt',
-  '>',
-  Timestamp.fromMillis(CREATED_AT),
-);
+const CURSOR_FILTER = where('syncedAt', '>', Timestamp.fromMillis(CREATED_AT));
 
 export function describeInactiveSubscription(defineTests) {
   describe('with an inactive subscription', () => {

@@ -1,5 +1,5 @@
 import {groupBy} from '../collections.js';
-import {normalizeSearchText, splitSearchWords} from '../search.js';
+import {filterByQuery} from '../search.js';
 import {findPack} from './yearClose.js';
 
 function compareNewestFirst(first, second) {
@@ -10,7 +10,7 @@ function compareNewestFirst(first, second) {
 }
 
 /** Returns the `invoice_pdf` items, newest first. */
-export function listPdfItems(archiveItems) {
+function listPdfItems(archiveItems) {
   return archiveItems
     .filter(item => item.kind === 'invoice_pdf')
     .sort(compareNewestFirst);
@@ -43,11 +43,11 @@ export function groupArchiveItems(archiveItems, endedYears) {
 
 /** Returns the PDF items whose number and client name contain every word of `query`. */
 export function searchArchiveItems(archiveItems, query) {
-  const words = splitSearchWords(query);
   return listPdfItems(
-    archiveItems.filter(({number, clientName}) => {
-      const text = normalizeSearchText(`${number} ${clientName}`);
-      return words.every(word => text.includes(word));
-    }),
+    filterByQuery(
+      archiveItems,
+      query,
+      ({number, clientName}) => `${number} ${clientName}`,
+    ),
   );
 }

@@ -1,6 +1,4 @@
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
-import {toZonedTime} from 'date-fns-tz/toZonedTime';
-import {lightFormat} from 'date-fns/lightFormat';
 import {memoizeByArguments} from '../memoize.js';
 import {DAY_MS, HOUR_MS} from './durations.js';
 
@@ -16,6 +14,16 @@ const getNumericDateFormat = memoizeByArguments(
     }),
 );
 
+// The locale en-GB has a 24-hour clock.
+const getNumericTimeFormat = memoizeByArguments(
+  timeZone =>
+    new Intl.DateTimeFormat('en-GB', {
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone,
+    }),
+);
+
 /** Returns the `YYYY-MM-DD` date of an instant in `timeZone`. */
 export function getLocalDate(epochMs, timeZone) {
   const [month, day, year] = getNumericDateFormat(timeZone)
@@ -26,8 +34,9 @@ export function getLocalDate(epochMs, timeZone) {
 
 /** Returns the `HH:mm` time of an instant in `timeZone`. */
 export function getLocalTime(epochMs, timeZone) {
-  // formatInTimeZone imports the root of date-fns, which Metro would bundle whole.
-  return lightFormat(toZonedTime(epochMs, timeZone), 'HH:mm');
+  return getNumericTimeFormat(timeZone)
+    .format(new Date(epochMs))
+    .padStart(5, '0');
 }
 
 /** Returns the instant at which `timeZone` shows `date` and `time` (`HH:mm`). */
@@ -50,6 +59,14 @@ export function addDaysToDate(date, dayCount) {
 /** Negative if `endDate` is before `startDate`. */
 export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Returns the instants of an inclusive date range. `end` is exclusive. */
+export function getRangeInstants({startDate, endDate}, timeZone) {
+  return {
+    start: getEpochMs(startDate, '00:00', timeZone),
+    end: getEpochMs(addDaysToDate(endDate, 1), '00:00', timeZone),
+  };
 }
 
 /** Returns `{year, month, day}`, with `month` from 1 to 12. */

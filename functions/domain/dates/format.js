@@ -13,7 +13,7 @@ const DATE_STYLES = {
 };
 
 /**
- * Dates stand inside English sentences, so month names are English. The region
+ * Month names are English, like the sentences that contain them. The region
  * of `locale` selects the field order and the 12-hour or 24-hour clock.
  */
 function getEnglishLocale(locale = '') {

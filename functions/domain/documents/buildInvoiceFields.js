@@ -9,12 +9,11 @@ import {
   calculateOnlineCharge,
   CLIENT_FEE_LABEL,
 } from '../onlinePayments/charge.js';
-import {formatCount} from '../text.js';
+import {formatCount, splitLines} from '../text.js';
 import {
   describePaymentMethod,
   formatLocalDate,
   removeUrlScheme,
-  splitLines,
 } from './formatting.js';
 
 function formatTerms({issueDate, dueDate}) {

@@ -2,14 +2,6 @@ import {getLocalDate} from '../dates/calendar.js';
 import {formatDate} from '../dates/format.js';
 import {PAYMENT_METHOD_LABELS} from '../schemas/payment.js';
 
-/** Returns the non-empty lines of `text`, which may be null. */
-export function splitLines(text) {
-  return (text ?? '')
-    .split('\n')
-    .map(line => line.trim())
-    .filter(Boolean);
-}
-
 export function removeUrlScheme(url) {
   return url.replace(/^https?:\/\//, '');
 }

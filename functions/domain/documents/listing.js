@@ -1,3 +1,4 @@
+import {UNPAID_STATUSES} from '../invoices/status.js';
 import {normalizeSearchText, splitSearchWords} from '../search.js';
 import {DOCUMENT_KINDS} from './kinds.js';
 
@@ -15,11 +16,7 @@ export const DOCUMENT_FILTERS = {
   invoice: [
     {value: 'all', label: 'All'},
     {value: 'overdue', label: 'Overdue', statuses: ['overdue']},
-    {
-      value: 'unpaid',
-      label: 'Unpaid',
-      statuses: ['sent', 'viewed', 'partial', 'overdue'],
-    },
+    {value: 'unpaid', label: 'Unpaid', statuses: UNPAID_STATUSES},
     {value: 'draft', label: 'Draft', statuses: ['draft']},
     {value: 'sent', label: 'Sent', statuses: ['sent', 'viewed']},
     {value: 'partial', label: 'Partial', statuses: ['partial']},
@@ -40,8 +37,8 @@ function getSortKeys(document, status) {
 }
 
 /**
- * Returns `{document, status}` entries: first those that wait for the owner,
- * then those that wait for the client by deadline, then the rest, newest first.
+ * Returns `{document, status}` entries: first drafts and approved quotes, then
+ * those in DEADLINE_STATUSES by deadline, then the rest, newest first.
  */
 export function listDocumentEntries({kind, documents, today}) {
   return documents

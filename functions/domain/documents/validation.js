@@ -6,23 +6,21 @@ import {
 } from '../limits.js';
 import {formatMoney} from '../money/format.js';
 import {calculateLineTotal, calculateTaxableSubtotal} from '../money/totals.js';
+import {getJsonByteLength} from '../text.js';
 import {calculateDocumentTotals} from './pricing.js';
 
 // An issue is `{field, message}`, with `message` in the user's words.
 
-function measureContentBytes({lineItems, notes}) {
-  return new TextEncoder().encode(JSON.stringify({lineItems, notes})).length;
-}
-
 /** Returns the issue that prevents saving `document`, or null. */
 export function findLimitIssue(document, business) {
-  if (document.lineItems.length > MAX_LINE_ITEM_COUNT) {
+  const {lineItems, notes} = document;
+  if (lineItems.length > MAX_LINE_ITEM_COUNT) {
     return {
       field: 'lineItems',
       message: `Use at most ${MAX_LINE_ITEM_COUNT} lines`,
     };
   }
-  if (measureContentBytes(document) > MAX_DOCUMENT_BYTES) {
+  if (getJsonByteLength({lineItems, notes}) > MAX_DOCUMENT_BYTES) {
     return {
       field: 'lineItems',
       message: `The lines and notes can hold ${MAX_DOCUMENT_BYTES / KB} KB of text. Shorten them or split the job in two.`,
@@ -30,7 +28,7 @@ export function findLimitIssue(document, business) {
   }
   // Lines are bounded too: beyond 2^53, a line and a discount sum inexactly.
   const amounts = [
-    ...document.lineItems.map(calculateLineTotal),
+    ...lineItems.map(calculateLineTotal),
     ...Object.values(calculateDocumentTotals(document, business)),
   ];
   if (amounts.some(amount => Math.abs(amount) > MAX_AMOUNT)) {

@@ -1,4 +1,4 @@
-import {sumBy} from '../collections.js';
+import {sumBy, sumByKey} from '../collections.js';
 import {getBalanceDue, getInvoiceStatus, isInvoiceUnpaid} from './status.js';
 
 /** The outstanding figures include the overdue ones. */
@@ -17,10 +17,9 @@ export function summarizeReceivables(invoices, today) {
 
 /** Returns a Map of client id → balance, for the clients with an unpaid invoice. */
 export function sumBalancesByClient(invoices) {
-  const balances = new Map();
-  for (const invoice of invoices.filter(isInvoiceUnpaid)) {
-    const balance = balances.get(invoice.clientId) ?? 0;
-    balances.set(invoice.clientId, balance + getBalanceDue(invoice));
-  }
-  return balances;
+  return sumByKey(
+    invoices.filter(isInvoiceUnpaid),
+    invoice => invoice.clientId,
+    getBalanceDue,
+  );
 }

@@ -1,4 +1,4 @@
-const UNPAID_STATUSES = ['sent', 'viewed', 'partial', 'overdue'];
+export const UNPAID_STATUSES = ['sent', 'viewed', 'partial', 'overdue'];
 
 /** Never negative: an overpayment does not reduce what other invoices owe. */
 export function getBalanceDue(invoice) {

@@ -45,3 +45,8 @@ export function getDecimalCount(currency) {
   }
   return CURRENCIES[currency].decimalCount;
 }
+
+/** For formatting only: the result is not exact. 124950 becomes 1249.5. */
+export function convertToMajorUnits(amount, currency) {
+  return amount / 10 ** getDecimalCount(currency);
+}

@@ -1,6 +1,6 @@
 import {MAX_DECIMAL_COUNT} from '../limits.js';
 import {memoizeByArguments} from '../memoize.js';
-import {getDecimalCount} from './currencies.js';
+import {convertToMajorUnits, getDecimalCount} from './currencies.js';
 
 // Constructing an Intl.NumberFormat costs far more than calling it.
 const getCurrencyFormat = memoizeByArguments(
@@ -27,7 +27,7 @@ const getDecimalFormat = memoizeByArguments(
 export function formatMoney(amount, {currency, locale}) {
   // Adding 0 turns -0, which Intl prints with a minus sign, into 0.
   return getCurrencyFormat(locale, currency).format(
-    amount / 10 ** getDecimalCount(currency) + 0,
+    convertToMajorUnits(amount, currency) + 0,
   );
 }
 
@@ -35,7 +35,7 @@ export function formatMoney(amount, {currency, locale}) {
 export function formatAmountInput(amount, {currency, locale}) {
   const decimalCount = getDecimalCount(currency);
   return getDecimalFormat(locale, decimalCount, decimalCount).format(
-    amount / 10 ** decimalCount,
+    convertToMajorUnits(amount, currency),
   );
 }
 

@@ -1,6 +1,6 @@
 // A range is `{startDate, endDate}`. Both dates are inclusive.
 import {z} from 'zod/v3';
-import {addDaysToDate, getEpochMs, splitDate} from '../dates/calendar.js';
+import {addDaysToDate, splitDate} from '../dates/calendar.js';
 import {formatDate} from '../dates/format.js';
 import {dateSchema} from '../schemas/fields.js';
 
@@ -65,14 +65,6 @@ export function splitRangeByMonth(range) {
   months[0].startDate = range.startDate;
   months.at(-1).endDate = range.endDate;
   return months;
-}
-
-/** Returns the instants `{start, end}` of a range. `end` is exclusive. */
-export function getRangeInstants({startDate, endDate}, timeZone) {
-  return {
-    start: getEpochMs(startDate, '00:00', timeZone),
-    end: getEpochMs(addDaysToDate(endDate, 1), '00:00', timeZone),
-  };
 }
 
 export function isDateInRange(date, {startDate, endDate}) {

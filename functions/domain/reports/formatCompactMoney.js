@@ -1,5 +1,5 @@
 import {memoizeByArguments} from '../memoize.js';
-import {getDecimalCount} from '../money/currencies.js';
+import {convertToMajorUnits} from '../money/currencies.js';
 
 const SUFFIXES = ['', 'k', 'M', 'B', 'T'];
 const LAST_DIGIT = /\d(?=\D*$)/;
@@ -20,7 +20,7 @@ const getShortFormat = memoizeByArguments(
  * iOS does not implement `notation: 'compact'`.
  */
 export function formatCompactMoney(amount, {currency, locale}) {
-  let value = amount / 10 ** getDecimalCount(currency);
+  let value = convertToMajorUnits(amount, currency);
   let suffixIndex = 0;
   while (Math.round(Math.abs(value)) >= 1000) {
     value /= 1000;

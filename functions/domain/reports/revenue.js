@@ -1,8 +1,9 @@
 // A revenue entry is `{id, kind, payment, amount, feeAmount, occurredAt}`, where
 // `kind` is `payment` or `refund`. A period's revenue is the sum of `amount`.
 import {groupBy, sumBy} from '../collections.js';
+import {getRangeInstants} from '../dates/calendar.js';
 import {isPaymentActive} from '../invoices/payments.js';
-import {getRangeInstants, splitRangeByMonth} from './dateRanges.js';
+import {splitRangeByMonth} from './dateRanges.js';
 
 /** A refund of only the client fee has `amount` 0. */
 function listRefundEntries(payment) {

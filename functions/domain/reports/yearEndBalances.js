@@ -1,16 +1,9 @@
-import {sumBy} from '../collections.js';
+import {sumBy, sumByKey} from '../collections.js';
+import {getRangeInstants} from '../dates/calendar.js';
 import {isPaymentActive} from '../invoices/payments.js';
 import {summarizeReceivables} from '../invoices/receivables.js';
 import {getStoredInvoiceStatus} from '../invoices/status.js';
-import {getRangeInstants, getYearRange} from './dateRanges.js';
-
-function sumPaymentsByInvoiceId(payments) {
-  const sums = new Map();
-  for (const {invoiceId, amount} of payments) {
-    sums.set(invoiceId, (sums.get(invoiceId) ?? 0) + amount);
-  }
-  return sums;
-}
+import {getYearRange} from './dateRanges.js';
 
 function replaceAmountPaid(invoice, amountPaid) {
   const updatedInvoice = {...invoice, amountPaid};
@@ -28,7 +21,11 @@ export function getYearEndBalances({year, issuedInvoices, payments, timeZone}) {
   const receivedPayments = payments.filter(
     payment => isPaymentActive(payment) && payment.paidAt < end,
   );
-  const paidByInvoiceId = sumPaymentsByInvoiceId(receivedPayments);
+  const paidByInvoiceId = sumByKey(
+    receivedPayments,
+    payment => payment.invoiceId,
+    payment => payment.amount,
+  );
   const getAmountPaid = invoice => paidByInvoiceId.get(invoice.id) ?? 0;
   const invoices = issuedInvoices.filter(
     invoice => invoice.issueDate <= range.endDate,

@@ -2,7 +2,7 @@ import {getEpochMs} from '../dates/calendar.js';
 import {HOUR_MS, MINUTE_MS} from '../dates/durations.js';
 import {getDayRange, WORKDAY_START_TIME} from './ranges.js';
 
-export const HOUR_HEIGHT = 64;
+const HOUR_HEIGHT = 64;
 const MIN_BLOCK_HEIGHT = HOUR_HEIGHT / 2;
 const SNAP_MS = 15 * MINUTE_MS;
 export const SNAP_HEIGHT = (SNAP_MS / HOUR_MS) * HOUR_HEIGHT;

@@ -1,4 +1,4 @@
-import {addDaysToDate, getEpochMs} from '../dates/calendar.js';
+import {addDaysToDate, getRangeInstants} from '../dates/calendar.js';
 
 export const WEEK_DAY_COUNT = 7;
 
@@ -7,10 +7,7 @@ export const WORKDAY_START_TIME = '08:00';
 
 /** Returns the instants `{start, end}` of `date`, which are 23 to 25 hours apart. */
 export function getDayRange(date, timeZone) {
-  return {
-    start: getEpochMs(date, '00:00', timeZone),
-    end: getEpochMs(addDaysToDate(date, 1), '00:00', timeZone),
-  };
+  return getRangeInstants({startDate: date, endDate: date}, timeZone);
 }
 
 /** Returns the dates from Monday to Sunday of the week that contains `date`. */
@@ -23,8 +20,8 @@ export function listWeekDates(date) {
 
 export function getWeekRange(date, timeZone) {
   const dates = listWeekDates(date);
-  return {
-    start: getDayRange(dates[0], timeZone).start,
-    end: getDayRange(dates.at(-1), timeZone).end,
-  };
+  return getRangeInstants(
+    {startDate: dates[0], endDate: dates.at(-1)},
+    timeZone,
+  );
 }

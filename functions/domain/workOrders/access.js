@@ -31,7 +31,7 @@ export function getUnassignedAt(workOrder, assigneeIds, now) {
   );
 }
 
-/** True if `edit` only starts the job, ticks checklist items or adds a note. */
+/** True if `edit` only sets status `in_progress`, an item's `done` or `newNote`. */
 export function isCrewEdit({status, checklistChanges = [], newNote, ...rest}) {
   return (
     Object.keys(rest).length === 0 &&

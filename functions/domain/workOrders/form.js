@@ -1,8 +1,6 @@
 import {z} from 'zod/v3';
-import {getEpochMs, getLocalDate} from '../dates/calendar.js';
+import {getEpochMs, getLocalDate, getLocalTime} from '../dates/calendar.js';
 import {HOUR_MS} from '../dates/durations.js';
-import {formatTime} from '../dates/format.js';
-import {splitLines} from '../documents/formatting.js';
 import {isDiscount} from '../documents/lineItems.js';
 import {
   MAX_DESCRIPTION_LENGTH,
@@ -11,14 +9,10 @@ import {
 } from '../limits.js';
 import {createTextSchema, dateSchema, idSchema} from '../schemas/fields.js';
 import {workOrderFieldsSchema} from '../schemas/workOrder.js';
+import {splitLines} from '../text.js';
 import {findWorkOrderIssue} from './validation.js';
 
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
-
-/** Returns `HH:mm`. The locale en-GB has a 24-hour clock. */
-function getLocalTime(epochMs, timeZone) {
-  return formatTime(epochMs, {locale: 'en-GB', timeZone}).padStart(5, '0');
-}
 
 /** The form holds dates and times as the business's clock shows them. */
 export function convertIntervalToFields({start, end}, timeZone) {

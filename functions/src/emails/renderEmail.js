@@ -1,13 +1,7 @@
-import {
-  removeUrlScheme,
-  splitLines,
-} from '../../domain/documents/formatting.js';
+import {removeUrlScheme} from '../../domain/documents/formatting.js';
 import {renderTemplate} from '../../domain/templates/renderTemplate.js';
+import {joinNonEmpty, splitLines} from '../../domain/text.js';
 import {EMAIL_TEMPLATE} from './emailTemplate.js';
-
-function joinNonEmpty(parts, separator) {
-  return parts.filter(Boolean).join(separator);
-}
 
 /**
  * Returns `{subject, html, text}` in the layout that every email shares. All
