@@ -63,6 +63,15 @@ test.each([
   );
 });
 
+test('offers no online payment for a balance below the minimum charge', () => {
+  const {text} = renderTestEmail({
+    business: {processorStatus: 'active'},
+    document: {amountPaid: 19951},
+  });
+
+  expect(text).toContain('View invoice:');
+});
+
 test('sets replyTo to the current email, not that of the snapshot', () => {
   expect(renderTestEmail({business: {email: 'new@example.com'}}).replyTo).toBe(
     'new@example.com',

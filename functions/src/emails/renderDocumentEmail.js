@@ -3,6 +3,7 @@ import {DOCUMENT_KINDS, getPublicUrl} from '../../domain/documents/kinds.js';
 import {getPrintedBusiness} from '../../domain/documents/snapshot.js';
 import {getBalanceDue} from '../../domain/invoices/status.js';
 import {formatMoney} from '../../domain/money/format.js';
+import {calculateOnlineCharge} from '../../domain/onlinePayments/charge.js';
 import {joinDetails} from '../../domain/text.js';
 import {renderEmail} from './renderEmail.js';
 
@@ -29,7 +30,7 @@ export function describeInvoice(invoice, business) {
       actionLabel: 'View receipt',
     };
   }
-  const canPayOnline = business.processorStatus === 'active';
+  const canPayOnline = calculateOnlineCharge(invoice, business) !== null;
   return {
     message: `Thanks for choosing us. Your invoice is ready to ${canPayOnline ? 'view and pay' : 'view'} online.`,
     amountLabel: 'Amount due',
