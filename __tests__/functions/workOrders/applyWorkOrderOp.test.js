@@ -56,7 +56,7 @@ describe('creation', () => {
     expect((await reloadWorkOrder(fixture)).title).toBe('Renamed');
   });
 
-  test('is refused to crew', async () => {
+  test('rejects a crew member', async () => {
     expect((await applyEdit(assignee, payload)).error.code).toBe('owner-only');
   });
 });
@@ -88,11 +88,11 @@ describe('editing', () => {
     {status: 'cancelled'},
     {status: 'scheduled'},
     {checklistChanges: [{id: 'item-1', text: null}]},
-  ])('refuses %j to an assignee', async payload => {
+  ])('rejects %j from an assignee', async payload => {
     expect((await applyEdit(assignee, payload)).error.code).toBe('owner-only');
   });
 
-  test('refuses another business’s owner', async () => {
+  test('rejects another business’s owner', async () => {
     const other = await createTestBusiness(context);
 
     expect((await applyEdit(other.owner, {title: 'X'})).error.code).toBe(
@@ -100,14 +100,14 @@ describe('editing', () => {
     );
   });
 
-  test('refuses a crew member who was never assigned', async () => {
+  test('rejects a crew member who was never assigned', async () => {
     const member = await createTestMember(context, fixture.business);
 
     expect((await applyEdit(member, {})).error.code).toBe('not-assigned');
     expect((await applySignOff(member)).error.code).toBe('not-assigned');
   });
 
-  test('refuses a deletion', async () => {
+  test('rejects a deletion', async () => {
     const {error} = await applySyncOpAs(context, owner, {
       table: 'workOrders',
       recordId: fixture.workOrder.id,

@@ -83,7 +83,7 @@ describe('convertQuoteToWorkOrder', () => {
     ).rejects.toMatchObject({code: 'quote-not-approved'});
   });
 
-  test('is refused to crew', async () => {
+  test('rejects a crew member', async () => {
     await expect(
       convertToWorkOrder({id: 'quote'}, fixture.assignee),
     ).rejects.toMatchObject({code: 'owner-only'});
@@ -134,7 +134,7 @@ describe('createWorkOrderInvoice', () => {
     expect((await reloadWorkOrder(fixture)).invoiceId).toBe(invoice.id);
   });
 
-  test('is refused to the assignee', async () => {
+  test('rejects the assignee', async () => {
     await expect(
       createInvoice(fixture.workOrder.id, fixture.assignee),
     ).rejects.toMatchObject({code: 'owner-only'});

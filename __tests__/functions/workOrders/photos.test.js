@@ -111,20 +111,20 @@ describe('/media', () => {
     });
   });
 
-  test('refuses the upload of a deleted photo', async () => {
+  test('rejects the upload of a deleted photo', async () => {
     await createPhoto(assignee);
     await applyPhotoOp(owner, {op: 'delete'});
 
     expect((await uploadPhoto(assignee)).code).toBe('not-found');
   });
 
-  test('refuses an upload by a crew member who was never assigned', async () => {
+  test('rejects an upload by a crew member who was never assigned', async () => {
     const member = await createTestMember(context, fixture.business);
 
     expect((await uploadPhoto(member)).code).toBe('not-assigned');
   });
 
-  test('refuses an upload by a deactivated assignee', async () => {
+  test('rejects an upload by a deactivated assignee', async () => {
     await updateTestRecord(context, 'members', assignee.id, {active: false});
 
     expect((await uploadPhoto(assignee)).code).toBe('not-a-member');
@@ -137,7 +137,7 @@ describe('/media', () => {
     expect((await downloadPhoto(assignee)).status).toBe(404);
   });
 
-  test('refuses a former assignee’s upload after 7 days', async () => {
+  test('rejects a former assignee’s upload after 7 days', async () => {
     await removeAssignee();
     context.clock.advanceTime(7 * DAY_MS + 1);
 
@@ -165,7 +165,7 @@ describe('a work order with 200 photos', () => {
     await uploadPhoto(assignee);
   });
 
-  test('refuses another upload', async () => {
+  test('rejects another upload', async () => {
     photoId = randomUUID();
 
     expect((await uploadPhoto(assignee)).code).toBe('photo-limit');
@@ -177,13 +177,13 @@ describe('a work order with 200 photos', () => {
 });
 
 describe('applyPhotoOp', () => {
-  test('refuses a photo on another person’s work order', async () => {
+  test('rejects a photo on another person’s work order', async () => {
     const member = await createTestMember(context, fixture.business);
 
     expect((await createPhoto(member)).error.code).toBe('not-assigned');
   });
 
-  test('refuses a change by anyone but the photo’s owner', async () => {
+  test('rejects a change by anyone but the photo’s owner', async () => {
     await createPhoto(assignee);
 
     const {error} = await applyPhotoOp(owner, {payload: {caption: 'Changed'}});
@@ -204,7 +204,7 @@ describe('applyPhotoOp', () => {
     });
   });
 
-  test('refuses a deletion of another member’s photo by crew', async () => {
+  test('rejects a deletion of another member’s photo by crew', async () => {
     await createPhoto(owner);
 
     expect((await applyPhotoOp(assignee, {op: 'delete'})).error.code).toBe(
@@ -212,7 +212,7 @@ describe('applyPhotoOp', () => {
     );
   });
 
-  test('refuses a deletion by another business’s owner', async () => {
+  test('rejects a deletion by another business’s owner', async () => {
     const other = await createTestBusiness(context);
     await createPhoto(assignee);
 

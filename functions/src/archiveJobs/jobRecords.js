@@ -5,6 +5,7 @@ import {MINUTE_MS, SECOND_MS} from '../../domain/dates/durations.js';
 import {deleteFile} from '../files/fileStorage.js';
 import {
   createRecord,
+  queryByBusiness,
   readRecord,
   readRecords,
   updateRecord,
@@ -33,10 +34,11 @@ export async function enqueueJob(
 ) {
   const pendingJobs = readRecords(
     await transaction.get(
-      db
-        .collection('archiveJobs')
-        .where('businessId', '==', business.id)
-        .where('deadlineAt', '>', clock.now()),
+      queryByBusiness(db, 'archiveJobs', business.id).where(
+        'deadlineAt',
+        '>',
+        clock.now(),
+      ),
     ),
   );
   const sameJob = pendingJobs.find(

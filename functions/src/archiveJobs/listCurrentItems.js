@@ -1,5 +1,6 @@
 import {archiveInvoice} from '../archive/archiveInvoice.js';
-import {listBusinessRecords, queryBusinessRecords} from './businessRecords.js';
+import {queryByBusiness} from '../firestore/records.js';
+import {listBusinessRecords} from './listBusinessRecords.js';
 
 const ITEM_FIELDS = ['kind', 'year', 'month', 'label', 'fileUrl', 'fileName'];
 
@@ -19,7 +20,7 @@ async function archiveInvoices(context, invoiceIds) {
 
 /** Archives the invoices whose item is missing or stale, then lists every item. */
 export async function listCurrentItems(context) {
-  const invoices = queryBusinessRecords(context, 'invoices');
+  const invoices = queryByBusiness(context.db, 'invoices', context.business.id);
   const paidInvoices = invoices.where('status', '==', 'paid');
   await archiveInvoices(
     context,

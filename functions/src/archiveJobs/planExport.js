@@ -13,7 +13,7 @@ export function planExport({db, clock, business}, job, items) {
     fileName: createSafeFileName(business.name, 'zip', ` archive ${today}`),
     generatedEntries: [],
     items,
-    publish(transaction, fileFields) {
+    publishZip(transaction, fileFields) {
       const expiresAt = clock.now() + EXPORT_TTL_MS;
       transaction.update(getFileRef(db, getJobFileId(job.id)), {expiresAt});
       updateRecord(transaction, getJobRef(db, job.id), {

@@ -4,7 +4,7 @@ import {createPaymentsCsv} from '../../domain/csv/createPaymentsCsv.js';
 import {getLocalDate} from '../../domain/dates/calendar.js';
 import {summarizeYear} from '../../domain/reports/yearSummary.js';
 import {createRecord} from '../firestore/records.js';
-import {listBusinessRecords} from './businessRecords.js';
+import {listBusinessRecords} from './listBusinessRecords.js';
 
 /** Excludes `lineItems`, which can be 200 KB per invoice. */
 const INVOICE_FIELDS = [
@@ -63,7 +63,7 @@ export async function planYearClose(context, {year}, items) {
     fileName: createSafeFileName(business.name, 'zip', ` year-close ${year}`),
     generatedEntries: await createReportEntries(context, year),
     items: items.filter(item => item.year === year && !item.label),
-    publish(transaction, fileFields) {
+    publishZip(transaction, fileFields) {
       const packRef = db.doc(`archiveItems/${getPackId(business.id, year)}`);
       createRecord(transaction, packRef, {
         ...fileFields,

@@ -14,10 +14,10 @@ import {
 } from '../../domain/templates/templateStyles.js';
 import {joinDetails} from '../../domain/text.js';
 import {
+  avoidPageBreak,
   createBox,
   createColumns,
   createStack,
-  keepTogether,
 } from '../pdf/layout/containers.js';
 import {createSingleLineText, createText} from '../pdf/layout/content.js';
 import {
@@ -26,7 +26,7 @@ import {
 } from '../pdf/layout/painters.js';
 import {createHeaderRow, createRow, createTable} from '../pdf/layout/table.js';
 import {renderPdf} from '../pdf/renderPdf.js';
-import {alignRight, createTextStyles} from '../pdf/text/textStyles.js';
+import {alignTextRight, createTextStyles} from '../pdf/text/textStyles.js';
 
 const STYLES = createTextStyles(TEMPLATE_STYLES.A.colors);
 const TITLE_STYLE = {...STYLES.strong, size: 20, lineHeight: 30};
@@ -55,7 +55,12 @@ function createAmountTable(
     paddingY: 3.5,
     columns: [
       {key: 'label', title, style},
-      {key: 'amount', title: 'Amount', width: 104, style: alignRight(style)},
+      {
+        key: 'amount',
+        title: 'Amount',
+        width: 104,
+        style: alignTextRight(style),
+      },
     ],
   });
   const formatRow = ({label, amount}) => ({
@@ -64,7 +69,7 @@ function createAmountTable(
   });
   const layout = createLayout(STYLES.body);
 
-  return keepTogether(
+  return avoidPageBreak(
     createStack([
       createTable({
         ...layout,

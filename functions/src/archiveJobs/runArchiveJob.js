@@ -11,8 +11,8 @@ import {planYearClose} from './planYearClose.js';
 import {readItemEntries} from './readItemEntries.js';
 
 /**
- * A planner returns `{fileName, generatedEntries, items, publish}`.
- * `publish(transaction, fileFields)` makes the stored ZIP reachable.
+ * A planner returns `{fileName, generatedEntries, items, publishZip}`.
+ * `publishZip(transaction, fileFields)` makes the stored ZIP reachable.
  */
 const PLANNERS = {export: planExport, year_close: planYearClose};
 
@@ -40,7 +40,7 @@ async function* readEntries(
   }
 }
 
-function completeJob({db, clock}, job, {fileCount, publish}, file) {
+function completeJob({db, clock}, job, {fileCount, publishZip}, file) {
   const jobRef = getJobRef(db, job.id);
   return db.runTransaction(async transaction => {
     const storedJob = readRecord(await transaction.get(jobRef));
@@ -53,7 +53,7 @@ function completeJob({db, clock}, job, {fileCount, publish}, file) {
       fileCount,
       writtenFileCount: fileCount,
     });
-    publish(transaction, {
+    publishZip(transaction, {
       fileUrl: getMediaUrl(file.id),
       fileName: file.fileName,
       byteLength: file.byteLength,

@@ -1,4 +1,5 @@
 import {
+  queryByBusiness,
   readRecords,
   requireRecord,
   updateRecord,
@@ -27,9 +28,7 @@ export async function deleteClient({db, clock, member}, {clientId}) {
     requireRecord(snapshot, businessId);
 
     for (const {table, field} of CLIENT_REFERENCES) {
-      const query = db
-        .collection(table)
-        .where('businessId', '==', businessId)
+      const query = queryByBusiness(db, table, businessId)
         .where(field, '==', clientId)
         .select('deletedAt');
       const [record] = readRecords(await transaction.get(query));

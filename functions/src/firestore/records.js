@@ -29,6 +29,10 @@ export function requireRecord(snapshot, businessId) {
   return record;
 }
 
+export function queryByBusiness(db, table, businessId) {
+  return db.collection(table).where('businessId', '==', businessId);
+}
+
 // Phones pull by `syncedAt`, so every write to a record that they read goes
 // through one of the functions below. `writer` is a transaction or a batch.
 

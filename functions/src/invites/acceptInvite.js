@@ -4,11 +4,8 @@ import {
   startMembership,
 } from '../members/memberRecords.js';
 import {OperationError} from '../operations/OperationError.js';
-import {
-  closeInvite,
-  getReceivedInvite,
-  getVerifiedEmail,
-} from './inviteRecords.js';
+import {getVerifiedEmail} from './getVerifiedEmail.js';
+import {closeInvite, getReceivedInvite} from './inviteRecords.js';
 
 /** A repeated request changes nothing. */
 export async function acceptInvite(context, {inviteId}) {

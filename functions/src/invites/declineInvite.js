@@ -1,10 +1,7 @@
-import {
-  closeInvite,
-  getReceivedInvite,
-  getVerifiedEmail,
-} from './inviteRecords.js';
+import {getVerifiedEmail} from './getVerifiedEmail.js';
+import {closeInvite, getReceivedInvite} from './inviteRecords.js';
 
-/** Succeeds for an invite that is already closed, so that the caller can move on. */
+/** Succeeds without a write if the invite's `status` is not `pending`. */
 export async function declineInvite(context, {inviteId}) {
   const email = await getVerifiedEmail(context);
   await context.db.runTransaction(async transaction => {

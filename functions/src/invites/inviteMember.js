@@ -1,5 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {createRecord, readRecords, updateRecord} from '../firestore/records.js';
+import {
+  createRecord,
+  queryByBusiness,
+  readRecords,
+  updateRecord,
+} from '../firestore/records.js';
 import {OperationError} from '../operations/OperationError.js';
 import {queryPendingInvites} from './inviteRecords.js';
 import {sendInvite} from './sendInvite.js';
@@ -8,10 +13,7 @@ import {sendInvite} from './sendInvite.js';
 async function assertNotMember({db, business}, transaction, email) {
   const member = readRecords(
     await transaction.get(
-      db
-        .collection('members')
-        .where('businessId', '==', business.id)
-        .where('email', '==', email),
+      queryByBusiness(db, 'members', business.id).where('email', '==', email),
     ),
   ).find(({leftAt}) => !leftAt);
   if (member) {

@@ -9,18 +9,6 @@ export function queryPendingInvites(db, email) {
     .where('status', '==', 'pending');
 }
 
-/** Anyone can register an unverified email through the Auth API. */
-export async function getVerifiedEmail({auth, user}) {
-  const [authUser] = (await auth.getUsers([{uid: user.uid}])).users;
-  if (!authUser?.emailVerified) {
-    throw new OperationError(
-      'unauthenticated',
-      `uid ${user.uid} has no verified email`,
-    );
-  }
-  return authUser.email;
-}
-
 /** An invite for another email is reported as not found. */
 export async function getReceivedInvite({db}, transaction, {inviteId, email}) {
   const invite = readRecord(

@@ -1,6 +1,7 @@
 import {pickFields} from '../../domain/collections.js';
 import {readRecords} from '../firestore/records.js';
-import {getVerifiedEmail, queryPendingInvites} from './inviteRecords.js';
+import {getVerifiedEmail} from './getVerifiedEmail.js';
+import {queryPendingInvites} from './inviteRecords.js';
 
 /** Returns the caller's pending invites, newest first. */
 export async function listReceivedInvites(context) {

@@ -1,7 +1,7 @@
+import {renderInviteEmail} from '../emails/renderInviteEmail.js';
 import {requireRecord} from '../firestore/records.js';
 import {enqueueMail} from '../mail/enqueueMail.js';
 import {assertInvitePending} from './inviteRecords.js';
-import {renderInviteEmail} from './renderInviteEmail.js';
 
 /** Emails a pending invite, once per `requestId`. */
 export function sendInvite(context, {inviteId, requestId}) {
@@ -12,13 +12,18 @@ export function sendInvite(context, {inviteId, requestId}) {
       business.id,
     );
     assertInvitePending(invite);
+    const email = renderInviteEmail({
+      invite,
+      business,
+      senderName: member.name,
+    });
     await enqueueMail(context, transaction, {
       id: `${inviteId}_${requestId}`,
       kind: 'invite',
       business,
       table: 'invites',
       record: invite,
-      message: renderInviteEmail({invite, business, senderName: member.name}),
+      message: {...email, to: invite.email},
     });
   });
 }

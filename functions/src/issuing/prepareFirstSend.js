@@ -2,6 +2,7 @@ import {getLocalDate} from '../../domain/dates/calendar.js';
 import {DOCUMENT_KINDS} from '../../domain/documents/kinds.js';
 import {getTaxRatePct} from '../../domain/documents/pricing.js';
 import {createDocumentSnapshot} from '../../domain/documents/snapshot.js';
+import {queryByBusiness} from '../firestore/records.js';
 import {createPublicToken} from '../pages/publicTokens.js';
 
 const NUMBERING = {
@@ -17,9 +18,11 @@ const NUMBERING = {
  * needs no lock, because every assignment also writes the business's counter.
  */
 async function isNumberUsed(db, {kind, business, number}) {
-  const {empty} = await db
-    .collection(DOCUMENT_KINDS[kind].table)
-    .where('businessId', '==', business.id)
+  const {empty} = await queryByBusiness(
+    db,
+    DOCUMENT_KINDS[kind].table,
+    business.id,
+  )
     .where('number', '==', number)
     .select()
     .limit(1)

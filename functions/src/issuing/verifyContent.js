@@ -2,7 +2,7 @@ import {DOCUMENT_KINDS} from '../../domain/documents/kinds.js';
 import {calculateDocumentTotals} from '../../domain/documents/pricing.js';
 import {findSendIssue} from '../../domain/documents/validation.js';
 import {OperationError} from '../operations/OperationError.js';
-import {createInputError, parseInput} from '../operations/parseInput.js';
+import {assertNoIssue, parseInput} from '../operations/parseInput.js';
 
 /**
  * Validates the stored `document`, whose lines the rules cannot check. Returns
@@ -11,10 +11,7 @@ import {createInputError, parseInput} from '../operations/parseInput.js';
  */
 export function verifyContent({kind, document, business, expectedContent}) {
   const storedContent = parseInput(DOCUMENT_KINDS[kind].schema, document);
-  const issue = findSendIssue(document, business);
-  if (issue) {
-    throw createInputError(issue);
-  }
+  assertNoIssue(findSendIssue(document, business));
 
   const content = {
     ...storedContent,

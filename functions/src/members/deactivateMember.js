@@ -1,7 +1,7 @@
 import {updateRecord} from '../firestore/records.js';
 import {assertAnotherOwnerRemains, getMember} from './memberRecords.js';
 
-/** The member's work orders stay assigned, for an owner to hand over. */
+/** `memberId` stays in the `assigneeIds` of work orders until an owner reassigns them. */
 export function deactivateMember(context, {memberId}) {
   const {db} = context;
   return db.runTransaction(async transaction => {

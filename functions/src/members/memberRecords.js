@@ -2,6 +2,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {isLastOwner} from '../../domain/members/roles.js';
 import {
   createRecord,
+  queryByBusiness,
   readRecord,
   readRecords,
   requireRecord,
@@ -9,7 +10,7 @@ import {
 } from '../firestore/records.js';
 import {OperationError} from '../operations/OperationError.js';
 
-/** A member who left is reported as not found: only an invite brings them back. */
+/** A member with `leftAt` is reported as not found: only a new invite reactivates it. */
 export async function getMember({db, business}, transaction, memberId) {
   const member = requireRecord(
     await transaction.get(db.doc(`members/${memberId}`)),
@@ -28,9 +29,7 @@ export async function getMember({db, business}, transaction, memberId) {
 export async function assertAnotherOwnerRemains({db}, transaction, member) {
   const owners = readRecords(
     await transaction.get(
-      db
-        .collection('members')
-        .where('businessId', '==', member.businessId)
+      queryByBusiness(db, 'members', member.businessId)
         .where('role', '==', 'owner')
         .where('active', '==', true),
     ),

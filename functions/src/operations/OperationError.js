@@ -1,5 +1,5 @@
 /**
- * An expected refusal. The app maps `code` to the user's words; `message` is
+ * An expected rejection. The app maps `code` to the user's words; `message` is
  * for programmers, and `details` holds the values that the user's text needs.
  */
 export class OperationError extends Error {

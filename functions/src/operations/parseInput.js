@@ -9,6 +9,13 @@ export function createInputError(issue) {
   );
 }
 
+/** `issue` is the result of a domain check such as `findSendIssue`. */
+export function assertNoIssue(issue) {
+  if (issue) {
+    throw createInputError(issue);
+  }
+}
+
 export function parseInput(schema, input) {
   const {success, data, error} = schema.safeParse(input);
   if (!success) {

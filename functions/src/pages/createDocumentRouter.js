@@ -3,9 +3,9 @@ import {DOCUMENT_KINDS} from '../../domain/documents/kinds.js';
 import {joinDetails} from '../../domain/text.js';
 import {readBusinessLogo} from '../files/logos.js';
 import {createDocumentPdf} from './createDocumentPdf.js';
-import {findPublicDocument} from './findPublicDocument.js';
 import {loadDocumentView} from './loadDocumentView.js';
 import {isAwaitingView, markDocumentViewed} from './markDocumentViewed.js';
+import {findByPublicToken} from './publicTokens.js';
 import {renderDocumentPage} from './renderDocumentPage.js';
 import {sendMessagePage} from './sendMessagePage.js';
 
@@ -30,11 +30,12 @@ function createVoidMessage(kind, {number, snapshot, checkout}) {
  * the actions that are specific to `kind`.
  */
 export function createDocumentRouter(context, kind, renderActions) {
+  const {table} = DOCUMENT_KINDS[kind];
   const router = express.Router();
 
   router.use('/:publicToken', async (request, response, next) => {
     const {publicToken} = request.params;
-    const document = await findPublicDocument(context.db, {kind, publicToken});
+    const document = await findByPublicToken(context.db, table, publicToken);
     if (!document) {
       next('router');
       return;
@@ -76,7 +77,7 @@ export function createDocumentRouter(context, kind, renderActions) {
       imageFormat: 'url',
     });
     const shouldReportView = isAwaitingView(document);
-    const actions = renderActions?.(view, response.locals);
+    const actions = renderActions(view, response.locals);
     response.send(
       renderDocumentPage(view, {
         assetUrl,

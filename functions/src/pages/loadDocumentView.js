@@ -5,7 +5,12 @@ import {getPrintedBusiness} from '../../domain/documents/snapshot.js';
 import {getFile, readFile} from '../files/fileStorage.js';
 import {readBusinessLogo} from '../files/logos.js';
 import {getFileId} from '../files/mediaUrls.js';
-import {readRecord, readRecords, requireRecord} from '../firestore/records.js';
+import {
+  queryByBusiness,
+  readRecord,
+  readRecords,
+  requireRecord,
+} from '../firestore/records.js';
 
 /** A phone writes a draft's `clientId`, so it can name another business's client. */
 async function getDraftClient(db, {snapshot, clientId, businessId}) {
@@ -21,9 +26,7 @@ async function listPayments(db, {id, businessId, amountPaid}) {
     return [];
   }
   return readRecords(
-    await db
-      .collection('payments')
-      .where('businessId', '==', businessId)
+    await queryByBusiness(db, 'payments', businessId)
       .where('invoiceId', '==', id)
       .get(),
   );

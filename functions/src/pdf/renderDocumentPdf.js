@@ -14,10 +14,10 @@ const LAYOUT_FACTORIES = {
 
 const WATERMARKS = {draft: 'DRAFT', void: 'VOID'};
 
-// More line items never fit on one spacious page, so it is not measured.
-const MAX_SPACIOUS_LINE_ITEM_COUNT = 8;
+// More line items never fit on one page of the regular layout.
+const MAX_REGULAR_LINE_ITEM_COUNT = 8;
 
-/** A document that overflows one spacious page is laid out with less spacing. */
+/** Uses the compact layout if the regular one overflows one page. */
 function createLayout(view) {
   const {headerVariant, colors} = view.template;
   const createVariant = isCompact =>
@@ -27,13 +27,13 @@ function createLayout(view) {
       sectionGap: isCompact ? 12 : 20,
     });
   const compactLayout = createVariant(true);
-  if (view.lineItems.length > MAX_SPACIOUS_LINE_ITEM_COUNT) {
+  if (view.lineItems.length > MAX_REGULAR_LINE_ITEM_COUNT) {
     return compactLayout;
   }
-  const spaciousLayout = createVariant(false);
+  const regularLayout = createVariant(false);
   return {
     ...compactLayout,
-    content: preferSinglePage(spaciousLayout.content, compactLayout.content),
+    content: preferSinglePage(regularLayout.content, compactLayout.content),
   };
 }
 

@@ -1,9 +1,9 @@
 import {randomBytes} from 'node:crypto';
 import {FieldValue} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import {HOUR_MS, MINUTE_MS} from '../../domain/dates/durations.js';
+import {HOUR_MS} from '../../domain/dates/durations.js';
 import {CODE_REQUEST_INTERVAL_MS} from '../../domain/schemas/signIn.js';
-import {renderEmail} from '../emails/renderEmail.js';
+import {renderSignInEmail} from '../emails/renderSignInEmail.js';
 import {OperationError} from '../operations/OperationError.js';
 import {
   assertNotLocked,
@@ -30,19 +30,6 @@ function assertWithinRateLimit(requestTimes, now) {
       {retryAfterMs},
     );
   }
-}
-
-function renderCodeEmail(code) {
-  return renderEmail({
-    subject: `${code} is your Crewslip sign-in code`,
-    paragraphs: ['Enter this code in Crewslip to sign in.'],
-    highlight: {
-      label: 'Your code',
-      value: code,
-      caption: `It works once and expires in ${CODE_TTL_MS / MINUTE_MS} minutes.`,
-    },
-    closingLines: ['If you didn’t ask for it, you can ignore this email.'],
-  });
 }
 
 /** Replaces the email's code, and keeps its failure count. */
@@ -75,7 +62,7 @@ export async function requestSignInCode({db, clock, mailer}, {email}) {
 
   // A mail job would store the code, so this email is sent directly.
   try {
-    await mailer.sendMail({to: email, ...renderCodeEmail(code)});
+    await mailer.sendMail({to: email, ...renderSignInEmail(code)});
   } catch (error) {
     // An SMTP server's response can quote the message.
     logger.error(

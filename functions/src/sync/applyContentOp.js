@@ -6,7 +6,7 @@ import {
   updateRecord,
 } from '../firestore/records.js';
 import {OperationError} from '../operations/OperationError.js';
-import {createInputError, parseInput} from '../operations/parseInput.js';
+import {assertNoIssue, parseInput} from '../operations/parseInput.js';
 
 /** True if the op's effect is stored already, as after a lost response. */
 function isAlreadyApplied(stored, syncOp, content) {
@@ -19,12 +19,6 @@ function isAlreadyApplied(stored, syncOp, content) {
   return Object.entries(content).every(([field, value]) =>
     isDeepStrictEqual(stored[field], value),
   );
-}
-
-function assertNoIssue(issue) {
-  if (issue) {
-    throw createInputError(issue);
-  }
 }
 
 /**

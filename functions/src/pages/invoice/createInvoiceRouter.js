@@ -4,17 +4,15 @@ import {reconcileInvoice} from '../../onlinePayments/reconcileInvoice.js';
 import {startCheckout} from '../../onlinePayments/startCheckout.js';
 import {OperationError} from '../../operations/OperationError.js';
 import {createDocumentRouter} from '../createDocumentRouter.js';
-import {findPublicDocument} from '../findPublicDocument.js';
+import {findByPublicToken} from '../publicTokens.js';
 import {renderInvoiceActions} from './renderInvoiceActions.js';
-
-const kind = 'invoice';
 
 const NOTICE_NAMES = {
   'charge-changed': 'changed',
   'processor-unavailable': 'unavailable',
 };
 
-function rethrowUnexpected(error) {
+function rethrowUnexpectedError(error) {
   if (!(error instanceof OperationError)) {
     throw error;
   }
@@ -23,7 +21,7 @@ function rethrowUnexpected(error) {
 export function createInvoiceRouter(context) {
   function getNoticeUrl({publicToken}, noticeName) {
     const {serverUrl} = context.config;
-    const pageUrl = getPublicUrl({serverUrl, kind, publicToken});
+    const pageUrl = getPublicUrl({serverUrl, kind: 'invoice', publicToken});
     return `${pageUrl}?notice=${noticeName}#notice`;
   }
 
@@ -36,7 +34,7 @@ export function createInvoiceRouter(context) {
         await startCheckout(context, invoice, expectedTotal),
       );
     } catch (error) {
-      rethrowUnexpected(error);
+      rethrowUnexpectedError(error);
       const noticeName = NOTICE_NAMES[error.code] ?? 'rejected';
       response.redirect(303, getNoticeUrl(invoice, noticeName));
     }
@@ -44,7 +42,11 @@ export function createInvoiceRouter(context) {
 
   async function handleCheckoutReturn(request, response, next) {
     const {publicToken} = request.params;
-    const invoice = await findPublicDocument(context.db, {kind, publicToken});
+    const invoice = await findByPublicToken(
+      context.db,
+      'invoices',
+      publicToken,
+    );
     if (!invoice) {
       next('router');
       return;
@@ -53,7 +55,7 @@ export function createInvoiceRouter(context) {
       await reconcileInvoice(context, invoice);
       response.redirect(303, getNoticeUrl(invoice, 'returned'));
     } catch (error) {
-      rethrowUnexpected(error);
+      rethrowUnexpectedError(error);
       response.redirect(303, getNoticeUrl(invoice, 'unconfirmed'));
     }
   }
@@ -66,7 +68,7 @@ export function createInvoiceRouter(context) {
     next();
   });
   router.use(
-    createDocumentRouter(context, kind, renderInvoiceActions).post(
+    createDocumentRouter(context, 'invoice', renderInvoiceActions).post(
       '/:publicToken/checkout',
       express.urlencoded(),
       handleCheckoutRequest,

@@ -8,8 +8,8 @@ import {
   createHowToPay,
   createLogoRow,
   createParty,
-  createRemarks,
   createSection,
+  createTextSections,
 } from './sections.js';
 
 function createDetails({details, template}, styles) {
@@ -95,7 +95,10 @@ function createFooter(view, styles, pageLabel) {
 }
 
 export function createBannerLayout(view, styles) {
-  const {shortNotes, longNotes, terms, approval} = createRemarks(view, styles);
+  const {shortNotes, longNotes, terms, approval} = createTextSections(
+    view,
+    styles,
+  );
   return {
     margins: {top: 42, right: 48, bottom: 68, left: 48},
     content: createStack(

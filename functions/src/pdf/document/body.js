@@ -6,7 +6,7 @@ import {createTotals} from './totals.js';
 
 const TOTALS_COLUMN_COUNT = 3;
 
-function placeBesideTotals(sections, totals, columns) {
+function createSummaryColumns(sections, totals, columns) {
   return createColumns(
     [
       {content: createBox(createStack(sections, 12), {padding: [12, 0, 0]})},
@@ -33,7 +33,7 @@ export function createBody(view, styles, sideSections) {
     return createStack([
       table,
       sideSections
-        ? placeBesideTotals(sideSections, totals, layout.columns)
+        ? createSummaryColumns(sideSections, totals, layout.columns)
         : totals,
     ])(pdf, width);
   };

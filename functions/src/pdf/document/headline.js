@@ -1,6 +1,6 @@
 import {
   alignToPageBottom,
-  centerVertically,
+  centerElementVertically,
   createBox,
   createColumns,
   createStack,
@@ -10,7 +10,7 @@ import {
   createSingleLineText,
   createText,
 } from '../layout/content.js';
-import {alignRight} from '../text/textStyles.js';
+import {alignTextRight} from '../text/textStyles.js';
 import {createBody} from './body.js';
 import {
   COLUMN_GAP,
@@ -18,8 +18,8 @@ import {
   createHowToPay,
   createLines,
   createParty,
-  createRemarks,
   createSection,
+  createTextSections,
   getContactLines,
 } from './sections.js';
 
@@ -39,7 +39,7 @@ function createHeader({business, headline, badge}, styles) {
   });
   const identity = createColumns(
     [
-      {content: centerVertically(name, LOGO_HEIGHT)},
+      {content: centerElementVertically(name, LOGO_HEIGHT)},
       {
         content: createImage(business.logo, {
           height: LOGO_HEIGHT,
@@ -77,9 +77,12 @@ function createHeader({business, headline, badge}, styles) {
 }
 
 function createFooter(styles, pageLabel) {
-  return createBox(createSingleLineText(pageLabel, alignRight(styles.small)), {
-    padding: [0, 0, 32],
-  });
+  return createBox(
+    createSingleLineText(pageLabel, alignTextRight(styles.small)),
+    {
+      padding: [0, 0, 32],
+    },
+  );
 }
 
 function createDetails({details}, styles) {
@@ -92,7 +95,10 @@ function createDetails({details}, styles) {
 
 export function createHeadlineLayout(view, styles) {
   const {isCompact} = styles;
-  const {shortNotes, longNotes, terms, approval} = createRemarks(view, styles);
+  const {shortNotes, longNotes, terms, approval} = createTextSections(
+    view,
+    styles,
+  );
   const howToPay = createHowToPay(view, styles, styles.small);
   const contact = createSection(
     'Contact',

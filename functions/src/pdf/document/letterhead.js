@@ -11,7 +11,7 @@ import {
   createTopRulePainter,
 } from '../layout/painters.js';
 import {createTable} from '../layout/table.js';
-import {alignRight} from '../text/textStyles.js';
+import {alignTextRight} from '../text/textStyles.js';
 import {createBody} from './body.js';
 import {
   COLUMN_GAP,
@@ -21,7 +21,7 @@ import {
   createLines,
   createLogoRow,
   createParty,
-  createRemarks,
+  createTextSections,
 } from './sections.js';
 
 function createHeader({business, label, badge, template}, styles) {
@@ -36,7 +36,7 @@ function createHeader({business, label, badge, template}, styles) {
   const title = createStack(
     [
       createText(label.toUpperCase(), {
-        ...alignRight(styles.strong),
+        ...alignTextRight(styles.strong),
         size: 22,
         lineHeight: 28,
         letterSpacing: 1.5,
@@ -68,12 +68,14 @@ function createDetails({details, template}, styles) {
   const {border} = template.colors;
   const columns = [
     {key: 'label', width: 90, style: styles.body},
-    {key: 'value', style: alignRight(styles.body)},
+    {key: 'value', style: alignTextRight(styles.body)},
   ];
   const rows = details.map(({key, label, value}) => ({
     label,
     value:
-      key === 'deadline' ? createText(value, alignRight(styles.strong)) : value,
+      key === 'deadline'
+        ? createText(value, alignTextRight(styles.strong))
+        : value,
   }));
   return createBox(
     createTable({
@@ -95,7 +97,10 @@ function createFooter(view, styles, pageLabel) {
 }
 
 export function createLetterheadLayout(view, styles) {
-  const {shortNotes, longNotes, terms, approval} = createRemarks(view, styles);
+  const {shortNotes, longNotes, terms, approval} = createTextSections(
+    view,
+    styles,
+  );
   const howToPay = createHowToPay(view, styles);
   const howToPayBox = createBox(howToPay, {
     padding: [11, 15, 13],

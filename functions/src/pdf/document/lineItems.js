@@ -7,10 +7,10 @@ import {
   createTopRulePainter,
 } from '../layout/painters.js';
 import {createHeaderRow, createTable, fitColumns} from '../layout/table.js';
-import {alignRight} from '../text/textStyles.js';
+import {alignTextRight} from '../text/textStyles.js';
 
 function getColumnLayout(pdf, view, styles, outerStyle) {
-  const valueStyle = alignRight(styles.body);
+  const valueStyle = alignTextRight(styles.body);
   const layout = {
     rows: view.lineItems,
     paddingX: 10,
@@ -29,7 +29,7 @@ function getColumnLayout(pdf, view, styles, outerStyle) {
         key: 'amount',
         title: 'Amount',
         width: 84,
-        style: alignRight(outerStyle),
+        style: alignTextRight(outerStyle),
       },
     ].filter(Boolean),
   };
@@ -98,7 +98,7 @@ function createListTable(pdf, view, styles) {
         key: 'amount',
         width: 60,
         style: {
-          ...alignRight(styles.body),
+          ...alignTextRight(styles.body),
           lineHeight: styles.body.lineHeight + styles.small.lineHeight,
         },
       },

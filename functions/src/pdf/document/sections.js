@@ -1,10 +1,10 @@
 import {PALETTE} from '../../../domain/templates/templateStyles.js';
 import {
-  centerVertically,
+  avoidPageBreak,
+  centerElementVertically,
   createBox,
   createColumns,
   createStack,
-  keepTogether,
 } from '../layout/containers.js';
 import {
   createImage,
@@ -29,7 +29,7 @@ export function createSection(label, children, labelStyle) {
   const content = createStack(children);
   return (
     content &&
-    keepTogether(
+    avoidPageBreak(
       createStack([createText(label.toUpperCase(), labelStyle), content]),
     )
   );
@@ -60,7 +60,7 @@ export function createParty(label, party, styles, align) {
 
 /** Puts `logo`, on a white tile as wide as it needs, to the left of `content`. */
 export function createLogoRow(logo, content, tilePadding) {
-  const textColumn = {content: centerVertically(content, LOGO_HEIGHT)};
+  const textColumn = {content: centerElementVertically(content, LOGO_HEIGHT)};
   if (!logo) {
     return textColumn.content;
   }
@@ -149,7 +149,7 @@ function createApproval({approval, template}, styles) {
 }
 
 /** Returns the text sections. At most one of `shortNotes` and `longNotes` is set. */
-export function createRemarks(view, styles) {
+export function createTextSections(view, styles) {
   const notes = createSection(
     'Notes',
     [createText(view.notes, styles.body)],

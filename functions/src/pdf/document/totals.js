@@ -1,4 +1,4 @@
-import {createBox, createStack, keepTogether} from '../layout/containers.js';
+import {avoidPageBreak, createBox, createStack} from '../layout/containers.js';
 import {createSingleLineText, createText} from '../layout/content.js';
 import {
   createBorderPainter,
@@ -6,7 +6,7 @@ import {
   createTopRulePainter,
 } from '../layout/painters.js';
 import {createTable, fitColumns} from '../layout/table.js';
-import {alignRight} from '../text/textStyles.js';
+import {alignTextRight} from '../text/textStyles.js';
 
 // Only an invoice with dozens of payments has totals that fill a page.
 const MAX_UNSPLIT_HEIGHT = 620;
@@ -18,7 +18,7 @@ function createAmountRows(rows, labelStyle, valueStyle, options) {
     rows,
     columns: [
       {key: 'label', style: labelStyle},
-      {key: 'value', width: 60, style: alignRight(valueStyle)},
+      {key: 'value', width: 60, style: alignTextRight(valueStyle)},
     ],
   };
   return (pdf, width) =>
@@ -56,7 +56,7 @@ function createStripedTotals(
   styles,
   paddingX,
 ) {
-  const style = alignRight(styles.strong);
+  const style = alignTextRight(styles.strong);
   const label = `${finalRow.label} ${finalRow.caption}`.trim().toUpperCase();
   return createStack([
     createBox(
@@ -68,7 +68,7 @@ function createStripedTotals(
         padding: styles.isCompact ? [6, 0] : [12, 0, 10],
       },
     ),
-    keepTogether(
+    avoidPageBreak(
       createBox(
         createStack([
           createText(label, {...style, size: 9}),
@@ -117,7 +117,7 @@ const TOTALS_FACTORIES = {
 /** `paddingX` is that of the line items, so that all amounts align. */
 export function createTotals(view, styles, paddingX) {
   const {feeRows, template} = view;
-  return keepTogether(
+  return avoidPageBreak(
     createStack(
       [
         TOTALS_FACTORIES[template.tableStyle](view, styles, paddingX),

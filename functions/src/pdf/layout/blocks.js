@@ -1,3 +1,5 @@
+import {sumBy} from '../../../domain/collections.js';
+
 // A block is measured content: `{height, draw(x, y), split(maxHeight)}`.
 // `split` returns `[head, tail]`, where `head` fits in `maxHeight`, or null
 // when no part fits. A block without `split` never crosses a page break.
@@ -11,7 +13,7 @@ export function createGapBlock(height) {
 
 export function stackBlocks(blocks) {
   return {
-    height: blocks.reduce((sum, block) => sum + block.height, 0),
+    height: sumBy(blocks, block => block.height),
     draw(x, y) {
       let blockY = y;
       for (const block of blocks) {

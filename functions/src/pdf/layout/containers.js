@@ -73,7 +73,7 @@ export function createBox(child, {padding = [0], paint, paintBorder}) {
     });
 }
 
-export function centerVertically(child, minHeight) {
+export function centerElementVertically(child, minHeight) {
   return (pdf, width) => {
     const block = child(pdf, width);
     const margin = createGapBlock(Math.max(0, minHeight - block.height) / 2);
@@ -82,7 +82,7 @@ export function centerVertically(child, minHeight) {
 }
 
 /** Moves `child` to the next page whole, unless it is taller than `maxHeight`. */
-export function keepTogether(child, maxHeight = 160) {
+export function avoidPageBreak(child, maxHeight = 160) {
   return (pdf, width) => {
     const block = child(pdf, width);
     return {

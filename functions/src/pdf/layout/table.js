@@ -1,6 +1,6 @@
 import {measureLine} from '../text/lines.js';
 import {frameBlock, stackBlocks} from './blocks.js';
-import {createBox, createColumns, keepTogether} from './containers.js';
+import {avoidPageBreak, createBox, createColumns} from './containers.js';
 import {createSingleLineText, createText} from './content.js';
 
 /** Widens each column that has a `width` to its widest value. */
@@ -40,7 +40,7 @@ export function createRow(row, {columns, paddingX, paddingY, paint}) {
     width: column.width && column.width - 2 * paddingX,
     content: createCell(row[column.key], column),
   }));
-  return keepTogether(
+  return avoidPageBreak(
     createBox(createColumns(cells, 2 * paddingX), {
       padding: [paddingY, paddingX],
       paint,

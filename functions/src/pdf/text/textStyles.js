@@ -24,6 +24,6 @@ export function createTextStyles(colors, {isCompact} = {}) {
   };
 }
 
-export function alignRight(style) {
+export function alignTextRight(style) {
   return {...style, align: 'right'};
 }

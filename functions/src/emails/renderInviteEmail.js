@@ -1,4 +1,4 @@
-import {renderEmail} from '../emails/renderEmail.js';
+import {renderEmail} from './renderEmail.js';
 
 const ROLE_SUMMARIES = {
   crew: 'You’ll see your schedule and jobs, add photos and collect sign-offs, with or without signal.',
@@ -20,7 +20,6 @@ export function renderInviteEmail({invite, business, senderName}) {
         'If you weren’t expecting this, you can ignore it.',
       ],
     }),
-    to: invite.email,
     fromName: business.name,
     replyTo: business.email || null,
   };
