@@ -32,7 +32,7 @@ export const PHOTOS = [
   },
 ];
 
-export async function addJobPhotos(context, user, workOrderId) {
+export async function addWorkOrderPhotos(context, user, workOrderId) {
   for (const {caption, ...colors} of PHOTOS) {
     const id = randomUUID();
     const url = await storeUpload(context, user, {

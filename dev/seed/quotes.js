@@ -1,20 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {
-  addDaysToDate,
-  getLocalDate,
-} from '../../functions/domain/dates/calendar.js';
-import {markDocumentViewed} from '../../functions/src/pages/markDocumentViewed.js';
-import {
   approveQuote,
   declineQuote,
 } from '../../functions/src/quotes/clientReplies.js';
-import {BUSINESS} from './business.js';
 import {CLIENTS} from './clients.js';
-import {JOBS} from './jobs.js';
-import {createOwnerRecord, runOwnerOperation} from './operations.js';
+import {
+  createDocumentSteps,
+  DOCUMENT_ACTIONS,
+  sendDocument,
+} from './documents.js';
+import {runOwnerOperation} from './operations.js';
 import {renderSignature} from './signature.js';
-
-const VALIDITY_DAYS = 30;
 
 /** Each number is the days before today of the action of that name. */
 const QUOTE_HISTORY = [
@@ -51,17 +47,7 @@ const QUOTE_HISTORY = [
   {client: 'priya', job: 'faucet', drafted: 1},
 ];
 
-function createDraft(context, {quoteId, client, job}) {
-  const today = getLocalDate(context.clock.now(), BUSINESS.timeZone);
-  return createOwnerRecord(context, 'quotes', {
-    ...JOBS[job],
-    id: quoteId,
-    clientId: CLIENTS[client].id,
-    validUntil: addDaysToDate(today, VALIDITY_DAYS),
-  });
-}
-
-async function sendDepositInvoice(context, {quoteId}) {
+async function sendDepositInvoice(context, {id: quoteId, client}) {
   const {invoiceId} = await runOwnerOperation(
     context,
     'createProgressInvoice',
@@ -71,33 +57,18 @@ async function sendDepositInvoice(context, {quoteId}) {
       portion: {unit: 'percent', value: 30},
     },
   );
-  const draft = await context.db.doc(`invoices/${invoiceId}`).get();
-  await runOwnerOperation(context, 'sendInvoice', {
-    invoiceId,
-    requestId: randomUUID(),
-    delivery: 'email',
-    expectedContent: draft.data(),
-  });
+  await sendDocument(context, {kind: 'invoice', id: invoiceId, client});
 }
 
 const QUOTE_ACTIONS = {
-  drafted: createDraft,
-  sent: async (context, {quoteId}) =>
-    runOwnerOperation(context, 'sendQuote', {
-      quoteId,
-      requestId: randomUUID(),
-      delivery: 'email',
-      expectedContent: (await context.db.doc(`quotes/${quoteId}`).get()).data(),
-    }),
-  viewed: (context, {quoteId}) =>
-    markDocumentViewed(context, {kind: 'quote', documentId: quoteId}),
-  declined: (context, {quoteId}) =>
+  ...DOCUMENT_ACTIONS,
+  declined: (context, {id: quoteId}) =>
     declineQuote(context, {
       quoteId,
       revision: 1,
       reason: 'We’re putting this off until the kitchen remodel.',
     }),
-  approved: async (context, {quoteId, client}) =>
+  approved: async (context, {id: quoteId, client}) =>
     approveQuote(context, {
       quoteId,
       revision: 1,
@@ -105,16 +76,10 @@ const QUOTE_ACTIONS = {
       signature: await renderSignature(),
     }),
   depositInvoiced: sendDepositInvoice,
-  converted: (context, {quoteId}) =>
+  converted: (context, {id: quoteId}) =>
     runOwnerOperation(context, 'convertQuoteToInvoice', {quoteId}),
 };
 
-export const QUOTE_STEPS = QUOTE_HISTORY.flatMap(
-  ({client, job, ...actionDays}) => {
-    const quote = {client, job, quoteId: randomUUID()};
-    return Object.entries(actionDays).map(([action, daysAgo]) => ({
-      daysAgo,
-      run: context => QUOTE_ACTIONS[action](context, quote),
-    }));
-  },
+export const QUOTE_STEPS = QUOTE_HISTORY.flatMap(entry =>
+  createDocumentSteps('quote', entry, QUOTE_ACTIONS),
 );

@@ -40,7 +40,9 @@ export async function seedBusiness(context) {
   const {timeZone} = BUSINESS;
   const today = getLocalDate(clock.now(), timeZone);
   const dayOffsets = new Set(
-    SEED_STEPS.map(step => step.daysAgo).sort((a, b) => b - a),
+    SEED_STEPS.map(step => step.daysAgo).sort(
+      (first, second) => second - first,
+    ),
   );
 
   for (const daysAgo of dayOffsets) {

@@ -10,7 +10,7 @@ import {TEST_LOGINS} from '../testLogins.js';
 import {BUSINESS} from './business.js';
 import {CLIENTS} from './clients.js';
 import {applySeedOp, createOwnerRecord} from './operations.js';
-import {addJobPhotos} from './photos.js';
+import {addWorkOrderPhotos} from './photos.js';
 import {renderSignature} from './signature.js';
 
 const {owner, marcus, priya, tom} = TEST_LOGINS;
@@ -38,38 +38,40 @@ const BOOKINGS = [
   [2, '09:00', 2, 'Outdoor faucet', CLIENTS.walter, []],
 ];
 
-const JOBS = BOOKINGS.map(([dayOffset, time, hours, title, client, crew]) => ({
-  id: randomUUID(),
-  dayOffset,
-  time,
-  hours,
-  title,
-  client,
-  crew,
-  checklist: (title.includes('sink')
-    ? SINK_TASKS
-    : ['Walk through the job with the client', 'Test and clean up']
-  ).map(text => ({id: randomUUID(), text})),
-}));
+const WORK_ORDERS = BOOKINGS.map(
+  ([dayOffset, time, hours, title, client, crew]) => ({
+    id: randomUUID(),
+    dayOffset,
+    time,
+    hours,
+    title,
+    client,
+    crew,
+    checklist: (title.includes('sink')
+      ? SINK_TASKS
+      : ['Walk through the job with the client', 'Test and clean up']
+    ).map(text => ({id: randomUUID(), text})),
+  }),
+);
 
-function bookJob(context, job) {
+function createWorkOrder(context, workOrder) {
   const {timeZone} = BUSINESS;
   const date = addDaysToDate(
     getLocalDate(context.clock.now(), timeZone),
-    BOOKED_DAYS_AGO + job.dayOffset,
+    BOOKED_DAYS_AGO + workOrder.dayOffset,
   );
-  const start = getEpochMs(date, job.time, timeZone);
+  const start = getEpochMs(date, workOrder.time, timeZone);
   return createOwnerRecord(context, 'workOrders', {
-    id: job.id,
-    title: job.title,
-    clientId: job.client.id,
-    ...getClientContactFields(job.client),
-    address: job.client.address,
-    assigneeIds: job.crew.map(login => login.uid),
+    id: workOrder.id,
+    title: workOrder.title,
+    clientId: workOrder.client.id,
+    ...getClientContactFields(workOrder.client),
+    address: workOrder.client.address,
+    assigneeIds: workOrder.crew.map(login => login.uid),
     start,
-    end: start + job.hours * HOUR_MS,
-    checklistChanges: job.checklist,
-    ...(job.client === CLIENTS.grace && {
+    end: start + workOrder.hours * HOUR_MS,
+    checklistChanges: workOrder.checklist,
+    ...(workOrder.client === CLIENTS.grace && {
       newNote: {
         id: randomUUID(),
         text: 'Use the side gate. The dog is friendly.',
@@ -78,8 +80,11 @@ function bookJob(context, job) {
   });
 }
 
-async function completeJob(context, {id, client, checklist, crew: [assignee]}) {
-  await addJobPhotos(context, assignee, id);
+async function completeWorkOrder(
+  context,
+  {id, client, checklist, crew: [assignee]},
+) {
+  await addWorkOrderPhotos(context, assignee, id);
   await applySeedOp(context, assignee, 'workOrders', {
     id,
     checklistChanges: checklist.map(item => ({id: item.id, done: true})),
@@ -94,12 +99,14 @@ async function completeJob(context, {id, client, checklist, crew: [assignee]}) {
 }
 
 export const WORK_ORDER_STEPS = [
-  ...JOBS.map(job => ({
+  ...WORK_ORDERS.map(workOrder => ({
     daysAgo: BOOKED_DAYS_AGO,
-    run: context => bookJob(context, job),
+    run: context => createWorkOrder(context, workOrder),
   })),
-  ...JOBS.filter(job => job.dayOffset < 0).map(job => ({
-    daysAgo: -job.dayOffset,
-    run: context => completeJob(context, job),
-  })),
+  ...WORK_ORDERS.filter(workOrder => workOrder.dayOffset < 0).map(
+    workOrder => ({
+      daysAgo: -workOrder.dayOffset,
+      run: context => completeWorkOrder(context, workOrder),
+    }),
+  ),
 ];

@@ -1,11 +1,13 @@
 import {randomBytes} from 'node:crypto';
+import {sumBy} from '../../../functions/domain/collections.js';
+import {SECOND_MS} from '../../../functions/domain/dates/durations.js';
 
 export function createObjectId(prefix) {
   return `${prefix}_${randomBytes(12).toString('hex')}`;
 }
 
 export function getEpochSeconds(epochMs) {
-  return Math.floor(epochMs / 1000);
+  return Math.floor(epochMs / SECOND_MS);
 }
 
 /** The fake answers with `status` and a Stripe error body. */
@@ -30,10 +32,9 @@ export function assertSessionOpen(session, clock) {
 }
 
 export function getRefundedAmount({refunds}, paymentIntentId) {
-  return refunds
-    .filter(
-      refund =>
-        refund.payment_intent === paymentIntentId && refund.status !== 'failed',
-    )
-    .reduce((sum, {amount}) => sum + amount, 0);
+  const activeRefunds = refunds.filter(
+    refund =>
+      refund.payment_intent === paymentIntentId && refund.status !== 'failed',
+  );
+  return sumBy(activeRefunds, refund => refund.amount);
 }
