@@ -15,6 +15,7 @@ describe.each([
   'processorAccounts',
   'purchases',
   'businessDeletions',
+  'scheduledCursors',
   'unknownCollection',
 ])('%s', table => {
   const driver = createTableDriver({table, fields: {status: 'queued'}});

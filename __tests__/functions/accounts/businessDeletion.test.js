@@ -28,6 +28,7 @@ const UNSCOPED_NAMES = [
   'businessDeletions',
   'chunks',
   'databases',
+  'scheduledCursors',
   'signInCodes',
 ];
 

@@ -3,7 +3,7 @@ import {
   getArchiveLabel,
   isPdfRequired,
 } from '../../domain/archive/invoiceItem.js';
-import {deleteFile} from '../files/fileStorage.js';
+import {deleteFile, expireFile} from '../files/fileStorage.js';
 import {getFileId, getMediaUrl} from '../files/mediaUrls.js';
 import {createRecord, readRecord, updateRecord} from '../firestore/records.js';
 import {getInvoiceWithPayments} from '../invoices/getInvoiceWithPayments.js';
@@ -68,7 +68,7 @@ export async function archiveInvoice(
   serverContext,
   {id: invoiceId, businessId},
 ) {
-  const {db} = serverContext;
+  const {db, clock} = serverContext;
   const business = readRecord(await db.doc(`businesses/${businessId}`).get());
   const context = {...serverContext, business};
 
@@ -79,9 +79,13 @@ export async function archiveInvoice(
   const file = isPdfRequired(state)
     ? await storeInvoicePdf(context, state.invoice)
     : null;
-  const unusedFileId = await db.runTransaction(transaction =>
-    updateArchive(context, transaction, {invoiceId, file}),
-  );
+  const unusedFileId = await db.runTransaction(async transaction => {
+    const fileId = await updateArchive(context, transaction, {invoiceId, file});
+    if (fileId) {
+      expireFile(db, transaction, fileId, clock.now());
+    }
+    return fileId;
+  });
   if (unusedFileId) {
     await deleteFile(db, unusedFileId);
   }

@@ -44,6 +44,10 @@ function completeJob({db, clock}, job, {fileCount, publishZip}, file) {
   const jobRef = getJobRef(db, job.id);
   return db.runTransaction(async transaction => {
     const storedJob = readRecord(await transaction.get(jobRef));
+    // The SDK repeats a transaction whose commit response was lost.
+    if (storedJob?.status === 'completed') {
+      return;
+    }
     if (!storedJob || getJobStatus(storedJob, clock.now()) !== 'running') {
       throw new Error(`jobId ${job.id} is no longer running`);
     }
