@@ -16,7 +16,10 @@ import {createHttpApp} from './http/createHttpApp.js';
 import {deliverMailJob} from './mail/deliverMailJob.js';
 import {createNotificationTriggers} from './notifications/createNotificationTriggers.js';
 import {handleOperationRequest} from './operations/handleOperationRequest.js';
-import {runScheduledJobs} from './scheduled/runScheduledJobs.js';
+import {
+  RUN_TIMEOUT_SECONDS,
+  runScheduledJobs,
+} from './scheduled/runScheduledJobs.js';
 
 /**
  * Returns the Cloud Functions. `createAdapters` runs when an instance starts,
@@ -63,7 +66,7 @@ export function createFunctions({createAdapters, secrets = []}) {
       event => runBusinessDeletion(context, event.params),
     ),
     runScheduledJobs: onSchedule(
-      {...options, schedule: '0 * * * *', timeoutSeconds: 540},
+      {...options, schedule: '0 * * * *', timeoutSeconds: RUN_TIMEOUT_SECONDS},
       () => runScheduledJobs(context),
     ),
   };
