@@ -18,6 +18,9 @@ async function pollAccount(context, account) {
   const business = readRecord(
     await db.doc(`businesses/${account.businessId}`).get(),
   );
+  if (!business) {
+    return;
+  }
   const isConnected = business.processorAccountId === account.id;
   if (isConnected) {
     await refreshProcessorStatus({...context, business});

@@ -71,6 +71,10 @@ async function applyCheckoutState(context, transaction, {checkoutId, state}) {
 export async function reconcileCheckout(context, checkout) {
   const {db, clock, paymentProcessor} = context;
   const {invoice, business} = await getInvoiceAndBusiness(db, checkout);
+  // A deleted business's checkouts remain until `runBusinessDeletion` ends.
+  if (!business) {
+    return;
+  }
   const fetchedAt = clock.now();
   let state = await fetchCheckoutState(paymentProcessor, checkout, business);
   if (state.status === 'open') {
