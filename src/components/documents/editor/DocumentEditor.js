@@ -129,12 +129,7 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
                 }}
               />
             )}
-            {document.quoteId && (
-              <BillingConflictNotice
-                invoice={document}
-                onChange={saveChanges}
-              />
-            )}
+
             <Columns>
               <ClientPickerField
                 value={document.clientId}
@@ -153,6 +148,12 @@ const DocumentEditor = ({kind, documentId, clientId}) => {
         }
         fieldsBelow={
           <>
+            {document.quoteId && (
+              <BillingConflictNotice
+                invoice={document}
+                onChange={saveChanges}
+              />
+            )}
             {kind === 'invoice' && (
               <InvoiceOptions invoice={document} onChange={saveChanges} />
             )}
