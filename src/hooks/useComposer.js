@@ -35,7 +35,7 @@ export function useComposer(channel) {
   });
 
   // Only what was queued leaves the composer, so a failure loses nothing.
-  const {run: send} = useAsyncAction(async () => {
+  const {run: sendMessages} = useAsyncAction(async () => {
     const [firstImage, ...otherImages] = images;
     await dispatch(sendMessage({channel, body, image: firstImage}));
     setText('');
@@ -57,6 +57,6 @@ export function useComposer(channel) {
     setText,
     attachImages,
     removeImage,
-    send,
+    sendMessages,
   };
 }

@@ -48,6 +48,7 @@ const AndroidDatePicker = ({mode, value, onConfirm, onCancel}) => {
 
 const IosDatePicker = ({mode, value, onConfirm, onCancel}) => {
   const {title, display, pattern, parseValue} = MODES[mode];
+  const accentColor = useColor('primary');
   const [selectedDate, setSelectedDate] = useState(parseValue(value));
   const confirmSelection = () => onConfirm(format(selectedDate, pattern));
 
@@ -60,7 +61,7 @@ const IosDatePicker = ({mode, value, onConfirm, onCancel}) => {
         mode={mode}
         display={display}
         value={selectedDate}
-        accentColor={useColor('primary')}
+        accentColor={accentColor}
         style={styles.picker}
         onValueChange={(event, date) => setSelectedDate(date)}
       />

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {Image, ScrollView, View} from 'react-native';
 import {Icon, Pressable} from '~components/common';
-import {createThemedStyles, RADII, SPACING} from '~theme';
+import {createThemedStyles, ICON_SIZES, RADII, SPACING} from '~theme';
 
 const THUMBNAIL_SIZE = 64;
 
@@ -24,7 +24,7 @@ const AttachmentList = ({images, onRemove}) => {
             style={styles.image}
           />
           <View style={styles.removeMark}>
-            <Icon icon={X} size={14} color="onHeader" />
+            <Icon icon={X} size={ICON_SIZES.xs} color="onHeader" />
           </View>
         </Pressable>
       ))}

@@ -69,7 +69,7 @@ const Composer = ({channel}) => {
           label="Send"
           variant="accent"
           isDisabled={!composer.canSend}
-          onPress={() => requireSubscription(composer.send)}
+          onPress={() => requireSubscription(composer.sendMessages)}
         />
       </Row>
       <PhotoSourceSheet
@@ -89,8 +89,8 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: SIZES.touchTarget,
     maxHeight: (MAX_VISIBLE_LINE_COUNT + 1) * TYPOGRAPHY.large.lineHeight,
     paddingHorizontal: SPACING.card,
-    paddingTop: 10,
-    paddingBottom: 10,
+    paddingTop: SPACING.control,
+    paddingBottom: SPACING.control,
     borderWidth: 1,
     borderColor: colors.inputOutline,
     borderRadius: RADII.input,

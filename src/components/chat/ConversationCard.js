@@ -15,7 +15,7 @@ import {useUnreadMessageCount} from '~hooks/useConversations';
 import {useMember} from '~hooks/useMember';
 import {useGetMemberName} from '~hooks/useMembers';
 import {createThemedStyles, RADII, SPACING} from '~theme';
-import {formatRecentTime} from './formatRecentTime';
+import {formatRecentTime} from '~utils/formatRecentTime';
 
 function usePreview({channel, workOrder, lastMessage}, timeOptions) {
   const member = useMember();
@@ -43,7 +43,8 @@ const ConversationCard = ({conversation, today}) => {
   const {channel, title, workOrder, lastMessage} = conversation;
   const styles = useStyles();
   const navigation = useNavigation();
-  const timeOptions = {business: useBusiness(), today};
+  const business = useBusiness();
+  const timeOptions = {business, today};
   const preview = usePreview(conversation, timeOptions);
   const unreadCount = useUnreadMessageCount(channel);
   const isUnread = unreadCount > 0;
@@ -103,7 +104,7 @@ const useStyles = createThemedStyles(colors => ({
   fill: {flex: 1},
   count: {
     minWidth: SPACING.xl,
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.compact,
     paddingVertical: SPACING.xxs,
     borderRadius: RADII.pill,
     backgroundColor: colors.accent,

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Button, Icon, Row, Text} from '~components/common';
 import {useIsOnline} from '~hooks/useIsOnline';
+import {ICON_SIZES} from '~theme';
 
 /** The line below the user's own message. */
 const DeliveryStatus = ({isQueued, hasFailed, time}) => {
@@ -26,7 +27,11 @@ const DeliveryStatus = ({isQueued, hasFailed, time}) => {
   const color = isQueued ? 'link' : 'textSecondary';
   return (
     <Row gap="xs">
-      <Icon icon={isQueued ? Clock : Check} size={12} color={color} />
+      <Icon
+        icon={isQueued ? Clock : Check}
+        size={ICON_SIZES.xxs}
+        color={color}
+      />
       <Text variant={isQueued ? 'smallMedium' : 'small'} color={color}>
         {isQueued ? queuedLabel : `Sent ${time}`}
       </Text>

@@ -3,7 +3,7 @@ import {Button, ErrorNotice, Stack, Text} from '~components/common';
 import {useIsOnline} from '~hooks/useIsOnline';
 import {SPACING} from '~theme';
 
-/** Stands above the oldest loaded message. `history` comes from `useThread`. */
+/** Rendered above the oldest loaded message. `history` comes from `useThread`. */
 const HistoryStatus = ({history}) => {
   const {hasFirstPage, hasOlder, isPending, error, loadOlder} = history;
   const isOnline = useIsOnline();

@@ -1,15 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Badge, Row, Stack, Text} from '~components/common';
-import {formatRelativeDate} from '~components/workOrders/useWorkOrderLabels';
 import {getMessageTime} from '~domain/chat/messages';
 import {formatDate, formatTime} from '~domain/dates/format';
+import {formatRelativeDate} from '~domain/dates/relativeFormat';
 import {getFirstName, joinDetails} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
 import {useMember} from '~hooks/useMember';
 import {useGetMemberName} from '~hooks/useMembers';
 import {useIsUnsynced} from '~hooks/useRecords';
 import {useUpload} from '~hooks/useUploads';
-import {SPACING} from '~theme';
+import {SPACING, TILE_SIZES} from '~theme';
 import DeliveryStatus from './DeliveryStatus';
 import MessageBubble from './MessageBubble';
 
@@ -33,10 +33,11 @@ const OwnMessage = ({message, time, onOpenPhoto}) => {
 };
 
 const ReceivedMessage = ({message, time, onOpenPhoto}) => {
-  const senderName = useGetMemberName()(message.senderId);
+  const getMemberName = useGetMemberName();
+  const senderName = getMemberName(message.senderId);
   return (
     <Row align="flex-end">
-      <Avatar name={senderName} size={28} />
+      <Avatar name={senderName} size={TILE_SIZES.xs} />
       <Stack gap="xs" align="flex-start" style={styles.received}>
         <Text variant="small" color="textSecondary" style={styles.byline}>
           {joinDetails(getFirstName(senderName), time)}

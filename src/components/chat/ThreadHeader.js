@@ -8,10 +8,9 @@ import {useMembers} from '~hooks/useMembers';
 
 const ThreadHeader = ({workOrder}) => {
   const navigation = useNavigation();
-  const participantNames = useMembers()
-    .activeMembers.filter(
-      member => !workOrder || canReadWorkOrder(member, workOrder),
-    )
+  const {activeMembers} = useMembers();
+  const participantNames = activeMembers
+    .filter(member => !workOrder || canReadWorkOrder(member, workOrder))
     .map(member => getFirstName(member.name));
 
   const openWorkOrder = () => {

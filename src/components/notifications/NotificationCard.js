@@ -10,12 +10,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {View} from 'react-native';
-import {formatRecentTime} from '~components/chat/formatRecentTime';
 import {Card, IconTile, ListRow, Stack, Text} from '~components/common';
 import {joinDetails} from '~domain/text';
 import {useBusiness} from '~hooks/useBusiness';
 import {useOpenNotification} from '~hooks/useNotifications';
 import {createThemedStyles, RADII, SPACING} from '~theme';
+import {formatRecentTime} from '~utils/formatRecentTime';
 
 const KIND_ICONS = {
   email_failed: {icon: MailWarning, tone: 'red'},
@@ -35,8 +35,9 @@ const KIND_ICONS = {
 const NotificationCard = ({notification, today}) => {
   const {kind, title, body, createdAt, readAt} = notification;
   const styles = useStyles();
+  const business = useBusiness();
   const openNotification = useOpenNotification();
-  const time = formatRecentTime(createdAt, {business: useBusiness(), today});
+  const time = formatRecentTime(createdAt, {business, today});
 
   return (
     <Card

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import {Card, IconTile, Row, Stack, Text} from '~components/common';
-import {createThemedStyles, RADII, SPACING} from '~theme';
+import {createThemedStyles, RADII, SPACING, TILE_SIZES} from '~theme';
 import {describePlan} from './describePlan';
 
 const FEATURES = [
@@ -39,7 +39,7 @@ const PlanCard = ({plan}) => {
       <Stack style={styles.features}>
         {FEATURES.map(feature => (
           <Row key={feature} gap="md">
-            <IconTile icon={Check} tone="green" size={24} isRound />
+            <IconTile icon={Check} tone="green" size={TILE_SIZES.xxs} isRound />
             <Text>{feature}</Text>
           </Row>
         ))}

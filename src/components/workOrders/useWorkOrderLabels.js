@@ -6,8 +6,6 @@ import {useBusiness} from '~hooks/useBusiness';
 import {useGetMemberName} from '~hooks/useMembers';
 import {useToday} from '~hooks/useTime';
 
-export {formatRelativeDate};
-
 /** Returns `{time: 'Today, 8:00–10:00 AM', crew: 'Marcus, Priya'}`. */
 export function useWorkOrderLabels({start, end, assigneeIds}) {
   const business = useBusiness();
