@@ -1,7 +1,6 @@
-import {useConfirm} from '~context/ConfirmContext';
 import {useSession} from '~context/SessionContext';
 import {showToast} from '~utils/toast';
-import {useAsyncAction} from './useAsyncAction';
+import {useConfirmedAction} from './useConfirmedAction';
 import {useOperation} from './useOperation';
 
 /**
@@ -10,20 +9,19 @@ import {useOperation} from './useOperation';
  */
 export function useDeleteAccount(prompt) {
   const {signOut} = useSession();
-  const confirm = useConfirm();
   const deleteAccount = useOperation('deleteAccount');
 
-  return useAsyncAction(async input => {
-    const isConfirmed = await confirm({
+  return useConfirmedAction({
+    getPrompt: () => ({
       title: 'Delete your account?',
       confirmLabel: 'Delete for good',
       isDestructive: true,
       ...prompt,
-    });
-    if (isConfirmed) {
+    }),
+    onConfirm: async input => {
       await deleteAccount(input);
       await signOut();
       showToast('Your account was deleted');
-    }
+    },
   });
 }

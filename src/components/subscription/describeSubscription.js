@@ -1,5 +1,4 @@
-import {getLocalDate} from '~domain/dates/calendar';
-import {formatDate} from '~domain/dates/format';
+import {formatLocalDate} from '~domain/documents/formatting';
 
 const DESCRIPTIONS = {
   active: {label: 'Active', tone: 'green', dateLabel: 'Renews on'},
@@ -22,7 +21,7 @@ export function describeSubscription(business) {
     DESCRIPTIONS[state === 'active' && !autoRenews ? 'cancelled' : state];
   const dateText =
     description.dateLabel && expiresAt
-      ? formatDate(getLocalDate(expiresAt, business.timeZone), business)
+      ? formatLocalDate(expiresAt, business)
       : null;
   return {...description, dateText};
 }

@@ -26,9 +26,7 @@ const SubscriptionScreen = ({navigation}) => {
 
   return (
     <Screen
-      header={
-        <ScreenHeader title="Subscription" onBack={() => navigation.goBack()} />
-      }>
+      header={<ScreenHeader title="Subscription" onBack={navigation.goBack} />}>
       <SubscriptionNotice state={state} store={store} />
       <SectionCard>
         <ListRow
