@@ -1,4 +1,5 @@
 import {launchAppAs, server} from '~support/app';
+import {getStoredText, launchAndPress} from '~support/appActions';
 import {
   createTestBusiness,
   createTestMember,
@@ -6,22 +7,14 @@ import {
   getTestRecord,
 } from '~support/server';
 
-async function openDeletionScreen(member) {
-  const app = await launchAppAs(member);
-  await app.press('More');
-  await app.press('Settings');
-  await app.press('Delete account');
-  return app;
+function openDeletionScreen(member) {
+  return launchAndPress(member, ['More', 'Settings', 'Delete account']);
 }
 
 async function confirmDeletion(app, buttonName) {
   await app.press(buttonName);
   await app.press('Delete for good');
   await app.findByRole('button', {name: 'Email me a code'});
-}
-
-function getStoredText(app) {
-  return [...app.device.storage.values.values()].join();
 }
 
 test('deletes the business of a last owner with a lapsed subscription', async () => {

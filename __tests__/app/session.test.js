@@ -1,5 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {launchAppAs, relaunchApp, server} from '~support/app';
+import {getStoredText, pressControls} from '~support/appActions';
 import {createTestBusiness, updateTestRecord} from '~support/server';
 
 async function launchOwnerApp() {
@@ -33,9 +34,7 @@ test('removes the stored records of a deactivated member', async () => {
   await updateTestRecord(server, 'members', owner.id, {active: false});
 
   await app.findByText('Your access has ended');
-  expect([...app.device.storage.values.values()].join()).not.toContain(
-    'Reyes Plumbing',
-  );
+  expect(getStoredText(app)).not.toContain('Reyes Plumbing');
 });
 
 test('returns to Home on Retry after a render error', async () => {
@@ -47,11 +46,7 @@ test('returns to Home on Retry after a render error', async () => {
   await app.findByText('This screen didn’t open');
 
   await setCurrency('EUR');
-  await waitFor(() =>
-    expect([...app.device.storage.values.values()].join()).toContain(
-      '"currency":"EUR"',
-    ),
-  );
+  await waitFor(() => expect(getStoredText(app)).toContain('"currency":"EUR"'));
   await app.press('Retry');
 
   expect(await app.findByText('Welcome, Dana')).toBeOnTheScreen();
@@ -59,9 +54,7 @@ test('returns to Home on Retry after a render error', async () => {
 
 test('clears the temporary files at sign-out', async () => {
   const {app} = await launchOwnerApp();
-  for (const name of ['More', 'Settings', 'Sign out']) {
-    await app.press(name);
-  }
+  await pressControls(app, ['More', 'Settings', 'Sign out']);
   await app.findByText('Sign out?');
 
   await app.press('Sign out');

@@ -1,9 +1,9 @@
 import {fireEvent, waitFor} from '@testing-library/react-native';
 import sharp from 'sharp';
 import {launchAppAs, server} from '~support/app';
+import {launchAndPress, mockPickedPhotos} from '~support/appActions';
 import {createChatFixture, sendTestMessage} from '~support/chat';
 import {listTestRecords} from '~support/server';
-import {createPickedImage, createTestJpeg} from '~support/workOrders';
 
 let fixture;
 
@@ -11,11 +11,8 @@ beforeEach(async () => {
   fixture = await createChatFixture(server);
 });
 
-async function openTeamChat(member) {
-  const app = await launchAppAs(member);
-  await app.press(/^Chat/);
-  await app.press(/^Team chat/);
-  return app;
+function openTeamChat(member) {
+  return launchAndPress(member, [/^Chat/, /^Team chat/]);
 }
 
 async function sendText(app, text) {
@@ -24,9 +21,7 @@ async function sendText(app, text) {
 }
 
 async function attachPhoto(app) {
-  app.device.imagePicker.pickImages.mockResolvedValue([
-    createPickedImage(app.device, await createTestJpeg()),
-  ]);
+  await mockPickedPhotos(app);
   await app.press('Add photo');
   await app.press('Choose from library');
   await app.findByLabelText('Remove photo 1');

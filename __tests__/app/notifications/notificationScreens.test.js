@@ -52,7 +52,7 @@ function buildMessageNotification(channel, createdAt = Date.now()) {
   };
 }
 
-const listDisplayed = app =>
+const listDisplayedNotifications = app =>
   app.device.notifier.showNotification.mock.calls.map(
     ([notification]) => notification,
   );
@@ -62,10 +62,13 @@ test('displays the trigger’s notification, and a press opens the work order', 
 
   await editWorkOrder({status: 'cancelled'});
   await waitFor(
-    () => expect(listDisplayed(app)).toMatchObject([{title: 'Job cancelled'}]),
+    () =>
+      expect(listDisplayedNotifications(app)).toMatchObject([
+        {title: 'Job cancelled'},
+      ]),
     {timeout: 90000},
   );
-  app.device.notifier.pressNotification(listDisplayed(app)[0]);
+  app.device.notifier.pressNotification(listDisplayedNotifications(app)[0]);
 
   expect(await app.findByText('Remove old trap and lines')).toBeOnTheScreen();
 }, 120000);
@@ -81,10 +84,10 @@ test('displays a message notification except for the open thread', async () => {
     buildMessageNotification(fixture.workOrder.id),
   ]);
 
-  await waitFor(() => expect(listDisplayed(app)).not.toEqual([]));
+  await waitFor(() => expect(listDisplayedNotifications(app)).not.toEqual([]));
   await app.press('Back');
   await app.findByLabelText('Notifications, 1 unread');
-  expect(listDisplayed(app)).toMatchObject([
+  expect(listDisplayedNotifications(app)).toMatchObject([
     {target: {id: fixture.workOrder.id}},
   ]);
 });
@@ -98,7 +101,7 @@ test('displays no notification on the sign-off screen', async () => {
   await app.findAllByLabelText('Notifications, 1 unread', {
     includeHiddenElements: true,
   });
-  expect(listDisplayed(app)).toEqual([]);
+  expect(listDisplayedNotifications(app)).toEqual([]);
 });
 
 test('postpones a reminder that is due on the sign-off screen', async () => {
@@ -134,7 +137,7 @@ describe('a notification from before the launch', () => {
     await app.press('Notifications, 1 unread');
 
     await app.findByText('On my way');
-    expect(listDisplayed(app)).toEqual([]);
+    expect(listDisplayedNotifications(app)).toEqual([]);
     expect(app.device.notifier.requestPermission).not.toHaveBeenCalled();
   });
 

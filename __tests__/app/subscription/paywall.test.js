@@ -2,7 +2,8 @@ import {waitFor} from '@testing-library/react-native';
 import {createFakePurchase} from '~dev/fakes/purchaseVerifier';
 import {AppError} from '~errors/AppError';
 import {launchAppAs, relaunchApp, server} from '~support/app';
-import {createTestBusiness, getTestRecord} from '~support/server';
+import {waitForRecord} from '~support/appActions';
+import {createTestBusiness} from '~support/server';
 
 let app;
 let billing;
@@ -26,12 +27,8 @@ async function openPaywallBySavingName() {
   await app.findByText('One plan. Every tool.');
 }
 
-function expectStoredBusiness(expectedFields) {
-  return waitFor(async () =>
-    expect(await getTestRecord(server, 'businesses', businessId)).toMatchObject(
-      expectedFields,
-    ),
-  );
+function waitForBusiness(expectedFields) {
+  return waitForRecord('businesses', businessId, expectedFields);
 }
 
 test('continues the interrupted action after a purchase', async () => {
@@ -39,7 +36,7 @@ test('continues the interrupted action after a purchase', async () => {
 
   await app.press('Subscribe');
 
-  await expectStoredBusiness({subscriptionActive: true, name: 'Reyes & Sons'});
+  await waitForBusiness({subscriptionActive: true, name: 'Reyes & Sons'});
   expect(app.queryByText('One plan. Every tool.')).toBeNull();
 });
 
@@ -66,7 +63,7 @@ test('retries a failed verification without a second purchase', async () => {
 
   await app.press('Retry');
 
-  await expectStoredBusiness({subscriptionActive: true});
+  await waitForBusiness({subscriptionActive: true});
   expect(billing.purchase).toHaveBeenCalledTimes(1);
 });
 
@@ -93,7 +90,7 @@ test('activates an approved pending purchase at the next launch', async () => {
   billing.setPurchase(createFakePurchase({id: businessId}));
   await relaunchApp(app);
 
-  await expectStoredBusiness({subscriptionActive: true});
+  await waitForBusiness({subscriptionActive: true});
 });
 
 test('restores only when the store account has a purchase', async () => {
@@ -104,7 +101,7 @@ test('restores only when the store account has a purchase', async () => {
 
   await app.press('Restore purchase');
 
-  await expectStoredBusiness({subscriptionActive: true});
+  await waitForBusiness({subscriptionActive: true});
 });
 
 test('refers to the phone when billing is unavailable', async () => {

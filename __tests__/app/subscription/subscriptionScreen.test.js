@@ -1,5 +1,6 @@
 import {Linking} from 'react-native';
-import {launchAppAs, server} from '~support/app';
+import {server} from '~support/app';
+import {launchAndPress} from '~support/appActions';
 import {createTestBusiness} from '~support/server';
 
 async function openSubscriptionScreen({autoRenews}) {
@@ -11,11 +12,7 @@ async function openSubscriptionScreen({autoRenews}) {
       autoRenews,
     },
   });
-  const app = await launchAppAs(owner);
-  await app.press('More');
-  await app.press('Settings');
-  await app.press(/^Subscription/);
-  return app;
+  return launchAndPress(owner, ['More', 'Settings', /^Subscription/]);
 }
 
 test("shows the renewal date in the business's time zone", async () => {
