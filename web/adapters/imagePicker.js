@@ -1,6 +1,8 @@
 import {getMaxImageDimension, IMAGE_QUALITY} from '~adapters/imageOptions';
 import {AppError} from '~errors/AppError';
+import {reportError} from '~errors/reportError';
 import {LIGHT_COLORS} from '~theme/colors';
+import {showErrorToast} from '~utils/toast';
 import {selectFiles} from './selectFiles';
 
 async function decodeImage(file) {
@@ -46,10 +48,17 @@ export const imagePicker = {
       multiple: maxCount > 1,
       ...(source === 'camera' && {capture: 'environment'}),
     });
-    return Promise.all(
-      files
-        .slice(0, maxCount)
-        .map(file => resizeImage(file, getMaxImageDimension(purpose))),
-    );
+    const images = [];
+    // Sequential, because a decoded photo takes tens of megabytes.
+    for (const file of files.slice(0, maxCount)) {
+      try {
+        images.push(await resizeImage(file, getMaxImageDimension(purpose)));
+      } catch (error) {
+        // One undecodable file must not drop the rest of the selection.
+        reportError(error);
+        showErrorToast(error);
+      }
+    }
+    return images;
   },
 };
