@@ -86,6 +86,12 @@
       [style*='z-index: -1'] > [aria-hidden='true'] {
         visibility: hidden;
       }
+      /* A mouse cannot drag a horizontal list, so it needs the scrollbar. */
+      @media (pointer: fine) {
+        [role='radiogroup'] {
+          scrollbar-width: thin !important;
+        }
+      }
     </style>
     <script id="settings" type="application/json"></script>
     <script src="/app.js" defer></script>

@@ -27,7 +27,7 @@ const SETUP_ROUTES = {
 export const ROUTES = {
   Tabs: {screens: TAB_ROUTES},
   ArchiveItem: {path: 'archive/:itemId', title: 'Archive'},
-  BillingSettings: {path: 'settings/billing', title: 'Billing settings'},
+  BillingSettings: {path: 'settings/billing', title: 'Tax and terms'},
   BusinessProfile: {path: 'settings/business', title: 'Business profile'},
   Client: {path: 'clients/:clientId', title: 'Client'},
   Crew: {path: 'settings/crew', title: 'Crew'},
@@ -38,7 +38,7 @@ export const ROUTES = {
     title: 'Preview',
     params: DOCUMENT_PARAMS,
   },
-  DocumentSettings: {path: 'settings/documents', title: 'Document settings'},
+  DocumentSettings: {path: 'settings/documents', title: 'Template and numbers'},
   ImportExport: {path: 'settings/import-export', title: 'Import and export'},
   Invoice: {
     path: 'invoices/:invoiceId',
@@ -60,7 +60,7 @@ export const ROUTES = {
   },
   ReceivablesReport: {path: 'reports/outstanding', title: 'Outstanding report'},
   RejectedChanges: {path: 'changes-not-saved', title: 'Changes not saved'},
-  ReminderSettings: {path: 'settings/reminders', title: 'Reminders'},
+  ReminderSettings: {path: 'settings/reminders', title: 'Payment reminders'},
   RevenueReport: {
     path: 'reports/revenue/:range',
     title: 'Revenue report',
