@@ -22,7 +22,6 @@ const SHARED_COLORS = {
   // Documents, logos and signatures are drawn on white in both modes.
   paper: WHITE,
   onPaper: NAVY,
-  backdrop: 'rgba(2, 6, 23, 0.55)',
   photoBackdrop: '#020617',
   shadow: 'rgba(15, 23, 42, 0.07)',
   countFill: 'rgba(148, 163, 184, 0.28)',
@@ -45,6 +44,7 @@ export const LIGHT_COLORS = {
   onBandSecondary: '#475569',
   muted: '#EBEFF4',
   onMuted: '#475569',
+  backdrop: 'rgba(2, 6, 23, 0.55)',
 };
 
 export const DARK_COLORS = {
@@ -64,4 +64,5 @@ export const DARK_COLORS = {
   onBandSecondary: '#CBD5E1',
   muted: '#293548',
   onMuted: '#CBD5E1',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
 };

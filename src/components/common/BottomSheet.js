@@ -51,7 +51,7 @@ const BottomSheet = ({
             {paddingBottom: bottom},
           ]}
           onAccessibilityEscape={onClose}>
-          <Row style={styles.header}>
+          <Row align="flex-start" style={styles.header}>
             <Stack gap="xxs" style={styles.titles}>
               <Text role="heading" variant="heading" numberOfLines={2}>
                 {title}
@@ -104,7 +104,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.xs,
   },
-  titles: {flex: 1},
+  // Centres the title's first line on the close button.
+  titles: {flex: 1, paddingVertical: SPACING.control},
   body: {paddingTop: SPACING.sm},
   footer: {
     paddingHorizontal: SPACING.gutter,

@@ -27,7 +27,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.control,
     minHeight: SIZES.input,
-    paddingHorizontal: SPACING.card,
+    paddingHorizontal: SPACING.md,
   },
   // A separate layer, so that the thicker focus border does not move the text.
   outline: {

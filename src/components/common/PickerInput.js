@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useScrollOnFocus} from '~hooks/useScrollOnFocus';
-import {ICON_SIZES} from '~theme';
+import {ICON_SIZES, SPACING} from '~theme';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import InputBox from './InputBox';
@@ -15,7 +15,6 @@ const PLACEHOLDER = 'Choose';
 const PickerInput = ({
   label,
   text,
-
   hint,
   error,
   icon,
@@ -55,7 +54,8 @@ const PickerInput = ({
 };
 
 const styles = StyleSheet.create({
-  text: {flex: 1, minWidth: 0},
+  // Takes the gap before the icon, so that a date fits half of a 320 pt window.
+  text: {flex: 1, minWidth: 0, marginRight: -SPACING.control},
 });
 
 export default PickerInput;
