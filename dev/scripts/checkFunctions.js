@@ -6,7 +6,7 @@ import {cpSync, mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-const BROWSER_SCRIPT_DIRECTORY = 'src/pages/assets/';
+const BROWSER_SCRIPT_DIRECTORY = 'public/';
 const LAZY_PACKAGE_PATTERN = /(?<=import\(')[^.'][^']*/g;
 
 /** Returns every server module, and the packages that they import lazily. */

@@ -4,7 +4,9 @@ import {fileURLToPath} from 'node:url';
 import express from 'express';
 import {FONT_DIRECTORY} from './fonts.js';
 
-const SCRIPT_DIRECTORY = fileURLToPath(new URL('assets', import.meta.url));
+const SCRIPT_DIRECTORY = fileURLToPath(
+  new URL('../../public', import.meta.url),
+);
 const SIGNATURE_PAD_DIRECTORY = dirname(
   createRequire(import.meta.url).resolve('signature_pad'),
 );
