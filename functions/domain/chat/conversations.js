@@ -1,4 +1,4 @@
-import {normalizeSearchText, splitSearchWords} from '../search.js';
+import {filterByQuery} from '../search.js';
 import {isWorkOrderOpen} from '../workOrders/listing.js';
 import {TEAM_CHANNEL, TEAM_CHANNEL_TITLE} from './messages.js';
 
@@ -12,13 +12,16 @@ function getActivityTime({lastMessage}) {
  * start. A `query` searches all work orders instead.
  */
 export function listConversations({workOrders, messagesByChannel, query}) {
-  const words = splitSearchWords(query);
-  const isMatch = text =>
-    words.every(word => normalizeSearchText(text).includes(word));
-  const isListed = workOrder =>
-    words.length > 0
-      ? isMatch(`${workOrder.title} ${workOrder.clientName}`)
-      : isWorkOrderOpen(workOrder) || messagesByChannel.has(workOrder.id);
+  const listedWorkOrders = query.trim()
+    ? filterByQuery(
+        workOrders,
+        query,
+        ({title, clientName}) => `${title} ${clientName}`,
+      )
+    : workOrders.filter(
+        workOrder =>
+          isWorkOrderOpen(workOrder) || messagesByChannel.has(workOrder.id),
+      );
   const buildConversation = (channel, title, workOrder) => ({
     channel,
     title,
@@ -26,8 +29,8 @@ export function listConversations({workOrders, messagesByChannel, query}) {
     lastMessage: messagesByChannel.get(channel)?.at(-1),
   });
 
-  const threads = workOrders
-    .filter(isListed)
+  const team = buildConversation(TEAM_CHANNEL, TEAM_CHANNEL_TITLE, null);
+  const threads = listedWorkOrders
     .map(workOrder =>
       buildConversation(workOrder.id, workOrder.title, workOrder),
     )
@@ -36,7 +39,5 @@ export function listConversations({workOrders, messagesByChannel, query}) {
         getActivityTime(second) - getActivityTime(first) ||
         first.workOrder.start - second.workOrder.start,
     );
-  return isMatch(TEAM_CHANNEL_TITLE)
-    ? [buildConversation(TEAM_CHANNEL, TEAM_CHANNEL_TITLE, null), ...threads]
-    : threads;
+  return [...filterByQuery([team], query, ({title}) => title), ...threads];
 }

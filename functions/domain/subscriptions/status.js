@@ -21,10 +21,10 @@ export function summarizePurchases(purchases) {
     return {subscriptionActive: false, subscription: null};
   }
   const [{store, state, expiresAt, autoRenews}] = [...purchases].sort(
-    (a, b) =>
-      grantsAccess(b) - grantsAccess(a) ||
-      hasEnded(a) - hasEnded(b) ||
-      b.expiresAt - a.expiresAt,
+    (first, second) =>
+      grantsAccess(second) - grantsAccess(first) ||
+      hasEnded(first) - hasEnded(second) ||
+      second.expiresAt - first.expiresAt,
   );
   return {
     subscriptionActive: grantsAccess({state}),

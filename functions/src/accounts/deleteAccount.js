@@ -1,10 +1,14 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {matchesBusinessName} from '../../domain/accounts/confirmation.js';
 import {isLastOwner} from '../../domain/members/roles.js';
-import {readRecord, readRecords} from '../firestore/records.js';
+import {deleteQueryResults} from '../firestore/deleteQueryResults.js';
+import {
+  queryByBusiness,
+  readRecord,
+  readRecords,
+} from '../firestore/records.js';
 import {removeFormerMemberName} from '../members/memberRecords.js';
 import {OperationError} from '../operations/OperationError.js';
-import {deleteQueryResults, queryByBusiness} from './queries.js';
 import {startBusinessDeletion} from './startBusinessDeletion.js';
 
 /** Reads in `transaction`, so that two owners cannot both leave at once. */

@@ -1,6 +1,6 @@
 import {getLocalDate} from '../../domain/dates/calendar.js';
 import {DAY_MS} from '../../domain/dates/durations.js';
-import {deleteQueryResults} from './queries.js';
+import {deleteQueryResults} from '../firestore/deleteQueryResults.js';
 
 /** Longer than any rate limit, lock or daily quota, in every time zone. */
 export const COUNTER_RETENTION_MS = 2 * DAY_MS;

@@ -1,7 +1,8 @@
 import {DAY_MS} from '../../domain/dates/durations.js';
-import {readRecord} from '../firestore/records.js';
+import {deleteFile} from '../files/fileStorage.js';
+import {deleteQueryResults} from '../firestore/deleteQueryResults.js';
+import {queryByBusiness, readRecord} from '../firestore/records.js';
 import {processDueRecords} from '../scheduled/processDueRecords.js';
-import {deleteQueryResults, queryByBusiness} from './queries.js';
 
 /** Every collection whose documents have a `businessId`. */
 export const BUSINESS_COLLECTIONS = [
@@ -30,12 +31,6 @@ export const BUSINESS_COLLECTIONS = [
 /** The processor expires every checkout by this age. */
 const MAX_CHECKOUT_LIFETIME_MS = DAY_MS;
 
-/** The chunks go first: without their file, a resumed job could not find them. */
-async function deleteFileWithChunks({db}, ref) {
-  await db.recursiveDelete(ref.collection('chunks'));
-  await ref.delete();
-}
-
 async function expireAndDeleteCheckout(
   {clock, paymentProcessor},
   ref,
@@ -52,7 +47,7 @@ async function expireAndDeleteCheckout(
 }
 
 const DELETE_HANDLERS = {
-  files: deleteFileWithChunks,
+  files: ({db}, ref) => deleteFile(db, ref.id),
   checkoutSessions: expireAndDeleteCheckout,
 };
 

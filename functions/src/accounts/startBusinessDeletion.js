@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '../../domain/dates/durations.js';
-import {queryByBusiness} from './queries.js';
+import {queryByBusiness} from '../firestore/records.js';
 
 /** The documents that grant access: memberships, invites and export links. */
 const ACCESS_COLLECTIONS = ['members', 'invites', 'archiveJobs'];
@@ -9,7 +9,8 @@ export const FINAL_PASS_DELAY_MS = 15 * MINUTE_MS;
 
 /**
  * Ends all access in `transaction`, and queues the job that deletes the rest.
- * Without its business document, a client link is dead and a purchase is free.
+ * Without the business document, a client link answers 404 and another business
+ * can claim the purchase.
  */
 export async function startBusinessDeletion(
   {db, clock},

@@ -6,16 +6,18 @@ import {
 import {getMemberName} from '../../domain/members/roster.js';
 import {joinDetails} from '../../domain/text.js';
 import {canReadWorkOrder} from '../../domain/workOrders/access.js';
-import {readRecord, readRecords} from '../firestore/records.js';
+import {
+  queryByBusiness,
+  readRecord,
+  readRecords,
+} from '../firestore/records.js';
 import {loadBusinessWithMembers} from './loadBusinessWithMembers.js';
 import {getChannelKey, saveNotification} from './saveNotification.js';
 
 /** A queue that was written offline arrives at once, and only its last message notifies. */
 async function isSuperseded(db, message) {
   const [newest] = readRecords(
-    await db
-      .collection('messages')
-      .where('businessId', '==', message.businessId)
+    await queryByBusiness(db, 'messages', message.businessId)
       .where('channel', '==', message.channel)
       .orderBy('syncedAt', 'desc')
       .orderBy('sentAt', 'desc')

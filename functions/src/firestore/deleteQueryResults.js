@@ -1,9 +1,5 @@
 const PAGE_SIZE = 100;
 
-export function queryByBusiness(db, collection, businessId) {
-  return db.collection(collection).where('businessId', '==', businessId);
-}
-
 /** Reads only ids, a page at a time, and passes each to `deleteDocument(ref)`. */
 export async function deleteQueryResults(
   query,
