@@ -4,18 +4,7 @@ import {
   createSentInvoice,
   recordTestPayment,
 } from '~support/invoices';
-import {createTestContext} from '~support/server';
-
-function waitForDocument(ref) {
-  return new Promise((resolve, reject) => {
-    const unsubscribe = ref.onSnapshot(snapshot => {
-      if (snapshot.exists) {
-        unsubscribe();
-        resolve(snapshot.data());
-      }
-    }, reject);
-  });
-}
+import {createTestContext, getTestRecord, waitForValue} from '~support/server';
 
 test('the Firestore trigger archives a paid invoice', async () => {
   const context = createTestContext({projectId: PROJECT_ID});
@@ -24,7 +13,9 @@ test('the Firestore trigger archives a paid invoice', async () => {
 
   await recordTestPayment(fixture, invoice);
 
-  expect(
-    await waitForDocument(context.db.doc(`archiveItems/${invoice.id}`)),
-  ).toMatchObject({fileName: 'INV-1001 Maria Lopez.pdf'});
+  // Polls, because the end of a listener can fail another test's commit in the emulator.
+  const archiveItem = await waitForValue('archive item', () =>
+    getTestRecord(context, 'archiveItems', invoice.id),
+  );
+  expect(archiveItem).toMatchObject({fileName: 'INV-1001 Maria Lopez.pdf'});
 });

@@ -3,4 +3,5 @@ export * from './factories';
 export * from './http';
 export * from './inbox';
 export * from './operations';
+export * from './polling';
 export * from './records';
