@@ -1,22 +1,26 @@
 import {useState} from 'react';
 import {buildDocumentView} from '~domain/documents/buildDocumentView';
-import {getDocumentContent} from '~domain/documents/drafts';
-import {getTaxRatePct} from '~domain/documents/pricing';
 import {getPrintedBusiness} from '~domain/documents/snapshot';
+import {getApprovedContent} from '~domain/quotes/approvedContent';
 import {useBusiness} from './useBusiness';
 import {useRecord} from './useRecords';
 import {useRecordWriter} from './useRecordWriter';
 import {useGetNow, useToday} from './useTime';
 
 function captureQuote({quote, business, client, today}) {
-  const source = {kind: 'quote', document: quote, business};
   const logo = getPrintedBusiness(quote, business).logoUrl;
-  const view = buildDocumentView({...source, client, today, logo});
+  const view = buildDocumentView({
+    kind: 'quote',
+    document: quote,
+    business,
+    client,
+    today,
+    logo,
+  });
   return {
     view,
     signedFields: {
-      ...getDocumentContent(source),
-      taxRatePct: getTaxRatePct(quote, business),
+      ...getApprovedContent(quote, business),
       termsText: view.terms,
     },
   };

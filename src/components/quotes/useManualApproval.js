@@ -1,7 +1,6 @@
 import {useConfirm} from '~components/common';
-import {getDocumentContent} from '~domain/documents/drafts';
-import {getTaxRatePct} from '~domain/documents/pricing';
 import {formatMoney} from '~domain/money/format';
+import {getApprovedContent} from '~domain/quotes/approvedContent';
 import {useBusiness} from '~hooks/useBusiness';
 import {useRecordWriter} from '~hooks/useRecordWriter';
 import {useGetNow} from '~hooks/useTime';
@@ -14,11 +13,7 @@ export function useManualApproval() {
   const {updateRecord} = useRecordWriter();
 
   return async function approveQuote(quote) {
-    const content = getDocumentContent({
-      kind: 'quote',
-      document: quote,
-      business,
-    });
+    const content = getApprovedContent(quote, business);
     const revisionWarning = quote.pendingRevision
       ? ' Your unsent revision isn’t included.'
       : '';
@@ -30,7 +25,6 @@ export function useManualApproval() {
     if (isConfirmed) {
       updateRecord('quotes', quote.id, {
         ...content,
-        taxRatePct: getTaxRatePct(quote, business),
         status: 'approved',
         approvalMethod: 'manual',
         approvedAt: getNow(),

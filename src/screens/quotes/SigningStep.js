@@ -1,8 +1,7 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
-import {Button, Screen, ScreenHeader, Text} from '~components/common';
-import {TextField, useDiscardGuard, useSchemaForm} from '~components/form';
-import SignatureField from '~components/signatures/SignatureField';
+import {Button, Screen, ScreenHeader} from '~components/common';
+import {useDiscardGuard, useSchemaForm} from '~components/form';
+import SignerFields from '~components/signatures/SignerFields';
 import {approvalSignatureSchema} from '~domain/schemas/approval';
 
 const DISCARD_TEXTS = {
@@ -38,22 +37,13 @@ const SigningStep = ({view, onSign, onClose, children}) => {
         />
       }>
       {children}
-      <TextField
+      <SignerFields
         control={control}
-        name="approvedName"
-        label="Your full name"
-        type="name"
-        autoComplete="off"
-        onSubmitEditing={Keyboard.dismiss}
-      />
-      <SignatureField
-        control={control}
-        name="signature"
+        nameField="approvedName"
+        nameLabel="Your full name"
+        statement={`By signing, I approve this quote${view.terms ? ' and its terms' : ''}.`}
         onDrawingChange={setIsDrawing}
       />
-      <Text color="onMuted">
-        {`By signing, I approve this quote${view.terms ? ' and its terms' : ''}.`}
-      </Text>
     </Screen>
   );
 };

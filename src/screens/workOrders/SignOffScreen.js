@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useState} from 'react';
-import {Keyboard, useWindowDimensions} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {
   Button,
   Icon,
@@ -10,8 +10,8 @@ import {
   ScreenHeader,
   Text,
 } from '~components/common';
-import {TextField, useDiscardGuard, useSchemaForm} from '~components/form';
-import SignatureField from '~components/signatures/SignatureField';
+import {useDiscardGuard, useSchemaForm} from '~components/form';
+import SignerFields from '~components/signatures/SignerFields';
 import SignOffSummary from '~components/workOrders/SignOffSummary';
 import {signOffSchema} from '~domain/schemas/workOrder';
 import {useIsOnline} from '~hooks/useIsOnline';
@@ -83,20 +83,13 @@ const SignOffScreen = ({navigation, route}) => {
         </>
       }>
       {isWindowTall && summary}
-      <TextField
+      <SignerFields
         control={control}
-        name="signerName"
-        label="Signer’s name"
-        type="name"
-        autoComplete="off"
-        onSubmitEditing={Keyboard.dismiss}
-      />
-      <SignatureField
-        control={control}
-        name="signature"
+        nameField="signerName"
+        nameLabel="Signer’s name"
+        statement="By signing, I confirm this work is complete."
         onDrawingChange={setIsDrawing}
       />
-      <Text color="onMuted">By signing, I confirm this work is complete.</Text>
       {!isWindowTall && summary}
     </Screen>
   );
