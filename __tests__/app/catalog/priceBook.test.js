@@ -1,4 +1,5 @@
-import {launchAppAs, server} from '~support/app';
+import {server} from '~support/app';
+import {launchAndPress} from '~support/appActions';
 import {createTestCatalogItem} from '~support/catalog';
 import {waitForRecords} from '~support/documentScreens';
 import {createInvoiceFixture} from '~support/invoices';
@@ -11,14 +12,6 @@ beforeEach(async () => {
 
 function createItem(overrides) {
   return createTestCatalogItem(server, fixture.business, overrides);
-}
-
-async function launchAndPress(controlNames) {
-  const app = await launchAppAs(fixture.owner);
-  for (const name of controlNames) {
-    await app.press(name);
-  }
-  return app;
 }
 
 test('sends a five-line quote in 12 taps from Home', async () => {
@@ -35,7 +28,7 @@ test('sends a five-line quote in 12 taps from Home', async () => {
     'Send email',
   ];
 
-  await launchAndPress(taps);
+  await launchAndPress(fixture.owner, taps);
 
   await waitForRecords(fixture, 'quotes', [
     {
@@ -49,7 +42,7 @@ test('sends a five-line quote in 12 taps from Home', async () => {
 
 test('adds a picked item with its typed and stepped quantity', async () => {
   await createItem();
-  const app = await launchAndPress([
+  const app = await launchAndPress(fixture.owner, [
     'New quote',
     'Add from price book',
     'Service call',
@@ -66,7 +59,7 @@ test('adds a picked item with its typed and stepped quantity', async () => {
 
 test('disables the picker button while a quantity is invalid', async () => {
   await createItem();
-  const app = await launchAndPress([
+  const app = await launchAndPress(fixture.owner, [
     'New quote',
     'Add from price book',
     'Service call',
@@ -79,7 +72,7 @@ test('disables the picker button while a quantity is invalid', async () => {
 
 test('fills a line from a suggestion', async () => {
   await createItem();
-  const app = await launchAndPress(['New quote', 'Add line']);
+  const app = await launchAndPress(fixture.owner, ['New quote', 'Add line']);
 
   await app.enterText('Description', 'serv');
   await app.press('Service call');
@@ -95,7 +88,7 @@ test('fills a line from a suggestion', async () => {
 });
 
 test('updates the saved item when a line is saved to the price book again', async () => {
-  const app = await launchAndPress(['New quote', 'Add line']);
+  const app = await launchAndPress(fixture.owner, ['New quote', 'Add line']);
   await app.enterText('Description', 'Valve');
   await app.enterText('Unit price', '20');
   await app.press('Save to price book');
@@ -110,7 +103,11 @@ test('updates the saved item when a line is saved to the price book again', asyn
 });
 
 test('replays an item that was added offline', async () => {
-  const app = await launchAndPress(['More', 'Price book', 'Add an item']);
+  const app = await launchAndPress(fixture.owner, [
+    'More',
+    'Price book',
+    'Add an item',
+  ]);
   app.device.network.setMode('offline');
   await app.enterText('Description', 'Valve');
   await app.enterText('Unit price', '20');
@@ -126,7 +123,7 @@ test('replays an item that was added offline', async () => {
 
 test('keeps the price of a line when its item is edited', async () => {
   await createItem();
-  const app = await launchAndPress([
+  const app = await launchAndPress(fixture.owner, [
     'New quote',
     'Add from price book',
     'Service call',
@@ -147,7 +144,7 @@ test('keeps the price of a line when its item is edited', async () => {
 test('deletes an item after confirmation', async () => {
   await createItem();
 
-  await launchAndPress([
+  await launchAndPress(fixture.owner, [
     'More',
     'Price book',
     'Service call',

@@ -1,5 +1,5 @@
-import {fireEvent} from '@testing-library/react-native';
 import {server} from '~support/app';
+import {drawSignature} from '~support/appActions';
 import {
   launchQuoteScreen,
   pressMenuAction,
@@ -11,7 +11,6 @@ import {
   buildQuoteContent,
   createDraftQuote,
 } from '~support/quotes';
-import {createTestSignature} from '~support/signatures';
 
 const EXPECTED_QUOTE = {
   status: 'approved',
@@ -40,11 +39,7 @@ beforeEach(async () => {
 
 async function signQuote() {
   await app.enterText('Your full name', 'Maria Lopez');
-  fireEvent(
-    app.getByTestId('SignaturePad'),
-    'change',
-    await createTestSignature(),
-  );
+  await drawSignature(app);
   await app.press('Approve $220.00');
   await app.press('Done');
 }

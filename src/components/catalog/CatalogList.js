@@ -6,6 +6,7 @@ import {useCatalogSearch} from '~hooks/useCatalog';
 /** A `List` of the price book under a search box. */
 const CatalogList = ({emptyPrompt, ...listProps}) => {
   const [query, setQuery] = useState('');
+  const catalogItems = useCatalogSearch(query);
 
   return (
     <List
@@ -16,7 +17,7 @@ const CatalogList = ({emptyPrompt, ...listProps}) => {
           onChangeText={setQuery}
         />
       }
-      data={useCatalogSearch(query)}
+      data={catalogItems}
       ListEmptyComponent={
         query === '' ? (
           emptyPrompt

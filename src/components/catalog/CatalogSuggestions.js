@@ -8,7 +8,7 @@ import {searchCatalog} from '~domain/catalog/search';
 import {formatMoney} from '~domain/money/format';
 import {useBusiness} from '~hooks/useBusiness';
 import {useCatalogIndex} from '~hooks/useCatalog';
-import {createThemedStyles, RADII, SIZES, SPACING} from '~theme';
+import {createThemedStyles, ICON_SIZES, RADII, SIZES, SPACING} from '~theme';
 
 /** More rows would not fit above the keyboard on a small phone. */
 const MAX_SUGGESTION_COUNT = 3;
@@ -46,7 +46,7 @@ const CatalogSuggestions = ({form}) => {
           <ListRow
             key={catalogItem.id}
             accessibilityHint="Fills this line from the price book"
-            leading={<Icon icon={BookOpen} size={18} />}
+            leading={<Icon icon={BookOpen} size={ICON_SIZES.md} />}
             title={catalogItem.description}
             value={formatMoney(catalogItem.unitPrice, business)}
             hasChevron={false}

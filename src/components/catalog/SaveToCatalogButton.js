@@ -12,7 +12,8 @@ import {useRecordWriter} from '~hooks/useRecordWriter';
 const SaveToCatalogButton = ({form}) => {
   const {createRecord, updateRecord} = useRecordWriter();
   const {description, unitPrice, taxable} = useWatch({control: form.control});
-  const catalogItem = findCatalogItem(useCatalogIndex(), description);
+  const catalogIndex = useCatalogIndex();
+  const catalogItem = findCatalogItem(catalogIndex, description);
   const isSaved =
     catalogItem?.unitPrice === unitPrice && catalogItem.taxable === taxable;
   const actionLabel = catalogItem

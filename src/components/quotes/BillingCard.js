@@ -21,7 +21,8 @@ import ProgressInvoiceSheet from './ProgressInvoiceSheet';
 import QuoteInvoiceRow from './QuoteInvoiceRow';
 
 const Figure = ({label, amount}) => {
-  const value = formatMoney(amount, useBusiness());
+  const business = useBusiness();
+  const value = formatMoney(amount, business);
   return (
     <View accessible role="group" aria-label={`${label}, ${value}`}>
       <Text variant="caption" color="textSecondary">

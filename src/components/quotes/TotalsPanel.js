@@ -2,9 +2,11 @@ import {View} from 'react-native';
 import {createThemedStyles, RADII, SPACING} from '~theme';
 
 /** The background of totals that are not in a screen's footer. */
-const TotalsPanel = ({children}) => (
-  <View style={useStyles().panel}>{children}</View>
-);
+const TotalsPanel = ({children}) => {
+  const styles = useStyles();
+
+  return <View style={styles.panel}>{children}</View>;
+};
 
 const useStyles = createThemedStyles(colors => ({
   panel: {
