@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import {PENDING_CHECKOUT_STATUSES} from '../../domain/onlinePayments/checkouts.js';
-import {readRecords} from '../firestore/records.js';
+import {queryByBusiness, readRecords} from '../firestore/records.js';
 import {reconcileCheckout} from './reconcileCheckout.js';
 
 /**
@@ -10,10 +10,11 @@ import {reconcileCheckout} from './reconcileCheckout.js';
  */
 export async function reconcilePendingCheckouts(context, invoiceId) {
   const {db, business} = context;
-  const businessQuery = db
-    .collection('checkoutSessions')
-    .where('businessId', '==', business.id)
-    .where('status', 'in', PENDING_CHECKOUT_STATUSES);
+  const businessQuery = queryByBusiness(
+    db,
+    'checkoutSessions',
+    business.id,
+  ).where('status', 'in', PENDING_CHECKOUT_STATUSES);
   const query = invoiceId
     ? businessQuery.where('invoiceId', '==', invoiceId)
     : businessQuery;

@@ -4,7 +4,7 @@ import {
   mergeWorkOrderEdit,
 } from '../../domain/workOrders/merge.js';
 import {findWorkOrderIssue} from '../../domain/workOrders/validation.js';
-import {createInputError} from '../operations/parseInput.js';
+import {assertNoIssue} from '../operations/parseInput.js';
 
 function setNoteAuthor(edit, member) {
   return edit.newNote
@@ -13,10 +13,7 @@ function setNoteAuthor(edit, member) {
 }
 
 function validateWorkOrder(workOrder) {
-  const issue = findWorkOrderIssue(workOrder);
-  if (issue) {
-    throw createInputError(issue);
-  }
+  assertNoIssue(findWorkOrderIssue(workOrder));
   return workOrder;
 }
 
