@@ -1,4 +1,4 @@
-/** Refuses a whole file. The app maps `code` and `details` to the user's words. */
+/** Rejects a whole file. The app maps `code` and `details` to the user's words. */
 export class CsvError extends Error {
   constructor(code, message, details = {}) {
     super(message);

@@ -1,3 +1,5 @@
+import {joinNonEmpty} from '../text.js';
+
 /** The header prefixes of a file's addresses. A job site precedes a billing address. */
 const ADDRESS_PREFIXES = [
   'Service',
@@ -84,10 +86,6 @@ export const ADDRESS_HEADERS_BY_FIELD = Object.fromEntries(
   ),
 );
 
-function joinParts(parts, separator) {
-  return parts.filter(Boolean).join(separator);
-}
-
 /** Returns a row's first address. It never mixes the parts of two addresses. */
 export function buildAddress(values) {
   const fields =
@@ -110,10 +108,10 @@ export function buildAddress(values) {
 
   return (
     getPart('formatted') ||
-    joinParts(
+    joinNonEmpty(
       [
         ...['line1', 'line2', 'line3', 'line4', 'line5', 'city'].map(getPart),
-        joinParts([getPart('region'), getPart('postalCode')], ' '),
+        joinNonEmpty([getPart('region'), getPart('postalCode')], ' '),
         getPart('country'),
       ],
       ', ',

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import {getDecimalCount} from '../money/currencies.js';
+import {convertToMajorUnits, getDecimalCount} from '../money/currencies.js';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -11,8 +11,9 @@ const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*(\s*[=+\-@]|[\t\r])/;
 
 /** Formats minor units as a plain decimal: 124950 becomes `1249.50`. */
 export function formatCsvAmount(amount, {currency}) {
-  const decimalCount = getDecimalCount(currency);
-  return (amount / 10 ** decimalCount).toFixed(decimalCount);
+  return convertToMajorUnits(amount, currency).toFixed(
+    getDecimalCount(currency),
+  );
 }
 
 /**

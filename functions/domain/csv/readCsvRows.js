@@ -43,7 +43,7 @@ export function readCsvRows(lines, {startIndex, maxRowCount}) {
         countLineBreaks(cells.join(''));
       rowNumber += Math.max(blankRowCount, 0) + 1;
       cursor = meta.cursor;
-      // A cell with an unmatched quote takes in the rows that follow it.
+      // After an unmatched quote, Papa parses the following rows as one cell.
       if (errors.some(error => error.type === 'Quotes')) {
         throw new CsvError(
           'csv-unmatched-quote',

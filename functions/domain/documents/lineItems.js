@@ -1,6 +1,6 @@
 // Each edit returns a new array in which `sort` equals the index.
 
-function assignSortIndexes(lineItems) {
+export function assignSortIndexes(lineItems) {
   return lineItems.map((lineItem, sort) =>
     lineItem.sort === sort ? lineItem : {...lineItem, sort},
   );

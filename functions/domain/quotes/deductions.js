@@ -1,3 +1,4 @@
+import {assignSortIndexes} from '../documents/lineItems.js';
 import {calculateLineTotal} from '../money/totals.js';
 import {buildShareLines, calculateShares} from './billing.js';
 
@@ -21,12 +22,12 @@ function buildDeductions(invoice) {
 
 /** Replaces the deductions in `lineItems` with those of the issued `progressInvoices`. */
 export function applyDeductions(lineItems, progressInvoices) {
-  return [
+  return assignSortIndexes([
     ...lineItems.filter(lineItem => !isDeduction(lineItem)),
     ...[...progressInvoices]
       .sort((first, second) => first.sentAt - second.sentAt)
       .flatMap(buildDeductions),
-  ].map((lineItem, sort) => ({...lineItem, sort}));
+  ]);
 }
 
 /** Omits the description and the order, which the owner may change. */

@@ -1,15 +1,13 @@
-import {isDeepStrictEqual} from 'node:util';
 import {findLimitIssue} from '../../domain/documents/validation.js';
 import {getNextReminderAt} from '../../domain/reminders/schedule.js';
 import {invoiceSchema} from '../../domain/schemas/document.js';
 import {cancelUndeliveredMail} from '../mail/cancelUndeliveredMail.js';
 import {OperationError} from '../operations/OperationError.js';
 import {applyContentOp} from '../sync/applyContentOp.js';
+import {findChangedField} from '../sync/findChangedField.js';
 import {assertNotVoid} from './assertNotVoid.js';
 
-const FIELDS_EDITABLE_AFTER_SEND = ['dueDate', 'reminderDays', 'updatedAt'];
-
-function prepareDraftUpdate(invoice, changes) {
+function assertDraftEditable(invoice, changes) {
   if (changes.deletedAt !== undefined && invoice.amountPaid > 0) {
     throw new OperationError(
       'draft-has-payments',
@@ -18,16 +16,16 @@ function prepareDraftUpdate(invoice, changes) {
   }
 }
 
-function assertIssuedEditable(invoice, changes) {
+/** An issued invoice accepts only `dueDate` and `reminderDays`, while it is unpaid. */
+function assertIssuedEditable(
+  invoice,
+  {dueDate, reminderDays, updatedAt, ...changes},
+) {
   assertNotVoid(invoice);
   if (invoice.status === 'paid') {
     throw new OperationError('invoice-paid', `invoiceId ${invoice.id} is paid`);
   }
-  const readOnlyField = Object.keys(changes).find(
-    field =>
-      !FIELDS_EDITABLE_AFTER_SEND.includes(field) &&
-      !isDeepStrictEqual(invoice[field], changes[field]),
-  );
+  const readOnlyField = findChangedField(invoice, changes);
   if (readOnlyField) {
     throw new OperationError(
       'invoice-sent',
@@ -60,7 +58,7 @@ export function applyInvoiceOp(context, syncOp) {
     findIssue: invoice => findLimitIssue(invoice, context.business),
     prepareUpdate: (invoice, changes, transaction) =>
       invoice.status === 'draft'
-        ? prepareDraftUpdate(invoice, changes)
+        ? assertDraftEditable(invoice, changes)
         : prepareIssuedUpdate(context, transaction, {invoice, changes}),
   });
 }

@@ -1,9 +1,9 @@
-import {isDeepStrictEqual} from 'node:util';
 import {findLimitIssue} from '../../domain/documents/validation.js';
 import {findClientChangeIssue} from '../../domain/quotes/revisions.js';
 import {quoteSchema} from '../../domain/schemas/document.js';
 import {OperationError} from '../operations/OperationError.js';
 import {applyContentOp} from '../sync/applyContentOp.js';
+import {findChangedField} from '../sync/findChangedField.js';
 import {applyApprovalOp} from './applyApprovalOp.js';
 import {assertNotApproved} from './assertQuoteStatus.js';
 
@@ -33,9 +33,7 @@ function assertEditable(quote, {pendingRevision, updatedAt, ...changes}) {
   if (quote.status === 'draft') {
     return;
   }
-  const changedField = Object.keys(changes).find(
-    field => !isDeepStrictEqual(quote[field], changes[field]),
-  );
+  const changedField = findChangedField(quote, changes);
   if (changedField || pendingRevision) {
     assertNotApproved(quote);
   }

@@ -5,7 +5,7 @@ import {
 } from '../../domain/quotes/progressInvoices.js';
 import {createRecord, requireRecord} from '../firestore/records.js';
 import {OperationError} from '../operations/OperationError.js';
-import {createInputError} from '../operations/parseInput.js';
+import {assertNoIssue} from '../operations/parseInput.js';
 import {assertApproved} from './assertQuoteStatus.js';
 import {buildQuoteInvoice, listQuoteInvoices} from './quoteInvoices.js';
 
@@ -33,10 +33,7 @@ export function createProgressInvoice(context, {quoteId, invoiceId, portion}) {
       );
     }
     const request = {quote, invoices, portion, business};
-    const issue = findPortionIssue(request);
-    if (issue) {
-      throw createInputError(issue);
-    }
+    assertNoIssue(findPortionIssue(request));
 
     const lineItems = buildPortionLines(request);
     const invoice = buildQuoteInvoice(context, quote, {lineItems});

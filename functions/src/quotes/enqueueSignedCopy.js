@@ -1,19 +1,6 @@
 import * as logger from 'firebase-functions/logger';
-import {formatLocalDate} from '../../domain/documents/formatting.js';
-import {renderDocumentEmail} from '../emails/renderDocumentEmail.js';
+import {renderSignedCopyEmail} from '../emails/renderSignedCopyEmail.js';
 import {enqueueMail} from '../mail/enqueueMail.js';
-
-function describeSignedCopy(quote, business) {
-  return {
-    subject: `Your signed quote ${quote.number} from ${business.name}`,
-    message:
-      'Thanks for approving our quote. Here is your signed copy, for your records.',
-    amountLabel: 'Quote total',
-    amount: quote.total,
-    caption: `Signed by ${quote.approvedName} on ${formatLocalDate(quote.approvedAt, business)}`,
-    actionLabel: 'View signed quote',
-  };
-}
 
 /**
  * Emails the link of the signed `quote`, unless the client has no address or the
@@ -27,13 +14,11 @@ export async function enqueueSignedCopy(
   if (!client.email) {
     return;
   }
-  const email = renderDocumentEmail({
-    kind: 'quote',
-    document: quote,
+  const email = renderSignedCopyEmail({
+    quote,
     business,
     senderName: context.member.name,
     serverUrl: context.config.serverUrl,
-    buildContent: describeSignedCopy,
   });
   try {
     await enqueueMail(context, transaction, {

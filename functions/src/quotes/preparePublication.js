@@ -2,7 +2,7 @@ import {findClientChangeIssue} from '../../domain/quotes/revisions.js';
 import {getParties} from '../issuing/getParties.js';
 import {prepareFirstSend} from '../issuing/prepareFirstSend.js';
 import {verifyContent} from '../issuing/verifyContent.js';
-import {createInputError} from '../operations/parseInput.js';
+import {assertNoIssue} from '../operations/parseInput.js';
 
 /**
  * Prepares to show `quote`, with `edits` applied, to its client. Returns
@@ -15,10 +15,7 @@ export async function preparePublication(
   {quote, edits, expectedContent},
 ) {
   const document = {...quote, ...edits};
-  const clientIssue = findClientChangeIssue(quote, document);
-  if (clientIssue) {
-    throw createInputError(clientIssue);
-  }
+  assertNoIssue(findClientChangeIssue(quote, document));
   const parties = await getParties(context, transaction, document);
   const records = {kind: 'quote', document, ...parties};
   const content = verifyContent({...records, expectedContent});

@@ -1,4 +1,3 @@
-import {isDeepStrictEqual} from 'node:util';
 import {getOpChanges, isCreateOp} from '../../domain/sync/syncOps.js';
 import {
   createRecord,
@@ -7,6 +6,7 @@ import {
 } from '../firestore/records.js';
 import {OperationError} from '../operations/OperationError.js';
 import {assertNoIssue, parseInput} from '../operations/parseInput.js';
+import {findChangedField} from './findChangedField.js';
 
 /** True if the op's effect is stored already, as after a lost response. */
 function isAlreadyApplied(stored, syncOp, content) {
@@ -16,9 +16,7 @@ function isAlreadyApplied(stored, syncOp, content) {
   if (isCreateOp(syncOp) && syncOp.payload.updatedAt <= stored.updatedAt) {
     return true;
   }
-  return Object.entries(content).every(([field, value]) =>
-    isDeepStrictEqual(stored[field], value),
-  );
+  return !findChangedField(stored, content);
 }
 
 /**
