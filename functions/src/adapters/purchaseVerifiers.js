@@ -21,11 +21,9 @@ const paramsSchema = z.object({
   productId: requiredSchema,
   issuerId: requiredSchema,
   keyId: requiredSchema,
-  privateKey: z
-    .string()
-    .includes('BEGIN PRIVATE KEY', {
-      message: 'must be the content of a .p8 file',
-    }),
+  privateKey: z.string().includes('BEGIN PRIVATE KEY', {
+    message: 'must be the content of a .p8 file',
+  }),
 });
 
 export const STORE_SECRETS = [PARAMS.privateKey];
