@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {EmptyListPrompt, SectionCard} from '~components/common';
-import WorkOrderRow from '~components/workOrders/WorkOrderRow';
 import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
 import {useTodaysWorkOrders} from '~hooks/useWorkOrders';
+import TodaysJobRow from './TodaysJobRow';
 
 const MAX_ROW_COUNT = 4;
 
@@ -23,7 +23,7 @@ const TodaysJobsCard = () => {
         }
       }>
       {workOrders.slice(0, MAX_ROW_COUNT).map(workOrder => (
-        <WorkOrderRow key={workOrder.id} workOrder={workOrder} />
+        <TodaysJobRow key={workOrder.id} workOrder={workOrder} />
       ))}
       {workOrders.length === 0 && (
         <EmptyListPrompt

@@ -4,7 +4,7 @@ import {useOpenWorkOrder} from '~hooks/useOpenWorkOrder';
 import {useWorkOrderLabels} from './useWorkOrderLabels';
 
 /** A work order in a SectionCard. */
-const WorkOrderRow = ({workOrder}) => {
+const WorkOrderRow = ({workOrder, ...rowProps}) => {
   const {time, crew} = useWorkOrderLabels(workOrder);
   const openWorkOrder = useOpenWorkOrder();
 
@@ -14,6 +14,7 @@ const WorkOrderRow = ({workOrder}) => {
       subtitle={joinDetails(time, crew)}
       trailing={<StatusBadge status={workOrder.status} />}
       onPress={() => openWorkOrder(workOrder.id)}
+      {...rowProps}
     />
   );
 };
