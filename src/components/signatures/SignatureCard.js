@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {ActivityIndicator, Image, View} from 'react-native';
 import {Card, Text} from '~components/common';
 import {formatTime} from '~domain/dates/format';
@@ -8,12 +9,21 @@ import {createThemedStyles, RADII, SPACING} from '~theme';
 
 const SIGNATURE_HEIGHT = 112;
 
+/** A stored signature is cropped to its strokes, and blurs at a lower density. */
+const MIN_PIXELS_PER_POINT = 2;
+
 /** `url` is a stored signature, and `dataUrl` one that has not synced yet. */
 const SignatureCard = ({signerName, signedAt, url, dataUrl}) => {
   const styles = useStyles();
   const business = useBusiness();
   const media = useMediaUri(url);
   const uri = media.uri ?? dataUrl;
+  const [maxHeight, setMaxHeight] = useState(SIGNATURE_HEIGHT);
+
+  const limitImageHeight = () =>
+    Image.getSize(uri, (_width, height) =>
+      setMaxHeight(height / MIN_PIXELS_PER_POINT),
+    );
 
   return (
     <Card>
@@ -29,7 +39,8 @@ const SignatureCard = ({signerName, signedAt, url, dataUrl}) => {
             alt={`Signature of ${signerName}`}
             source={{uri}}
             resizeMode="contain"
-            style={styles.signature}
+            style={[styles.signature, {maxHeight}]}
+            onLoad={limitImageHeight}
           />
         )}
         {media.isLoading && (
