@@ -47,6 +47,7 @@ const ClientFormSheet = ({client, initialName = '', onSaved, onClosed}) => {
     <BottomSheet
       {...sheetProps}
       title={client ? 'Edit client' : 'New client'}
+      subtitle="Only the name is required."
       footer={<Button label="Save client" onPress={saveClient} />}
       onClosed={onClosed}>
       <TextField {...fieldProps} name="name" label="Name" type="name" />

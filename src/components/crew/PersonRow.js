@@ -1,18 +1,20 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useState} from 'react';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {
   ActionSheet,
   Avatar,
   Badge,
   Icon,
   ListRow,
+  Row,
   useConfirm,
 } from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {ROLE_LABELS} from '~domain/members/roles';
 import {useAsyncAction} from '~hooks/useAsyncAction';
 import {useOfflineReason} from '~hooks/useIsOnline';
+import {SPACING} from '~theme';
 import {showToast} from '~utils/toast';
 
 const ROLE_BADGES = {owner: {label: ROLE_LABELS.owner, tone: 'blue'}};
@@ -45,15 +47,19 @@ const PersonRow = ({
         leading={<Avatar name={person.name} />}
         title={title}
         subtitle={person.email}
+        footer={
+          badge && (
+            <Row style={styles.badge}>
+              <Badge {...badge} />
+            </Row>
+          )
+        }
         trailing={
-          <>
-            {badge && <Badge {...badge} />}
-            {request.isPending ? (
-              <ActivityIndicator />
-            ) : (
-              <Icon icon={Ellipsis} color="textSecondary" />
-            )}
-          </>
+          request.isPending ? (
+            <ActivityIndicator />
+          ) : (
+            <Icon icon={Ellipsis} color="textSecondary" />
+          )
         }
         disabled={request.isPending}
         onPress={() => setIsOpen(true)}
@@ -75,5 +81,9 @@ const PersonRow = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  badge: {marginTop: SPACING.xs},
+});
 
 export default PersonRow;
