@@ -1,8 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {
-  approveQuote,
-  declineQuote,
-} from '../../functions/src/quotes/clientReplies.js';
+import {approveQuote} from '../../functions/src/quotes/approveQuote.js';
+import {declineQuote} from '../../functions/src/quotes/declineQuote.js';
 import {CLIENTS} from './clients.js';
 import {
   createDocumentSteps,

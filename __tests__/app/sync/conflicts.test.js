@@ -1,5 +1,5 @@
 import {retryRejectedOp} from '~redux/sync/enqueue';
-import {approveQuote} from '~server/quotes/clientReplies';
+import {approveQuote} from '~server/quotes/approveQuote';
 import {launchApp} from '~support/app';
 import {launchSessionAs} from '~support/app/launchSession';
 import {server} from '~support/app/server';

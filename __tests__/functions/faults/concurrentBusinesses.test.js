@@ -1,6 +1,6 @@
 import {HOUR_MS} from '~domain/dates/durations';
 import {runArchiveJob} from '~server/archiveJobs/runArchiveJob';
-import {approveQuote} from '~server/quotes/clientReplies';
+import {approveQuote} from '~server/quotes/approveQuote';
 import {runScheduledJobs} from '~server/scheduled/runScheduledJobs';
 import {enqueueTestJob, extractZip, readStoredFile} from '~support/archive';
 import {listFileNames, readLedger} from '~support/businessState';

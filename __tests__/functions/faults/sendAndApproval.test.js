@@ -1,7 +1,7 @@
 import {HOUR_MS} from '~domain/dates/durations';
 import {deliverDueMail} from '~server/mail/deliverDueMail';
 import {deliverMailJob} from '~server/mail/deliverMailJob';
-import {approveQuote} from '~server/quotes/clientReplies';
+import {approveQuote} from '~server/quotes/approveQuote';
 import {
   countDistinctEmails,
   listFileNames,

@@ -1,4 +1,4 @@
-import {declineQuote} from '~server/quotes/clientReplies';
+import {declineQuote} from '~server/quotes/declineQuote';
 import {createInvoiceFixture, createTestLineItem} from '~support/invoices';
 import {
   buildQuoteContent,

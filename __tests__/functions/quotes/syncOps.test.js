@@ -1,5 +1,5 @@
 import {DAY_MS, HOUR_MS} from '~domain/dates/durations';
-import {approveQuote} from '~server/quotes/clientReplies';
+import {approveQuote} from '~server/quotes/approveQuote';
 import {createInvoiceFixture, createTestLineItem} from '~support/invoices';
 import {
   applyTestQuoteOp,

@@ -8,7 +8,8 @@ import {
 } from '../../../domain/schemas/signature.js';
 import {handleHttpError} from '../../http/handleHttpError.js';
 import {parseInput} from '../../operations/parseInput.js';
-import {approveQuote, declineQuote} from '../../quotes/clientReplies.js';
+import {approveQuote} from '../../quotes/approveQuote.js';
+import {declineQuote} from '../../quotes/declineQuote.js';
 import {createDocumentRouter} from '../createDocumentRouter.js';
 import {
   EMPTY_REASON_MESSAGE,
