@@ -62,3 +62,15 @@ test('clears the temporary files at sign-out', async () => {
   await app.findByText('Email me a code');
   expect(app.device.fileStore.clearTemporaryFiles).toHaveBeenCalledTimes(1);
 });
+
+test('removes every storage key of the user at sign-out', async () => {
+  const {app, owner} = await launchOwnerApp();
+  await pressControls(app, ['More', 'Settings', 'Sign out']);
+  await app.findByText('Sign out?');
+
+  await app.press('Sign out');
+
+  await app.findByText('Email me a code');
+  const keys = await app.device.storage.getAllKeys();
+  expect(keys.filter(key => key.includes(owner.id))).toEqual([]);
+});

@@ -28,6 +28,7 @@ function createRehydrationGuard(onError) {
 export function openStore(adapters, member) {
   return new Promise((resolve, reject) => {
     let writeRetryTimer;
+    let isClosed = false;
 
     function handleWriteSettled(error) {
       clearTimeout(writeRetryTimer);
@@ -42,6 +43,11 @@ export function openStore(adapters, member) {
     }
 
     async function close() {
+      // A write in a second call would restore keys that a sign-out has removed.
+      if (isClosed) {
+        return;
+      }
+      isClosed = true;
       persistor.pause();
       await persistor.flush();
       // Repeats a failed write now, and waits for a retry that is in progress.
