@@ -2,7 +2,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import {useEffect, useState} from 'react';
 import {EmptyListPrompt} from '~components/common';
 import UiProviders from '~components/UiProviders';
-import {useDelayedFlag} from '~hooks/useDelayedFlag';
+import {useDelayedFlag} from '~hooks/ui/useDelayedFlag';
 import SessionScreen from '~screens/session/SessionScreen';
 
 const LOCK_NAME = 'crewslip-store';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext, useRef} from 'react';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 // Route params must be serializable, so the interrupted action is held here.
 const InterruptedActionContext = createContext(null);

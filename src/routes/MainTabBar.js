@@ -4,9 +4,9 @@ import {useState} from 'react';
 import {AppTabBar, MoreDrawer} from '~components/navigation';
 import {describeSyncStatus} from '~components/sync/describeSyncStatus';
 import {ROLE_LABELS} from '~domain/members/roles';
-import {useTotalUnreadMessageCount} from '~hooks/useConversations';
-import {useMember} from '~hooks/useMember';
-import {useSyncStatus} from '~hooks/useSyncStatus';
+import {useTotalUnreadMessageCount} from '~hooks/chat/useConversations';
+import {useMember} from '~hooks/members/useMember';
+import {useSyncStatus} from '~hooks/store/useSyncStatus';
 
 const CHAT_TAB = {name: 'Chat', label: 'Chat', icon: MessageCircle};
 const MORE_TAB = {name: 'More', label: 'More', icon: Menu};

@@ -1,5 +1,5 @@
-import {useLogoPrefetch} from '~hooks/useLogoPrefetch';
-import {usePurchaseRecovery} from '~hooks/usePurchaseSync';
+import {useLogoPrefetch} from '~hooks/media/useLogoPrefetch';
+import {usePurchaseRecovery} from '~hooks/subscription/usePurchaseSync';
 import ArchiveItemScreen from '~screens/archive/ArchiveItemScreen';
 import ClientScreen from '~screens/clients/ClientScreen';
 import CrewScreen from '~screens/crew/CrewScreen';

@@ -1,6 +1,6 @@
 import {HOUR_MS} from '~domain/dates/durations';
-import {listJobReminders} from '~domain/notifications/jobReminders';
 import {listAssigneeEvents} from '~domain/notifications/workOrderEvents';
+import {listWorkOrderReminders} from '~domain/notifications/workOrderReminders';
 
 const START = Date.parse('2027-03-15T15:00Z');
 const WORK_ORDER = {
@@ -48,9 +48,9 @@ describe('listAssigneeEvents', () => {
   });
 });
 
-describe('listJobReminders', () => {
+describe('listWorkOrderReminders', () => {
   const listReminders = (workOrders, signingStartedAt) =>
-    listJobReminders(workOrders, {
+    listWorkOrderReminders(workOrders, {
       memberId: 'a',
       business: {locale: 'en-GB', timeZone: 'Europe/Berlin'},
       now: START - 2 * HOUR_MS,

@@ -2,7 +2,7 @@ import {
   buildFormValues,
   convertFieldsToInterval,
   createWorkOrderFormSchema,
-  getQuoteJobFields,
+  getFieldsFromQuote,
 } from '~domain/workOrders/form';
 
 const timeZone = 'America/Chicago';
@@ -85,7 +85,7 @@ test('copies a quote without prices or discount lines', () => {
     {id: 'b', description: '$50 off', qty: 1, unitPrice: -5000},
   ];
 
-  expect(getQuoteJobFields({clientId: 'c', lineItems})).toEqual({
+  expect(getFieldsFromQuote({clientId: 'c', lineItems})).toEqual({
     clientId: 'c',
     title: 'Replace heater 50 gallon',
     checklist: [{id: 'a', text: 'Replace heater 50 gallon'}],

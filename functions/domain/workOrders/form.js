@@ -38,7 +38,7 @@ function getNextFullHour(now, timeZone) {
 }
 
 /** Crew read a work order, so it takes neither prices nor discount lines. */
-export function getQuoteJobFields({clientId, lineItems}) {
+export function getFieldsFromQuote({clientId, lineItems}) {
   const checklist = lineItems
     .filter(lineItem => !isDiscount(lineItem))
     .map(({id, description}) => ({

@@ -4,7 +4,7 @@ import {z} from 'zod/v3';
 import {Text} from '~components/common';
 import {TextField, useSchemaForm} from '~components/form';
 import {matchesBusinessName} from '~domain/accounts/confirmation';
-import {useDeleteAccount} from '~hooks/useDeleteAccount';
+import {useDeleteAccount} from '~hooks/members/useDeleteAccount';
 import DeletionFrame from './DeletionFrame';
 import ExportOffer from './ExportOffer';
 

@@ -1,7 +1,7 @@
 import {Button} from '~components/common';
 import {useSession} from '~context/SessionContext';
-import {useDeleteAccount} from '~hooks/useDeleteAccount';
-import {useOfflineReason} from '~hooks/useIsOnline';
+import {useDeleteAccount} from '~hooks/members/useDeleteAccount';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
 
 /** Deletes the account of a user who is not an active member of a business. */
 const DeleteAccountLink = () => {

@@ -7,9 +7,9 @@ import {
   ScreenHeader,
   SectionCard,
 } from '~components/common';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useIsOwner, useMember} from '~hooks/useMember';
+import {useIsOwner, useMember} from '~hooks/members/useMember';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useBusiness} from '~hooks/store/useBusiness';
 import StoreRenewalNotice from './StoreRenewalNotice';
 
 /** `consequences` hold ListRow props, and `action` holds Button props. */

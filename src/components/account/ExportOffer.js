@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ExportCard from '~components/archive/ExportCard';
 import {ListRow, SectionCard, Stack, Text} from '~components/common';
-import {useRecords} from '~hooks/useRecords';
+import {useRecords} from '~hooks/store/useRecords';
 
 const ExportOffer = () => {
   const {navigate} = useNavigation();

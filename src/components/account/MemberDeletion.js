@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import {useDeleteAccount} from '~hooks/useDeleteAccount';
+import {useDeleteAccount} from '~hooks/members/useDeleteAccount';
 import DeletionFrame from './DeletionFrame';
 
 const MemberDeletion = ({business}) => {

@@ -5,7 +5,7 @@ import {Badge, Icon, ListRow, Row} from '~components/common';
 import {formatDate} from '~domain/dates/format';
 import {formatMoney} from '~domain/money/format';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import DownloadButton from './DownloadButton';
 import {ITEM_LABELS} from './itemLabels';
 

@@ -14,9 +14,9 @@ import {
   ScreenHeader,
 } from '~components/common';
 import {useAdapters} from '~context/AdaptersContext';
-import {useArchiveFile} from '~hooks/useArchiveFile';
-import {useMediaUri} from '~hooks/useMediaUri';
-import {useOpenDocument} from '~hooks/useOpenDocument';
+import {useArchiveFile} from '~hooks/archive/useArchiveFile';
+import {useOpenDocument} from '~hooks/documents/useOpenDocument';
+import {useMediaUri} from '~hooks/media/useMediaUri';
 import {ITEM_LABELS} from './itemLabels';
 
 const ArchivedPdf = ({item, onRetry}) => {

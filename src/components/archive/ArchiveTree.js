@@ -3,9 +3,9 @@ import {useMemo} from 'react';
 import {EmptyListPrompt, Stack} from '~components/common';
 import {groupArchiveItems} from '~domain/archive/listing';
 import {listEndedYears} from '~domain/archive/yearClose';
-import {useBusiness} from '~hooks/useBusiness';
-import {useRecords} from '~hooks/useRecords';
-import {useToday} from '~hooks/useTime';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecords} from '~hooks/store/useRecords';
+import {useToday} from '~hooks/store/useTime';
 import ExportCard from './ExportCard';
 import YearCard from './YearCard';
 

@@ -10,10 +10,10 @@ import {
 import {useFormSheet} from '~components/form';
 import {formatMoney} from '~domain/money/format';
 import {listYearTotals, summarizeYear} from '~domain/reports/yearSummary';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useRecords} from '~hooks/useRecords';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecords} from '~hooks/store/useRecords';
 
 const CloseYearSheet = ({year, onConfirm, onClosed}) => {
   const business = useBusiness();

@@ -2,7 +2,7 @@ import {useWatch} from 'react-hook-form';
 import {Notice} from '~components/common';
 import {findPack} from '~domain/archive/yearClose';
 import {splitDate} from '~domain/dates/calendar';
-import {useRecords} from '~hooks/useRecords';
+import {useRecords} from '~hooks/store/useRecords';
 
 /** Shown while the payment date in the form's `name` field is in a closed year. */
 const ClosedYearNotice = ({control, name}) => {

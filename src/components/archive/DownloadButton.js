@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {IconButton} from '~components/common';
-import {useArchiveFile} from '~hooks/useArchiveFile';
+import {useArchiveFile} from '~hooks/archive/useArchiveFile';
 import {SIZES, useColor} from '~theme';
 
 const DownloadButton = ({item, name}) => {

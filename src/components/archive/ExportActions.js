@@ -3,9 +3,9 @@ import Link from 'lucide-react-native/icons/link';
 import {Button, Columns} from '~components/common';
 import {useAdapters} from '~context/AdaptersContext';
 import {getExportUrl} from '~domain/archive/jobs';
-import {useArchiveFile} from '~hooks/useArchiveFile';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
+import {useArchiveFile} from '~hooks/archive/useArchiveFile';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
 
 const ExportActions = ({job}) => {
   const {config, sharing} = useAdapters();

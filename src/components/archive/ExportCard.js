@@ -12,11 +12,11 @@ import {
 import {formatFileSize} from '~domain/archive/formatFileSize';
 import {formatExpiry} from '~domain/archive/jobs';
 import {formatCount, joinDetails} from '~domain/text';
-import {useArchiveJob} from '~hooks/useArchiveJob';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useRecords} from '~hooks/useRecords';
-import {useNow} from '~hooks/useTime';
+import {useArchiveJob} from '~hooks/archive/useArchiveJob';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useRecords} from '~hooks/store/useRecords';
+import {useNow} from '~hooks/store/useTime';
 import {SPACING} from '~theme';
 import ExportActions from './ExportActions';
 import JobProgress from './JobProgress';

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, Divider, Icon, Text} from '~components/common';
 import {formatDate} from '~domain/dates/format';
 import {formatCount} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {ICON_SIZES, SPACING} from '~theme';
 import ArchiveItemRow from './ArchiveItemRow';
 import DisclosureRow from './DisclosureRow';

@@ -2,7 +2,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import {View} from 'react-native';
 import {Icon, Row, Text} from '~components/common';
 import {formatLocalDate} from '~domain/documents/formatting';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, ICON_SIZES, RADII, SPACING} from '~theme';
 import DownloadButton from './DownloadButton';
 

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Card, Text} from '~components/common';
 import {hasYearEnded} from '~domain/archive/yearClose';
 import {formatCount, joinDetails} from '~domain/text';
-import {useToday} from '~hooks/useTime';
+import {useToday} from '~hooks/store/useTime';
 import {SPACING} from '~theme';
 import DisclosureRow from './DisclosureRow';
 import MonthSection from './MonthSection';

@@ -2,7 +2,7 @@ import Package from 'lucide-react-native/icons/package';
 import {useState} from 'react';
 import {Button, Notice} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useArchiveJob} from '~hooks/useArchiveJob';
+import {useArchiveJob} from '~hooks/archive/useArchiveJob';
 import CloseYearSheet from './CloseYearSheet';
 import JobProgress from './JobProgress';
 import PackRow from './PackRow';

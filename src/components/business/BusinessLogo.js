@@ -1,7 +1,7 @@
 import Store from 'lucide-react-native/icons/store';
 import {Image} from 'react-native';
 import {IconTile} from '~components/common';
-import {useMediaUri} from '~hooks/useMediaUri';
+import {useMediaUri} from '~hooks/media/useMediaUri';
 import {TILE_SIZES, useColor} from '~theme';
 
 /** Shows a storefront icon while there is no logo to show. */

@@ -7,7 +7,7 @@ import {
   Row,
   SectionCard,
 } from '~components/common';
-import {useOfflineReason} from '~hooks/useIsOnline';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
 import {TILE_SIZES} from '~theme';
 import BusinessLogo from './BusinessLogo';
 

@@ -10,7 +10,7 @@ import {
   Text,
 } from '~components/common';
 import {TEMPLATE_STYLES} from '~domain/templates/templateStyles';
-import {useMediaUri} from '~hooks/useMediaUri';
+import {useMediaUri} from '~hooks/media/useMediaUri';
 import {createThemedStyles, RADII, SPACING} from '~theme';
 import TemplatePreviewSheet from './TemplatePreviewSheet';
 import TemplateThumbnail from './TemplateThumbnail';

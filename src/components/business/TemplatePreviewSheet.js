@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {BottomSheet, LoadingView} from '~components/common';
 import {useAdapters} from '~context/AdaptersContext';
 import {TEMPLATE_STYLES} from '~domain/templates/templateStyles';
-import {useMediaUri} from '~hooks/useMediaUri';
+import {useMediaUri} from '~hooks/media/useMediaUri';
 import {createThemedStyles, SPACING} from '~theme';
 import {renderTemplatePreview} from './renderTemplatePreview';
 

@@ -1,6 +1,6 @@
 import {useAdapters} from '~context/AdaptersContext';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {usePickImages} from '~hooks/usePickImages';
+import {usePickImages} from '~hooks/media/usePickImages';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
 import {createId} from '~utils/createId';
 
 /**

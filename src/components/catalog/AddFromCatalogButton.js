@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import {StyleSheet} from 'react-native';
 import {Button} from '~components/common';
-import {useRecords} from '~hooks/useRecords';
+import {useRecords} from '~hooks/store/useRecords';
 import {SPACING} from '~theme';
 
 /** Renders nothing while the price book is empty. */

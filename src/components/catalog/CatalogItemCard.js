@@ -2,8 +2,8 @@ import {StyleSheet} from 'react-native';
 import {Card, ListRow} from '~components/common';
 import {formatMoney} from '~domain/money/format';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useIsUnsynced} from '~hooks/useRecords';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useIsUnsynced} from '~hooks/store/useRecords';
 import {SPACING} from '~theme';
 import {describeTaxStatus} from './describeTaxStatus';
 

@@ -5,8 +5,8 @@ import {useFormSheet, useSchemaForm} from '~components/form';
 import {getCatalogContent} from '~domain/catalog/content';
 import {pickFields} from '~domain/collections';
 import {catalogItemSchema} from '~domain/schemas/catalogItem';
-import {useBusiness} from '~hooks/useBusiness';
-import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
 
 const EMPTY_ITEM = {description: '', unitPrice: null, taxable: true};
 

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
 import {EmptyListPrompt, List, SearchInput} from '~components/common';
-import {useCatalogSearch} from '~hooks/useCatalog';
+import {useCatalogSearch} from '~hooks/catalog/useCatalog';
 
 /** A `List` of the price book under a search box. */
 const CatalogList = ({emptyPrompt, ...listProps}) => {

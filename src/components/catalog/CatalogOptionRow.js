@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {FieldFrame, ListRow, Row, SelectionMark} from '~components/common';
 import {formatMoney} from '~domain/money/format';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {describeTaxStatus} from './describeTaxStatus';
 import QuantityStepper from './QuantityStepper';
 

@@ -6,8 +6,8 @@ import {Icon, ListRow} from '~components/common';
 import {getCatalogContent} from '~domain/catalog/content';
 import {searchCatalog} from '~domain/catalog/search';
 import {formatMoney} from '~domain/money/format';
-import {useBusiness} from '~hooks/useBusiness';
-import {useCatalogIndex} from '~hooks/useCatalog';
+import {useCatalogIndex} from '~hooks/catalog/useCatalog';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, ICON_SIZES, RADII, SIZES, SPACING} from '~theme';
 
 /** More rows would not fit above the keyboard on a small phone. */

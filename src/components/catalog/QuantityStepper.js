@@ -4,7 +4,7 @@ import {TextInput} from 'react-native';
 import {IconButton, Row} from '~components/common';
 import {formatQuantity} from '~domain/money/format';
 import {parseQuantity} from '~domain/money/parse';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, RADII, SIZES, TYPOGRAPHY} from '~theme';
 
 /** `value` is the typed text. A step to 0 or below calls `onRemove`. */

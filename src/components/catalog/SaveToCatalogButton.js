@@ -5,8 +5,8 @@ import {StyleSheet} from 'react-native';
 import {Button} from '~components/common';
 import {getCatalogContent} from '~domain/catalog/content';
 import {findCatalogItem} from '~domain/catalog/search';
-import {useCatalogIndex} from '~hooks/useCatalog';
-import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useCatalogIndex} from '~hooks/catalog/useCatalog';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
 
 /** Saves the line in `form` as an item, or updates the item with its description. */
 const SaveToCatalogButton = ({form}) => {

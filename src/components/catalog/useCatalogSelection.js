@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {getCatalogContent} from '~domain/catalog/content';
 import {parseQuantity} from '~domain/money/parse';
 import {lineItemSchema} from '~domain/schemas/document';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createId} from '~utils/createId';
 
 /**

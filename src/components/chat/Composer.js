@@ -6,7 +6,7 @@ import {FieldFrame, IconButton, Row} from '~components/common';
 import {useDiscardGuard} from '~components/form';
 import PhotoSourceSheet from '~components/photos/PhotoSourceSheet';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {MAX_ATTACHMENT_COUNT, useComposer} from '~hooks/useComposer';
+import {MAX_ATTACHMENT_COUNT, useComposer} from '~hooks/chat/useComposer';
 import {
   createThemedStyles,
   RADII,

@@ -9,11 +9,11 @@ import {
   summarizeMessage,
 } from '~domain/chat/messages';
 import {getFirstName, joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useMessageDraft} from '~hooks/useComposer';
-import {useUnreadMessageCount} from '~hooks/useConversations';
-import {useMember} from '~hooks/useMember';
-import {useGetMemberName} from '~hooks/useMembers';
+import {useMessageDraft} from '~hooks/chat/useComposer';
+import {useUnreadMessageCount} from '~hooks/chat/useConversations';
+import {useMember} from '~hooks/members/useMember';
+import {useGetMemberName} from '~hooks/members/useMembers';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, RADII, SPACING} from '~theme';
 import {formatRecentTime} from '~utils/formatRecentTime';
 

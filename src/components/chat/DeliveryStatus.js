@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Button, Icon, Row, Text} from '~components/common';
-import {useIsOnline} from '~hooks/useIsOnline';
+import {useIsOnline} from '~hooks/requests/useIsOnline';
 import {ICON_SIZES} from '~theme';
 
 /** The line below the user's own message. */

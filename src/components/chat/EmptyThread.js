@@ -1,6 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {EmptyListPrompt, LoadingView} from '~components/common';
-import {useIsOnline} from '~hooks/useIsOnline';
+import {useIsOnline} from '~hooks/requests/useIsOnline';
 
 const EmptyThread = ({workOrder, hasFirstPage}) => {
   const isOnline = useIsOnline();

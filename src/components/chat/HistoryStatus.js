@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {Button, ErrorNotice, Stack, Text} from '~components/common';
-import {useIsOnline} from '~hooks/useIsOnline';
+import {useIsOnline} from '~hooks/requests/useIsOnline';
 import {SPACING} from '~theme';
 
 /** Rendered above the oldest loaded message. `history` comes from `useThread`. */

@@ -3,7 +3,7 @@ import {Pressable, Text} from '~components/common';
 import PhotoThumbnail from '~components/photos/PhotoThumbnail';
 import {useAdapters} from '~context/AdaptersContext';
 import {getMessagePhoto} from '~domain/chat/messages';
-import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
 import {createThemedStyles, RADII, SIZES, SPACING} from '~theme';
 import {showToast} from '~utils/toast';
 

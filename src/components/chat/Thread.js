@@ -1,6 +1,6 @@
 import {ScrollView, StyleSheet} from 'react-native';
 import {Screen} from '~components/common';
-import {useMarkThreadRead, useThread} from '~hooks/useThread';
+import {useMarkThreadRead, useThread} from '~hooks/chat/useThread';
 import Composer from './Composer';
 import EmptyThread from './EmptyThread';
 import MessageList from './MessageList';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {IconButton} from '~components/common';
-import {useUnreadMessageCount} from '~hooks/useConversations';
+import {useUnreadMessageCount} from '~hooks/chat/useConversations';
 
 /** The header button that opens a work order's thread. */
 const ThreadButton = ({workOrderId}) => {

@@ -4,7 +4,7 @@ import {IconButton, ScreenHeader} from '~components/common';
 import {TEAM_CHANNEL_TITLE} from '~domain/chat/messages';
 import {getFirstName, joinDetails} from '~domain/text';
 import {canReadWorkOrder} from '~domain/workOrders/access';
-import {useMembers} from '~hooks/useMembers';
+import {useMembers} from '~hooks/members/useMembers';
 
 const ThreadHeader = ({workOrder}) => {
   const navigation = useNavigation();

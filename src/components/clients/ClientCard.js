@@ -8,8 +8,8 @@ import {
   UnsyncedMarker,
 } from '~components/common';
 import {formatMoney} from '~domain/money/format';
-import {useBusiness} from '~hooks/useBusiness';
-import {useIsUnsynced} from '~hooks/useRecords';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useIsUnsynced} from '~hooks/store/useRecords';
 import {SPACING, TILE_SIZES} from '~theme';
 
 const ClientCard = ({client, balance, onPress}) => {

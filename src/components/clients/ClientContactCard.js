@@ -3,7 +3,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import {IconButton, ListRow, SectionCard} from '~components/common';
-import {useContactActions} from '~hooks/useContactActions';
+import {useContactActions} from '~hooks/ui/useContactActions';
 
 const ClientContactCard = ({client: {phone, email, address}, onEdit}) => {
   const {callPhone, composeEmail, composeText, openDirections} =

@@ -2,8 +2,8 @@ import {BottomSheet, Button} from '~components/common';
 import {TextField, useFormSheet, useSchemaForm} from '~components/form';
 import {pickFields} from '~domain/collections';
 import {clientSchema} from '~domain/schemas/client';
-import {useRecordWriter} from '~hooks/useRecordWriter';
-import {useUpdateClientContact} from '~hooks/useUpdateClientContact';
+import {useUpdateClientContact} from '~hooks/clients/useUpdateClientContact';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
 
 const EMPTY_CLIENT = {
   name: '',

@@ -4,10 +4,10 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import {MenuButton} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useConfirmedAction} from '~hooks/useConfirmedAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOperation} from '~hooks/useOperation';
-import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useConfirmedAction} from '~hooks/requests/useConfirmedAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
 import {showToast} from '~utils/toast';
 
 const ClientMenu = ({client, hasDocuments}) => {

@@ -7,8 +7,8 @@ import {
   RadioRow,
   SearchInput,
 } from '~components/common';
-import {useClients} from '~hooks/useClients';
-import {useClientSearch} from '~hooks/useClientSearch';
+import {useClients} from '~hooks/clients/useClients';
+import {useClientSearch} from '~hooks/clients/useClientSearch';
 
 /** `onAdd` receives the search text, as the new client's name. */
 const ClientOptionList = ({selectedId, onSelect, onAdd}) => {

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {BottomSheet, PickerInput} from '~components/common';
-import {useRecord} from '~hooks/useRecords';
+import {useRecord} from '~hooks/store/useRecords';
 import ClientFormSheet from './ClientFormSheet';
 import ClientOptionList from './ClientOptionList';
 

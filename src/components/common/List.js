@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
-import {useBottomInset} from '~hooks/useBottomInset';
+import {useBottomInset} from '~hooks/ui/useBottomInset';
 import {SPACING} from '~theme';
 import Stack from './Stack';
 

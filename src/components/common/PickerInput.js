@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import {Keyboard, StyleSheet} from 'react-native';
-import {useScrollOnFocus} from '~hooks/useScrollOnFocus';
+import {useScrollOnFocus} from '~hooks/ui/useScrollOnFocus';
 import {ICON_SIZES, SPACING} from '~theme';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';

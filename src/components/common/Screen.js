@@ -6,7 +6,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import {ScreenBannerContext} from '~context/ScreenBannerContext';
-import {useBottomInset} from '~hooks/useBottomInset';
+import {useBottomInset} from '~hooks/ui/useBottomInset';
 import {CONTENT_COLUMN, createThemedStyles, SPACING} from '~theme';
 import ScreenFooter from './ScreenFooter';
 import ScrollBody from './ScrollBody';

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useBottomInset} from '~hooks/useBottomInset';
+import {useBottomInset} from '~hooks/ui/useBottomInset';
 import {CONTENT_COLUMN, createThemedStyles, SPACING} from '~theme';
 import Stack from './Stack';
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import {ListRow} from '~components/common';
-import {useMembers} from '~hooks/useMembers';
+import {useMembers} from '~hooks/members/useMembers';
 
 const CrewSettingsRow = () => {
   const {navigate} = useNavigation();

@@ -1,6 +1,6 @@
 import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
-import {useOperation} from '~hooks/useOperation';
+import {useOperation} from '~hooks/requests/useOperation';
 import {createId} from '~utils/createId';
 import PersonRow from './PersonRow';
 

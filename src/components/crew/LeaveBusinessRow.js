@@ -2,10 +2,10 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import {ActivityIndicator} from 'react-native';
 import {ListRow} from '~components/common';
 import {formatCount} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useConfirmedAction} from '~hooks/useConfirmedAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOperation} from '~hooks/useOperation';
+import {useConfirmedAction} from '~hooks/requests/useConfirmedAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const LeaveBusinessRow = ({unsyncedCount}) => {
   const business = useBusiness();

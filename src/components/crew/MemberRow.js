@@ -3,20 +3,20 @@ import UserCog from 'lucide-react-native/icons/user-cog';
 import UserX from 'lucide-react-native/icons/user-x';
 import {formatCount} from '~domain/text';
 import {getErrorMessage} from '~errors/getErrorMessage';
-import {useMember} from '~hooks/useMember';
-import {useOperation} from '~hooks/useOperation';
+import {useMember} from '~hooks/members/useMember';
+import {useOperation} from '~hooks/requests/useOperation';
 import PersonRow from './PersonRow';
 import {ROLE_DESCRIPTIONS} from './roleDescriptions';
 
-function describeDeactivation(openJobCount) {
+function describeDeactivation(openWorkOrderCount) {
   const consequence =
     'They lose access right away, and work that hasn’t synced from their phone won’t arrive.';
-  return openJobCount > 0
-    ? `${consequence} ${formatCount(openJobCount, 'open job stays', 'open jobs stay')} on your schedule for you to reassign.`
+  return openWorkOrderCount > 0
+    ? `${consequence} ${formatCount(openWorkOrderCount, 'open job stays', 'open jobs stay')} on your schedule for you to reassign.`
     : consequence;
 }
 
-const MemberRow = ({member, openJobCount, isLastOwner}) => {
+const MemberRow = ({member, openWorkOrderCount, isLastOwner}) => {
   const changeMemberRole = useOperation('changeMemberRole');
   const deactivateMember = useOperation('deactivateMember');
   const reactivateMember = useOperation('reactivateMember');
@@ -44,7 +44,7 @@ const MemberRow = ({member, openJobCount, isLastOwner}) => {
     isDestructive: true,
     prompt: {
       title: `Deactivate ${name}?`,
-      message: describeDeactivation(openJobCount),
+      message: describeDeactivation(openWorkOrderCount),
       confirmLabel: 'End access',
       isDestructive: true,
     },

@@ -12,8 +12,8 @@ import {
 } from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {ROLE_LABELS} from '~domain/members/roles';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
 import {SPACING} from '~theme';
 import {showToast} from '~utils/toast';
 

@@ -8,10 +8,10 @@ import {
   Stack,
   Text,
 } from '~components/common';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useConfirmedAction} from '~hooks/useConfirmedAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOperation} from '~hooks/useOperation';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useConfirmedAction} from '~hooks/requests/useConfirmedAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
 import {SPACING, TILE_SIZES} from '~theme';
 
 const INVITATIONS = {

@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {ActionSheet, ListRow} from '~components/common';
-import {useCsvExport} from '~hooks/useCsvExport';
+import {useCsvExport} from '~hooks/csv/useCsvExport';
 
 const ExportRow = ({table, icon, title, subtitle}) => {
   const {save, share} = useCsvExport({table, title});

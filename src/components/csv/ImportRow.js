@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Card, ListRow, Text} from '~components/common';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {SPACING} from '~theme';
 
 function describeDuplicate({originalRowNumber}, labels) {

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import {Button, IconTile, Row, SectionCard, Text} from '~components/common';
 import {formatEventDate} from '~domain/dates/relativeFormat';
-import {useBusiness} from '~hooks/useBusiness';
-import {useToday} from '~hooks/useTime';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 import {createThemedStyles, SPACING, TILE_SIZES} from '~theme';
 
 const getSortTime = event => event.time ?? Number.MAX_SAFE_INTEGER;

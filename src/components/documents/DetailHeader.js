@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import User from 'lucide-react-native/icons/user';
-import {useDuplicateDocument} from '~hooks/useDuplicateDocument';
-import {useRecord} from '~hooks/useRecords';
+import {useDuplicateDocument} from '~hooks/documents/useDuplicateDocument';
+import {useRecord} from '~hooks/store/useRecords';
 import {getDocumentTitle} from './describeDocument';
 import DocumentHeader from './DocumentHeader';
 

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 import {Card, Row, StatusBadge, Text, UnsyncedMarker} from '~components/common';
 import {DOCUMENT_KINDS} from '~domain/documents/kinds';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOpenDocument} from '~hooks/useOpenDocument';
-import {useIsUnsynced, useRecord} from '~hooks/useRecords';
-import {useToday} from '~hooks/useTime';
+import {useOpenDocument} from '~hooks/documents/useOpenDocument';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useIsUnsynced, useRecord} from '~hooks/store/useRecords';
+import {useToday} from '~hooks/store/useTime';
 import {SPACING} from '~theme';
 import {describeDocument} from './describeDocument';
 

@@ -1,11 +1,11 @@
 import {useAdapters} from '~context/AdaptersContext';
 import {getPrintedBusiness} from '~domain/documents/snapshot';
-import {useBusiness} from '~hooks/useBusiness';
-import {useInvoicePayments} from '~hooks/useInvoicePayments';
-import {useMediaUri} from '~hooks/useMediaUri';
-import {usePublicUrl} from '~hooks/usePublicUrl';
-import {useRecord} from '~hooks/useRecords';
-import {useToday} from '~hooks/useTime';
+import {useInvoicePayments} from '~hooks/documents/useInvoicePayments';
+import {usePublicUrl} from '~hooks/documents/usePublicUrl';
+import {useMediaUri} from '~hooks/media/useMediaUri';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord} from '~hooks/store/useRecords';
+import {useToday} from '~hooks/store/useTime';
 import {renderPreviewHtml} from './renderPreviewHtml';
 
 /** Renders `document` on the phone, with its queued changes. */

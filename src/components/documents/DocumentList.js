@@ -1,8 +1,8 @@
 import {useDeferredValue, useState} from 'react';
 import {EmptyListPrompt, FilteredList, Screen} from '~components/common';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
-import {useCreateDocument} from '~hooks/useCreateDocument';
-import {useDocumentList} from '~hooks/useDocumentList';
+import {useCreateDocument} from '~hooks/documents/useCreateDocument';
+import {useDocumentList} from '~hooks/documents/useDocumentList';
 import DocumentCard from './DocumentCard';
 
 /** The Quotes or Invoices screen. The route's `filter` param selects the chip. */

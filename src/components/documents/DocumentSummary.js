@@ -12,8 +12,8 @@ import {
 import {DOCUMENT_KINDS} from '~domain/documents/kinds';
 import {formatMoney} from '~domain/money/format';
 import {formatCount, joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useIsUnsynced} from '~hooks/useRecords';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useIsUnsynced} from '~hooks/store/useRecords';
 import {createThemedStyles, RADII, SPACING} from '~theme';
 
 function describeContent({lineItems, subtotal, tax}, business) {

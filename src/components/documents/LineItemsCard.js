@@ -1,6 +1,6 @@
 import {ListRow, SectionCard} from '~components/common';
 import {formatCount} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {describeLineItem} from './describeLineItem';
 
 const MAX_ROW_COUNT = 20;

@@ -1,6 +1,6 @@
 import {FieldFrame} from '~components/common';
 import {DOCUMENT_KINDS} from '~domain/documents/kinds';
-import {useRecord} from '~hooks/useRecords';
+import {useRecord} from '~hooks/store/useRecords';
 import DocumentCard from './DocumentCard';
 
 /** Renders nothing if `documentId` is absent or its draft was deleted. */

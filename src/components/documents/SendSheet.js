@@ -16,11 +16,11 @@ import {calculateDocumentTotals} from '~domain/documents/pricing';
 import {formatMoney} from '~domain/money/format';
 import {emailSchema} from '~domain/schemas/fields';
 import {joinDetails} from '~domain/text';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useRecordWriter} from '~hooks/useRecordWriter';
-import {useToday} from '~hooks/useTime';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
+import {useToday} from '~hooks/store/useTime';
 import {showToast} from '~utils/toast';
 import {describeDeadline} from './describeDocument';
 

@@ -3,7 +3,7 @@ import {useConfirm} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {DOCUMENT_KINDS} from '~domain/documents/kinds';
 import {getErrorMessage} from '~errors/getErrorMessage';
-import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
 
 const DRAFT_PROMPT = {
   title: 'Delete this draft?',

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useRecord} from '~hooks/useRecords';
-import {useSendDocument} from '~hooks/useSendDocument';
+import {useSendDocument} from '~hooks/documents/useSendDocument';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useRecord} from '~hooks/store/useRecords';
 import SendSheet from './SendSheet';
 
 /** The Send and Share link actions. The caller renders `sendSheet`. */

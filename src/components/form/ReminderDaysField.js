@@ -15,7 +15,7 @@ import {
 } from '~components/common';
 import {MAX_REMINDER_COUNT} from '~domain/limits';
 import {formatReminderOffset} from '~domain/reminders/format';
-import {useScrollOnFocus} from '~hooks/useScrollOnFocus';
+import {useScrollOnFocus} from '~hooks/ui/useScrollOnFocus';
 import {SPACING} from '~theme';
 import SelectSheet from './SelectSheet';
 

@@ -8,12 +8,12 @@ import {
 } from '~components/common';
 import {describeDocument} from '~components/documents/describeDocument';
 import {joinDetails} from '~domain/text';
-import {useAwaitingQuotes} from '~hooks/useAwaitingQuotes';
-import {useBusiness} from '~hooks/useBusiness';
-import {useCreateDocument} from '~hooks/useCreateDocument';
-import {useOpenDocument} from '~hooks/useOpenDocument';
-import {useRecord, useRecords} from '~hooks/useRecords';
-import {useToday} from '~hooks/useTime';
+import {useAwaitingQuotes} from '~hooks/documents/useAwaitingQuotes';
+import {useCreateDocument} from '~hooks/documents/useCreateDocument';
+import {useOpenDocument} from '~hooks/documents/useOpenDocument';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord, useRecords} from '~hooks/store/useRecords';
+import {useToday} from '~hooks/store/useTime';
 
 const MAX_ROW_COUNT = 3;
 

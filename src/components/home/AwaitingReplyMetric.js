@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {MetricCard} from '~components/common';
 import {formatMoney} from '~domain/money/format';
-import {useAwaitingQuotes} from '~hooks/useAwaitingQuotes';
-import {useBusiness} from '~hooks/useBusiness';
+import {useAwaitingQuotes} from '~hooks/documents/useAwaitingQuotes';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const AwaitingReplyMetric = () => {
   const navigation = useNavigation();

@@ -4,8 +4,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {Columns, MetricCard} from '~components/common';
 import {formatMoney} from '~domain/money/format';
 import {formatCount} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useReceivables} from '~hooks/useReceivables';
+import {useReceivables} from '~hooks/reports/useReceivables';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const ReceivableMetrics = () => {
   const navigation = useNavigation();

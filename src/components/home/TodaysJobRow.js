@@ -5,8 +5,8 @@ import WorkOrderRow from '~components/workOrders/WorkOrderRow';
 import {formatBlockTime} from '~domain/schedule/format';
 import {getDayRange} from '~domain/schedule/ranges';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useToday} from '~hooks/useTime';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 
 const TIME_COLUMN_WIDTH = 38;
 

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {EmptyListPrompt, SectionCard} from '~components/common';
-import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
-import {useTodaysWorkOrders} from '~hooks/useWorkOrders';
+import {useOpenWorkOrderForm} from '~hooks/workOrders/useOpenWorkOrder';
+import {useTodaysWorkOrders} from '~hooks/workOrders/useWorkOrders';
 import TodaysJobRow from './TodaysJobRow';
 
 const MAX_ROW_COUNT = 4;

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
 import {MetricCard} from '~components/common';
 import {isWorkOrderOpen} from '~domain/workOrders/listing';
-import {useTodaysWorkOrders} from '~hooks/useWorkOrders';
+import {useTodaysWorkOrders} from '~hooks/workOrders/useWorkOrders';
 
 function describeProgress(workOrders) {
   if (workOrders.length === 0) {

@@ -10,9 +10,9 @@ import {isPaymentActive} from '~domain/invoices/payments';
 import {formatMoney} from '~domain/money/format';
 import {PAYMENT_METHOD_LABELS} from '~domain/schemas/payment';
 import {getFirstName, joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useInvoicePayments} from '~hooks/useInvoicePayments';
-import {useRecords} from '~hooks/useRecords';
+import {useInvoicePayments} from '~hooks/documents/useInvoicePayments';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecords} from '~hooks/store/useRecords';
 
 function listPaymentEvents(payment, {business, members, action}) {
   const amount = formatMoney(payment.amount, business);

@@ -10,8 +10,8 @@ import {isPaymentActive} from '~domain/invoices/payments';
 import {formatMoney} from '~domain/money/format';
 import {PAYMENT_METHOD_LABELS} from '~domain/schemas/payment';
 import {formatCount, joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useInvoicePayments} from '~hooks/useInvoicePayments';
+import {useInvoicePayments} from '~hooks/documents/useInvoicePayments';
+import {useBusiness} from '~hooks/store/useBusiness';
 import RemindersSheet from './RemindersSheet';
 
 /** The editor's rows that only an invoice has: deposits and reminders. */

@@ -6,8 +6,8 @@ import {formatLocalDate} from '~domain/documents/formatting';
 import {getBalanceDue, getInvoiceStatus} from '~domain/invoices/status';
 import {formatMoney} from '~domain/money/format';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useToday} from '~hooks/useTime';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 import {SPACING} from '~theme';
 
 function getHeadline(invoice, {status, business, today}) {

@@ -6,7 +6,7 @@ import {
   useSchemaForm,
 } from '~components/form';
 import {invoiceSchema} from '~domain/schemas/document';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const scheduleSchema = invoiceSchema.pick({dueDate: true, reminderDays: true});
 

@@ -1,10 +1,10 @@
 import Receipt from 'lucide-react-native/icons/receipt';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOpenDocument} from '~hooks/useOpenDocument';
-import {useOperation} from '~hooks/useOperation';
-import {useRecord} from '~hooks/useRecords';
+import {useOpenDocument} from '~hooks/documents/useOpenDocument';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useRecord} from '~hooks/store/useRecords';
 
 /**
  * Returns the props of a button that opens `invoiceId`, or if there is no such

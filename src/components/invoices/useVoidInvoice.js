@@ -1,9 +1,9 @@
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useConfirmedAction} from '~hooks/useConfirmedAction';
-import {useInvoicePayments} from '~hooks/useInvoicePayments';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOpenDocument} from '~hooks/useOpenDocument';
-import {useOperation} from '~hooks/useOperation';
+import {useInvoicePayments} from '~hooks/documents/useInvoicePayments';
+import {useOpenDocument} from '~hooks/documents/useOpenDocument';
+import {useConfirmedAction} from '~hooks/requests/useConfirmedAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
 import {createId} from '~utils/createId';
 import {showToast} from '~utils/toast';
 

@@ -1,10 +1,10 @@
-import {useJobReminders} from '~hooks/useJobReminders';
-import {useSystemNotifications} from '~hooks/useSystemNotifications';
+import {useSystemNotifications} from '~hooks/notifications/useSystemNotifications';
+import {useWorkOrderReminders} from '~hooks/notifications/useWorkOrderReminders';
 
 /** A component of its own, so that its updates do not render the navigator again. */
 const DeviceNotifications = () => {
   useSystemNotifications();
-  useJobReminders();
+  useWorkOrderReminders();
   return null;
 };
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import {IconButton} from '~components/common';
-import {useUnreadNotificationCount} from '~hooks/useNotifications';
+import {useUnreadNotificationCount} from '~hooks/notifications/useNotifications';
 
 const NotificationBell = () => {
   const navigation = useNavigation();

@@ -12,8 +12,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {View} from 'react-native';
 import {Card, IconTile, ListRow, Stack, Text} from '~components/common';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOpenNotification} from '~hooks/useNotifications';
+import {useOpenNotification} from '~hooks/notifications/useNotifications';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, RADII, SPACING} from '~theme';
 import {formatRecentTime} from '~utils/formatRecentTime';
 

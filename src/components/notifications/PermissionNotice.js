@@ -1,6 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {Notice} from '~components/common';
-import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
 
 const PermissionNotice = ({onEnable}) => {
   const {run: enableNotifications} = useAsyncAction(onEnable);

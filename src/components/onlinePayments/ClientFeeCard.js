@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {Card, Stack, SwitchRow, Text} from '~components/common';
 import {CLIENT_FEE_PCT} from '~domain/money/totals';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOperation} from '~hooks/useOperation';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useBusiness} from '~hooks/store/useBusiness';
 import ClientFeeExample from './ClientFeeExample';
 
 const ClientFeeCard = () => {

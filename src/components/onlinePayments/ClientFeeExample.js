@@ -1,7 +1,7 @@
 import {Row, Stack, Text} from '~components/common';
 import {formatMoney} from '~domain/money/format';
 import {calculateClientFee} from '~domain/money/totals';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, RADII, SPACING} from '~theme';
 
 const EXAMPLE_AMOUNT = 20000;

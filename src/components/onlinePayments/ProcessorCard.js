@@ -12,10 +12,10 @@ import {
   Text,
 } from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOperation} from '~hooks/useOperation';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {showErrorToast} from '~utils/toast';
 import {PROCESSOR_STATUSES} from './processorStatuses';
 

@@ -4,11 +4,11 @@ import {findPack} from '~domain/archive/yearClose';
 import {getLocalDate, splitDate} from '~domain/dates/calendar';
 import {isPaymentActive} from '~domain/invoices/payments';
 import {formatMoney} from '~domain/money/format';
-import {useBusiness} from '~hooks/useBusiness';
-import {useConfirmedAction} from '~hooks/useConfirmedAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOperation} from '~hooks/useOperation';
-import {useRecords} from '~hooks/useRecords';
+import {useConfirmedAction} from '~hooks/requests/useConfirmedAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecords} from '~hooks/store/useRecords';
 import {showToast} from '~utils/toast';
 
 function describeConsequence({paidAt}, {timeZone}, archiveItems) {

@@ -10,7 +10,7 @@ import {
   useConfirm,
 } from '~components/common';
 import {getErrorMessage} from '~errors/getErrorMessage';
-import {useUploadActions} from '~hooks/useUploads';
+import {useUploadActions} from '~hooks/media/useUploads';
 import PhotoThumbnail from './PhotoThumbnail';
 import PhotoViewer from './PhotoViewer';
 

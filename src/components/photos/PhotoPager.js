@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {FlatList, useWindowDimensions} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {usePhotoSource, useThumbnailSource} from '~hooks/usePhotoSource';
+import {usePhotoSource, useThumbnailSource} from '~hooks/media/usePhotoSource';
 import PhotoImage from './PhotoImage';
 import ZoomableView from './ZoomableView';
 

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Icon, Pressable, Row, Text} from '~components/common';
-import {useThumbnailSource} from '~hooks/usePhotoSource';
+import {useThumbnailSource} from '~hooks/media/usePhotoSource';
 import {createThemedStyles, ICON_SIZES, RADII, SPACING, TONES} from '~theme';
 import PhotoImage from './PhotoImage';
 

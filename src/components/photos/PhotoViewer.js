@@ -8,8 +8,8 @@ import {IconButton, Overlay, ScreenHeader} from '~components/common';
 import ConfirmOutlet from '~components/common/ConfirmOutlet';
 import ToastOutlet from '~components/common/ToastOutlet';
 import {useAdapters} from '~context/AdaptersContext';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {usePhotoSource} from '~hooks/usePhotoSource';
+import {usePhotoSource} from '~hooks/media/usePhotoSource';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
 import {CONTENT_COLUMN, createThemedStyles, RADII, SPACING} from '~theme';
 import PhotoPager from './PhotoPager';
 

@@ -6,9 +6,9 @@ import {listProgressInvoices, summarizeBilling} from '~domain/quotes/billing';
 import {findBillingConflict} from '~domain/quotes/billingConflicts';
 import {applyDeductions} from '~domain/quotes/deductions';
 import {getErrorMessage} from '~errors/getErrorMessage';
-import {useBusiness} from '~hooks/useBusiness';
-import {useQuoteInvoices} from '~hooks/useQuoteInvoices';
-import {useRecord} from '~hooks/useRecords';
+import {useQuoteInvoices} from '~hooks/documents/useQuoteInvoices';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord} from '~hooks/store/useRecords';
 
 /** A quote's only invoice may exceed it, so this warns and does not prevent a send. */
 const ExcessNotice = ({invoice, quote}) => {

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Chip, Row, SegmentedControl} from '~components/common';
 import {AmountField, NumberField} from '~components/form';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const UNIT_OPTIONS = [
   {value: 'percent', label: 'Percentage'},

@@ -11,10 +11,10 @@ import {
   findPortionIssue,
 } from '~domain/quotes/progressInvoices';
 import {portionSchema} from '~domain/schemas/portion';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOperation} from '~hooks/useOperation';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createId} from '~utils/createId';
 import PortionFields from './PortionFields';
 import TotalsPanel from './TotalsPanel';

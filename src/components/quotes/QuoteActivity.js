@@ -5,7 +5,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import ActivityCard from '~components/documents/ActivityCard';
 import {listDeliveryEvents} from '~components/documents/listDeliveryEvents';
 import {formatTime} from '~domain/dates/format';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const APPROVAL_TITLES = {
   link: 'Approved from the link',

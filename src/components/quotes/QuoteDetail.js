@@ -20,11 +20,11 @@ import {
   isQuoteApproved,
   isQuoteAwaitingReply,
 } from '~domain/quotes/status';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOpenDocument} from '~hooks/useOpenDocument';
-import {useQuoteInvoices} from '~hooks/useQuoteInvoices';
-import {useToday} from '~hooks/useTime';
+import {useOpenDocument} from '~hooks/documents/useOpenDocument';
+import {useQuoteInvoices} from '~hooks/documents/useQuoteInvoices';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 import BillingCard from './BillingCard';
 import QuoteActivity from './QuoteActivity';
 import RevisionNotice from './RevisionNotice';

@@ -2,9 +2,9 @@ import {ListRow, Stack, StatusBadge, Text} from '~components/common';
 import {describeDocument} from '~components/documents/describeDocument';
 import {formatMoney} from '~domain/money/format';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOpenDocument} from '~hooks/useOpenDocument';
-import {useToday} from '~hooks/useTime';
+import {useOpenDocument} from '~hooks/documents/useOpenDocument';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 
 /** Shows the total, not the balance, so that a quote's rows add up to its invoiced amount. */
 const QuoteInvoiceRow = ({invoice, isFinal}) => {

@@ -1,6 +1,6 @@
 import {Notice} from '~components/common';
 import {isQuoteApproved} from '~domain/quotes/status';
-import {useDuplicateDocument} from '~hooks/useDuplicateDocument';
+import {useDuplicateDocument} from '~hooks/documents/useDuplicateDocument';
 
 /** On an approved quote, `pendingRevision` is an edit that the approval excludes. */
 const RevisionNotice = ({quote, onContinue}) => {

@@ -1,9 +1,9 @@
 import {useConfirm} from '~components/common';
 import {formatMoney} from '~domain/money/format';
 import {getApprovedContent} from '~domain/quotes/approvedContent';
-import {useBusiness} from '~hooks/useBusiness';
-import {useRecordWriter} from '~hooks/useRecordWriter';
-import {useGetNow} from '~hooks/useTime';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
+import {useGetNow} from '~hooks/store/useTime';
 
 /** Returns `approveQuote(quote)`, which asks and then queues the approved content. */
 export function useManualApproval() {

@@ -2,12 +2,12 @@ import {getBalanceDue} from '~domain/invoices/status';
 import {formatMoney} from '~domain/money/format';
 import {findReminderBlocker} from '~domain/reminders/eligibility';
 import {getNextReminderAt} from '~domain/reminders/schedule';
-import {useBusiness} from '~hooks/useBusiness';
-import {useConfirmedAction} from '~hooks/useConfirmedAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOperation} from '~hooks/useOperation';
-import {useIsUnsynced, useRecord} from '~hooks/useRecords';
-import {useNow} from '~hooks/useTime';
+import {useConfirmedAction} from '~hooks/requests/useConfirmedAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useIsUnsynced, useRecord} from '~hooks/store/useRecords';
+import {useNow} from '~hooks/store/useTime';
 import {showToast} from '~utils/toast';
 import {describeNextReminder} from './describeNextReminder';
 

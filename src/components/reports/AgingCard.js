@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {ListRow, SectionCard} from '~components/common';
 import {formatMoney} from '~domain/money/format';
 import {formatCount} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useAgingBuckets} from '~hooks/useReports';
+import {useAgingBuckets} from '~hooks/reports/useReports';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const AgingCard = () => {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import {BottomSheet, Button} from '~components/common';
 import {DateField, useFormSheet, useSchemaForm} from '~components/form';
 import {dateRangeSchema} from '~domain/reports/dateRanges';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const CustomRangeSheet = ({range, onSubmit, onClosed}) => {
   const {locale} = useBusiness();

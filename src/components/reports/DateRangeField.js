@@ -6,8 +6,8 @@ import {
   getPresetRange,
   RANGE_PRESETS,
 } from '~domain/reports/dateRanges';
-import {useBusiness} from '~hooks/useBusiness';
-import {useToday} from '~hooks/useTime';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 import CustomRangeSheet from './CustomRangeSheet';
 
 /** `onChange` receives `{preset}` or `{customRange}`. */

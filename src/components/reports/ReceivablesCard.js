@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {Card, Row, Text} from '~components/common';
 import {formatMoney} from '~domain/money/format';
-import {useBusiness} from '~hooks/useBusiness';
-import {useReceivables} from '~hooks/useReceivables';
+import {useReceivables} from '~hooks/reports/useReceivables';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, RADII, SPACING, useTheme} from '~theme';
 
 /** Shows today's balances, whatever the date range. */

@@ -9,8 +9,8 @@ import {formatMoney} from '~domain/money/format';
 import {isDateInRange} from '~domain/reports/dateRanges';
 import {formatCompactMoney} from '~domain/reports/formatCompactMoney';
 import {sumRevenue, sumRevenueByMonth} from '~domain/reports/revenue';
-import {useBusiness} from '~hooks/useBusiness';
-import {useToday} from '~hooks/useTime';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 import {SIZES, SPACING, useTheme} from '~theme';
 import ColumnChart from './ColumnChart';
 

@@ -3,9 +3,9 @@ import {formatLocalDate} from '~domain/documents/formatting';
 import {formatMoney} from '~domain/money/format';
 import {PAYMENT_METHOD_LABELS} from '~domain/schemas/payment';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOpenDocument} from '~hooks/useOpenDocument';
-import {useRecord} from '~hooks/useRecords';
+import {useOpenDocument} from '~hooks/documents/useOpenDocument';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord} from '~hooks/store/useRecords';
 
 function getEntryLabel({kind, payment, amount}) {
   if (kind === 'payment') {

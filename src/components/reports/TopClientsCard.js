@@ -4,9 +4,9 @@ import {View} from 'react-native';
 import {ListRow, SectionCard, Text} from '~components/common';
 import {formatMoney} from '~domain/money/format';
 import {rankClients} from '~domain/reports/revenue';
-import {useBusiness} from '~hooks/useBusiness';
-import {useRecord} from '~hooks/useRecords';
-import {useInvoicesById} from '~hooks/useReports';
+import {useInvoicesById} from '~hooks/reports/useReports';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord} from '~hooks/store/useRecords';
 import {createThemedStyles, RADII} from '~theme';
 
 const TOP_CLIENT_COUNT = 5;

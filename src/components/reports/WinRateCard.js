@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {Card, Text} from '~components/common';
-import {useQuoteOutcomes} from '~hooks/useReports';
+import {useQuoteOutcomes} from '~hooks/reports/useReports';
 import {MAX_BAR_FONT_SCALE, SPACING, useTheme} from '~theme';
 
 const RING_SIZE = 76;

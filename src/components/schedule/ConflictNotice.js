@@ -2,9 +2,9 @@ import {Notice} from '~components/common';
 import {findWorkOrderConflicts} from '~domain/schedule/conflicts';
 import {formatDateTimeRange} from '~domain/schedule/format';
 import {formatCount} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useGetMemberName} from '~hooks/useMembers';
-import {useRecords} from '~hooks/useRecords';
+import {useGetMemberName} from '~hooks/members/useMembers';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecords} from '~hooks/store/useRecords';
 
 /**
  * Names who `workOrder` (`{id, start, end, assigneeIds}`) double-books, and the

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {getTimeOffset} from '~domain/schedule/dayLayout';
-import {useNow} from '~hooks/useTime';
+import {useNow} from '~hooks/store/useTime';
 import {createThemedStyles, RADII} from '~theme';
 
 const DOT_SIZE = 10;

@@ -3,13 +3,13 @@ import {useWindowDimensions, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {getMovedBooking} from '~domain/schedule/buildSchedule';
 import {findWorkOrderConflicts} from '~domain/schedule/conflicts';
-import {useBusiness} from '~hooks/useBusiness';
-import {useIsOwner} from '~hooks/useMember';
+import {useIsOwner} from '~hooks/members/useMember';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, SPACING} from '~theme';
 import ColumnHeaders from './ColumnHeaders';
 import DragPreview from './DragPreview';
 import GridCells from './GridCells';
-import JobBlock from './JobBlock';
+import WorkOrderBlock from './WorkOrderBlock';
 import {getColumnWidth} from './metrics';
 import NowLine from './NowLine';
 import RowLabels from './RowLabels';
@@ -89,7 +89,7 @@ const ScheduleGrid = ({schedule, actions, lastMove, onOpenDay}) => {
         <Animated.ScrollView {...xScrollProps} bounces={false}>
           <View style={{width: columns.length * columnWidth}}>
             {mountedBlocks.map(block => (
-              <JobBlock
+              <WorkOrderBlock
                 key={block.key}
                 block={block}
                 columnName={columns[block.columnIndex].name}

@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import {Notice, Stack} from '~components/common';
 import {formatDateTimeRange} from '~domain/schedule/format';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useIsOwner} from '~hooks/useMember';
-import {useGetMemberName} from '~hooks/useMembers';
+import {useIsOwner} from '~hooks/members/useMember';
+import {useGetMemberName} from '~hooks/members/useMembers';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {SPACING} from '~theme';
 import ConflictNotice from './ConflictNotice';
 

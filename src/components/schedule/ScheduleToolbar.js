@@ -7,7 +7,7 @@ import {useAdapters} from '~context/AdaptersContext';
 import {addDaysToDate} from '~domain/dates/calendar';
 import {formatDate} from '~domain/dates/format';
 import {listWeekDates, WEEK_DAY_COUNT} from '~domain/schedule/ranges';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {SIZES, SPACING} from '~theme';
 import GridText from './GridText';
 

@@ -4,8 +4,11 @@ import {pickFields} from '~domain/collections';
 import {SECOND_MS} from '~domain/dates/durations';
 import {getBookingChanges} from '~domain/schedule/buildSchedule';
 import {convertToAssigneeIds} from '~domain/schedule/columns';
-import {useOpenWorkOrder, useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
-import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
+import {
+  useOpenWorkOrder,
+  useOpenWorkOrderForm,
+} from '~hooks/workOrders/useOpenWorkOrder';
 
 const UNDO_TIMEOUT_MS = 10 * SECOND_MS;
 

@@ -3,8 +3,8 @@ import {ActivityIndicator, Image, View} from 'react-native';
 import {Card, Text} from '~components/common';
 import {formatTime} from '~domain/dates/format';
 import {formatLocalDate} from '~domain/documents/formatting';
-import {useBusiness} from '~hooks/useBusiness';
-import {useMediaUri} from '~hooks/useMediaUri';
+import {useMediaUri} from '~hooks/media/useMediaUri';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, RADII, SPACING} from '~theme';
 
 const SIGNATURE_HEIGHT = 112;

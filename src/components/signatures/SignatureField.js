@@ -4,7 +4,7 @@ import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 import {FieldFrame, Icon, Pressable, Text} from '~components/common';
 import {useAdapters} from '~context/AdaptersContext';
-import {useScrollOnFocus} from '~hooks/useScrollOnFocus';
+import {useScrollOnFocus} from '~hooks/ui/useScrollOnFocus';
 import {
   createThemedStyles,
   ICON_SIZES,

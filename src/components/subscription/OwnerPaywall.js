@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import {useWindowDimensions} from 'react-native';
 import {ListRow, Screen, SectionCard} from '~components/common';
-import {useBillingStatus} from '~hooks/useBillingStatus';
+import {useBillingStatus} from '~hooks/subscription/useBillingStatus';
 import PaywallHeader from './PaywallHeader';
 import PlanCard from './PlanCard';
 import PurchaseActions from './PurchaseActions';

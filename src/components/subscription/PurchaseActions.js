@@ -1,8 +1,8 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {Button, ErrorNotice, Notice} from '~components/common';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {usePlanPurchase} from '~hooks/usePlanPurchase';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {usePlanPurchase} from '~hooks/subscription/usePlanPurchase';
 import SubscriptionNotice from './SubscriptionNotice';
 
 function getPrimaryAction(billing, purchase) {

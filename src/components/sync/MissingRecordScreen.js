@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {ErrorView, LoadingView, Screen, ScreenHeader} from '~components/common';
 import {SECOND_MS} from '~domain/dates/durations';
-import {useDelayedFlag} from '~hooks/useDelayedFlag';
+import {useDelayedFlag} from '~hooks/ui/useDelayedFlag';
 
 /** A record that the server has just created arrives after the operation's result. */
 const PULL_DELAY_MS = 4 * SECOND_MS;

@@ -1,7 +1,7 @@
 import {Button, Card, Columns, Stack, Text} from '~components/common';
 import {getErrorMessage} from '~errors/getErrorMessage';
-import {useBusiness} from '~hooks/useBusiness';
-import {useRecord} from '~hooks/useRecords';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord} from '~hooks/store/useRecords';
 import {describeSyncOp} from './describeSyncOp';
 
 const RejectedOpCard = ({rejectedOp, onRetry, onDiscard}) => {

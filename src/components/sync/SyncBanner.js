@@ -2,9 +2,9 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {Banner} from '~components/common';
 import {useSession} from '~context/SessionContext';
 import {SECOND_MS} from '~domain/dates/durations';
-import {CLIENT_FACING_ROUTES} from '~hooks/useClientSigning';
-import {useDelayedFlag} from '~hooks/useDelayedFlag';
-import {useSyncStatus} from '~hooks/useSyncStatus';
+import {useSyncStatus} from '~hooks/store/useSyncStatus';
+import {CLIENT_FACING_ROUTES} from '~hooks/ui/useClientSigning';
+import {useDelayedFlag} from '~hooks/ui/useDelayedFlag';
 import {describeSyncStatus} from './describeSyncStatus';
 
 /** A normal save finishes sooner, and must not shift the screen's content. */

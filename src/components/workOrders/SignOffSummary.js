@@ -6,9 +6,9 @@ import {StyleSheet} from 'react-native';
 import {Badge, Card, ListRow, Row} from '~components/common';
 import {formatDate} from '~domain/dates/format';
 import {formatCount, joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useToday} from '~hooks/useTime';
-import {useWorkOrderPhotos} from '~hooks/useWorkOrderPhotos';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
+import {useWorkOrderPhotos} from '~hooks/workOrders/useWorkOrderPhotos';
 import {SPACING} from '~theme';
 import {splitAddress} from './splitAddress';
 

@@ -10,8 +10,8 @@ import {
   UnsyncedMarker,
 } from '~components/common';
 import {joinDetails} from '~domain/text';
-import {useOpenWorkOrder} from '~hooks/useOpenWorkOrder';
-import {useIsUnsynced} from '~hooks/useRecords';
+import {useIsUnsynced} from '~hooks/store/useRecords';
+import {useOpenWorkOrder} from '~hooks/workOrders/useOpenWorkOrder';
 import {ICON_SIZES, SPACING} from '~theme';
 import {splitAddress} from './splitAddress';
 import {useWorkOrderLabels} from './useWorkOrderLabels';

@@ -1,6 +1,6 @@
 import {ListRow, StatusBadge} from '~components/common';
 import {joinDetails} from '~domain/text';
-import {useOpenWorkOrder} from '~hooks/useOpenWorkOrder';
+import {useOpenWorkOrder} from '~hooks/workOrders/useOpenWorkOrder';
 import {useWorkOrderLabels} from './useWorkOrderLabels';
 
 /** A work order in a SectionCard. */

@@ -1,6 +1,9 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOpenWorkOrder, useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {
+  useOpenWorkOrder,
+  useOpenWorkOrderForm,
+} from '~hooks/workOrders/useOpenWorkOrder';
 
 /** Returns the props of the button that books an approved quote, or opens its work order. */
 export function useWorkOrderConversion({id, workOrderId}) {

@@ -2,9 +2,9 @@ import {getLocalDate} from '~domain/dates/calendar';
 import {formatRelativeDate} from '~domain/dates/relativeFormat';
 import {formatTimeRange} from '~domain/schedule/format';
 import {getFirstName} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useGetMemberName} from '~hooks/useMembers';
-import {useToday} from '~hooks/useTime';
+import {useGetMemberName} from '~hooks/members/useMembers';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 
 /** Returns `{time: 'Today, 8:00–10:00 AM', crew: 'Marcus, Priya'}`. */
 export function useWorkOrderLabels({start, end, assigneeIds}) {

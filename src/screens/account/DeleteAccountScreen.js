@@ -1,9 +1,9 @@
 import BusinessDeletion from '~components/account/BusinessDeletion';
 import MemberDeletion from '~components/account/MemberDeletion';
 import {isLastOwner} from '~domain/members/roles';
-import {useBusiness} from '~hooks/useBusiness';
-import {useMember} from '~hooks/useMember';
-import {useMembers} from '~hooks/useMembers';
+import {useMember} from '~hooks/members/useMember';
+import {useMembers} from '~hooks/members/useMembers';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const DeleteAccountScreen = () => {
   const business = useBusiness();

@@ -1,6 +1,6 @@
 import ArchiveItemViewer from '~components/archive/ArchiveItemViewer';
 import MissingRecordScreen from '~components/sync/MissingRecordScreen';
-import {useRecord} from '~hooks/useRecords';
+import {useRecord} from '~hooks/store/useRecords';
 
 const ArchiveItemScreen = ({route}) => {
   const item = useRecord('archiveItems', route.params.itemId);

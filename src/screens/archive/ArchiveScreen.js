@@ -11,7 +11,7 @@ import {
 } from '~components/common';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import {searchArchiveItems} from '~domain/archive/listing';
-import {useRecords} from '~hooks/useRecords';
+import {useRecords} from '~hooks/store/useRecords';
 
 const renderMatch = ({item}) => (
   <SectionCard>

@@ -8,7 +8,7 @@ import {useImportAction} from '~components/csv/useImportAction';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatCount} from '~domain/text';
-import {useRecords} from '~hooks/useRecords';
+import {useRecords} from '~hooks/store/useRecords';
 
 const CatalogScreen = () => {
   const itemCount = useRecords('catalogItems').length;

@@ -8,9 +8,9 @@ import {formatUnreadCount} from '~domain/chat/messages';
 import {
   useConversations,
   useTotalUnreadMessageCount,
-} from '~hooks/useConversations';
-import {useRecords} from '~hooks/useRecords';
-import {useToday} from '~hooks/useTime';
+} from '~hooks/chat/useConversations';
+import {useRecords} from '~hooks/store/useRecords';
+import {useToday} from '~hooks/store/useTime';
 
 const getChannel = conversation => conversation.channel;
 

@@ -1,7 +1,7 @@
 import Thread from '~components/chat/Thread';
 import MissingRecordScreen from '~components/sync/MissingRecordScreen';
 import {TEAM_CHANNEL} from '~domain/chat/messages';
-import {useRecord} from '~hooks/useRecords';
+import {useRecord} from '~hooks/store/useRecords';
 
 const ThreadScreen = ({route}) => {
   const {channel} = route.params;

@@ -4,8 +4,8 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import ClientContactCard from '~components/clients/ClientContactCard';
 import ClientFormSheet from '~components/clients/ClientFormSheet';
-import ClientJobsCard from '~components/clients/ClientJobsCard';
 import ClientMenu from '~components/clients/ClientMenu';
+import ClientWorkOrdersCard from '~components/clients/ClientWorkOrdersCard';
 import {
   Button,
   Columns,
@@ -20,11 +20,11 @@ import DocumentCard from '~components/documents/DocumentCard';
 import MissingRecordScreen from '~components/sync/MissingRecordScreen';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatMoney} from '~domain/money/format';
-import {useBusiness} from '~hooks/useBusiness';
-import {useClientBalances, useClientDocuments} from '~hooks/useClients';
-import {useCreateDocument} from '~hooks/useCreateDocument';
-import {useRecord} from '~hooks/useRecords';
-import {useClientWorkOrders} from '~hooks/useWorkOrders';
+import {useClientBalances, useClientDocuments} from '~hooks/clients/useClients';
+import {useCreateDocument} from '~hooks/documents/useCreateDocument';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord} from '~hooks/store/useRecords';
+import {useClientWorkOrders} from '~hooks/workOrders/useWorkOrders';
 import {SPACING} from '~theme';
 
 const ClientScreen = ({navigation, route}) => {
@@ -84,7 +84,7 @@ const ClientScreen = ({navigation, route}) => {
               client={client}
               onEdit={() => requireSubscription(() => setIsFormOpen(true))}
             />
-            <ClientJobsCard clientId={clientId} workOrders={workOrders} />
+            <ClientWorkOrdersCard clientId={clientId} workOrders={workOrders} />
           </Stack>
         }
         data={documents}

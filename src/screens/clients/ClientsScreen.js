@@ -14,8 +14,8 @@ import {useImportAction} from '~components/csv/useImportAction';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {formatCount} from '~domain/text';
-import {useClientBalances, useClients} from '~hooks/useClients';
-import {useClientSearch} from '~hooks/useClientSearch';
+import {useClientBalances, useClients} from '~hooks/clients/useClients';
+import {useClientSearch} from '~hooks/clients/useClientSearch';
 
 const ClientsScreen = ({navigation}) => {
   const {activeClients, archivedClients} = useClients();

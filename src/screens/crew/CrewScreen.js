@@ -14,10 +14,10 @@ import MemberRow from '~components/crew/MemberRow';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {isLastOwner} from '~domain/members/roles';
 import {isWorkOrderOpen} from '~domain/workOrders/listing';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useMembers} from '~hooks/useMembers';
-import {useRecords} from '~hooks/useRecords';
+import {useMembers} from '~hooks/members/useMembers';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecords} from '~hooks/store/useRecords';
 
 const CrewScreen = ({navigation}) => {
   const business = useBusiness();
@@ -36,7 +36,7 @@ const CrewScreen = ({navigation}) => {
     <MemberRow
       key={member.id}
       member={member}
-      openJobCount={openAssigneeIds.filter(id => id === member.id).length}
+      openWorkOrderCount={openAssigneeIds.filter(id => id === member.id).length}
       isLastOwner={isLastOwner(member, activeMembers)}
     />
   );

@@ -1,7 +1,7 @@
 import {ErrorView, LoadingView, Text} from '~components/common';
 import ReceivedInviteCard from '~components/crew/ReceivedInviteCard';
 import {useSession} from '~context/SessionContext';
-import {useReceivedInvites} from '~hooks/useReceivedInvites';
+import {useReceivedInvites} from '~hooks/members/useReceivedInvites';
 import SessionScreen from '~screens/session/SessionScreen';
 import SignOutButton from '~screens/session/SignOutButton';
 

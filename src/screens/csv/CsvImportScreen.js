@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {IMPORT_LABELS} from '~components/csv/importLabels';
-import {useImportPreview} from '~hooks/useCsvImport';
+import {useImportPreview} from '~hooks/csv/useCsvImport';
 import CompletedStep from './CompletedStep';
 import FileStep from './FileStep';
 import PreviewStep from './PreviewStep';

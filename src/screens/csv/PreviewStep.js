@@ -12,8 +12,8 @@ import ImportRowList from '~components/csv/ImportRowList';
 import {useDiscardGuard} from '~components/form';
 import {formatCount} from '~domain/text';
 import {getErrorMessage} from '~errors/getErrorMessage';
-import {useImportRun} from '~hooks/useCsvImport';
-import {useOfflineReason} from '~hooks/useIsOnline';
+import {useImportRun} from '~hooks/csv/useCsvImport';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
 
 const STOP_DIALOG = {
   title: 'Stop the import?',

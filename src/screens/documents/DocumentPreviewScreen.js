@@ -13,10 +13,10 @@ import MissingRecordScreen from '~components/sync/MissingRecordScreen';
 import {useAdapters} from '~context/AdaptersContext';
 import {DOCUMENT_KINDS} from '~domain/documents/kinds';
 import {getErrorMessage} from '~errors/getErrorMessage';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useDocumentPdf} from '~hooks/useDocumentPdf';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useRecord} from '~hooks/useRecords';
+import {useDocumentPdf} from '~hooks/documents/useDocumentPdf';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useRecord} from '~hooks/store/useRecords';
 import {showToast} from '~utils/toast';
 
 /** Shows the phone's own rendering at once, and the server's PDF when it arrives. */

@@ -4,7 +4,7 @@ import DocumentEditor from '~components/documents/editor/DocumentEditor';
 import MissingRecordScreen from '~components/sync/MissingRecordScreen';
 import {DOCUMENT_KINDS} from '~domain/documents/kinds';
 import {isQuoteApproved} from '~domain/quotes/status';
-import {useRecord} from '~hooks/useRecords';
+import {useRecord} from '~hooks/store/useRecords';
 
 /**
  * Shows the editor until the document is issued, then `renderDetail(document)`.

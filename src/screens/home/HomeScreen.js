@@ -14,11 +14,11 @@ import TodaysJobsCard from '~components/home/TodaysJobsCard';
 import TodaysJobsMetric from '~components/home/TodaysJobsMetric';
 import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
-import {useBusiness} from '~hooks/useBusiness';
-import {useCreateDocument} from '~hooks/useCreateDocument';
-import {useMember} from '~hooks/useMember';
-import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
-import {useNow} from '~hooks/useTime';
+import {useCreateDocument} from '~hooks/documents/useCreateDocument';
+import {useMember} from '~hooks/members/useMember';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useNow} from '~hooks/store/useTime';
+import {useOpenWorkOrderForm} from '~hooks/workOrders/useOpenWorkOrder';
 
 const HomeScreen = ({navigation}) => {
   const member = useMember();

@@ -1,8 +1,8 @@
 import Receipt from 'lucide-react-native/icons/receipt';
 import DocumentList from '~components/documents/DocumentList';
 import {formatMoney} from '~domain/money/format';
-import {useBusiness} from '~hooks/useBusiness';
-import {useReceivables} from '~hooks/useReceivables';
+import {useReceivables} from '~hooks/reports/useReceivables';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const EMPTY_PROMPT = {
   icon: Receipt,

@@ -9,13 +9,13 @@ import {
 } from '~components/common';
 import NotificationCard from '~components/notifications/NotificationCard';
 import PermissionNotice from '~components/notifications/PermissionNotice';
-import {useIsOwner} from '~hooks/useMember';
-import {useNotificationPermission} from '~hooks/useNotificationPermission';
+import {useIsOwner} from '~hooks/members/useMember';
+import {useNotificationPermission} from '~hooks/notifications/useNotificationPermission';
 import {
   useNotifications,
   useUnreadNotificationCount,
-} from '~hooks/useNotifications';
-import {useToday} from '~hooks/useTime';
+} from '~hooks/notifications/useNotifications';
+import {useToday} from '~hooks/store/useTime';
 
 const NotificationsScreen = ({navigation}) => {
   const isOwner = useIsOwner();

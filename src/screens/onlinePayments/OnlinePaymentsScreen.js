@@ -2,9 +2,9 @@ import {Screen, ScreenHeader} from '~components/common';
 import ClientFeeCard from '~components/onlinePayments/ClientFeeCard';
 import DisconnectButton from '~components/onlinePayments/DisconnectButton';
 import ProcessorCard from '~components/onlinePayments/ProcessorCard';
-import {useBusiness} from '~hooks/useBusiness';
-import {useForegroundRefresh} from '~hooks/useForegroundRefresh';
-import {useOperation} from '~hooks/useOperation';
+import {useForegroundRefresh} from '~hooks/requests/useForegroundRefresh';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const OnlinePaymentsScreen = ({navigation}) => {
   const refreshStatus = useOperation('refreshProcessorStatus');

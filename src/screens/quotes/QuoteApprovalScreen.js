@@ -8,7 +8,7 @@ import {
 } from '~components/common';
 import QuoteReview from '~components/quotes/QuoteReview';
 import {ScreenBannerContext} from '~context/ScreenBannerContext';
-import {useInPersonApproval} from '~hooks/useInPersonApproval';
+import {useInPersonApproval} from '~hooks/documents/useInPersonApproval';
 import SigningStep from './SigningStep';
 
 const ConfirmationStep = ({view, clientEmail, onDone}) => (

@@ -1,8 +1,8 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import DocumentList from '~components/documents/DocumentList';
 import {formatMoney} from '~domain/money/format';
-import {useAwaitingQuotes} from '~hooks/useAwaitingQuotes';
-import {useBusiness} from '~hooks/useBusiness';
+import {useAwaitingQuotes} from '~hooks/documents/useAwaitingQuotes';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const EMPTY_PROMPT = {
   icon: FileText,

@@ -1,7 +1,7 @@
 import DocumentReport from '~components/reports/DocumentReport';
 import {formatDateRange} from '~domain/reports/dateRanges';
-import {useBusiness} from '~hooks/useBusiness';
-import {useQuoteOutcomes} from '~hooks/useReports';
+import {useQuoteOutcomes} from '~hooks/reports/useReports';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const OUTCOME_LABELS = {won: 'Won', declined: 'Declined', expired: 'Expired'};
 

@@ -2,8 +2,8 @@ import DocumentReport from '~components/reports/DocumentReport';
 import {formatMoney} from '~domain/money/format';
 import {mergeAgingBuckets} from '~domain/reports/aging';
 import {joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useAgingBuckets} from '~hooks/useReports';
+import {useAgingBuckets} from '~hooks/reports/useReports';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const ReceivablesReportScreen = () => {
   const business = useBusiness();

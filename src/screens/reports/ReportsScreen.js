@@ -9,9 +9,9 @@ import RevenueCard from '~components/reports/RevenueCard';
 import TopClientsCard from '~components/reports/TopClientsCard';
 import WinRateCard from '~components/reports/WinRateCard';
 import {getPresetRange} from '~domain/reports/dateRanges';
-import {useBusiness} from '~hooks/useBusiness';
-import {useRevenueEntries} from '~hooks/useReports';
-import {useToday} from '~hooks/useTime';
+import {useRevenueEntries} from '~hooks/reports/useReports';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 
 const ReportsScreen = () => {
   const business = useBusiness();

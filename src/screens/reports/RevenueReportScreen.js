@@ -12,9 +12,9 @@ import RevenueEntryCard from '~components/reports/RevenueEntryCard';
 import {formatMoney} from '~domain/money/format';
 import {formatDateRange} from '~domain/reports/dateRanges';
 import {sumRevenue} from '~domain/reports/revenue';
-import {useBusiness} from '~hooks/useBusiness';
-import {useRecord} from '~hooks/useRecords';
-import {useInvoicesById, useRevenueEntries} from '~hooks/useReports';
+import {useInvoicesById, useRevenueEntries} from '~hooks/reports/useReports';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord} from '~hooks/store/useRecords';
 
 /** Lists the payments and refunds in `range`, of one client if `clientId` is set. */
 const RevenueReportScreen = ({navigation, route}) => {

@@ -9,10 +9,10 @@ import {getEpochMs} from '~domain/dates/calendar';
 import {formatDate} from '~domain/dates/format';
 import {WORKDAY_START_TIME} from '~domain/schedule/ranges';
 import {formatCount, joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
-import {useIsOwner} from '~hooks/useMember';
-import {useSchedule} from '~hooks/useSchedule';
-import {useToday} from '~hooks/useTime';
+import {useIsOwner} from '~hooks/members/useMember';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
+import {useSchedule} from '~hooks/workOrders/useSchedule';
 import {createThemedStyles, RADII, SIZES, SPACING} from '~theme';
 
 const CURRENT_PERIOD_LABELS = {day: 'today', week: 'this week'};

@@ -3,7 +3,7 @@ import DeleteAccountLink from '~components/account/DeleteAccountLink';
 import {Button, EmptyListPrompt, ErrorNotice, Text} from '~components/common';
 import ReceivedInviteCard from '~components/crew/ReceivedInviteCard';
 import {useSession} from '~context/SessionContext';
-import {useReceivedInvites} from '~hooks/useReceivedInvites';
+import {useReceivedInvites} from '~hooks/members/useReceivedInvites';
 import SessionScreen from './SessionScreen';
 import SignOutButton from './SignOutButton';
 

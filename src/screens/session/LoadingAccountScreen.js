@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {EmptyListPrompt, LoadingView} from '~components/common';
 import {NEEDS_CONNECTION_MESSAGE} from '~errors/messages/common';
-import {useIsOnline} from '~hooks/useIsOnline';
+import {useIsOnline} from '~hooks/requests/useIsOnline';
 import SessionScreen from './SessionScreen';
 
 const LoadingAccountScreen = () => {

@@ -1,7 +1,7 @@
 import {Button} from '~components/common';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useConfirmSignOut} from '~hooks/useConfirmSignOut';
-import {useCountStoredChanges} from '~hooks/useCountStoredChanges';
+import {useConfirmSignOut} from '~hooks/members/useConfirmSignOut';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useCountStoredChanges} from '~hooks/store/useCountStoredChanges';
 
 /** Signs out a user who has no open account. */
 const SignOutButton = () => {

@@ -4,10 +4,10 @@ import UserX from 'lucide-react-native/icons/user-x';
 import {Avatar, IconTile, ListRow, SectionCard} from '~components/common';
 import LeaveBusinessRow from '~components/crew/LeaveBusinessRow';
 import {isLastOwner} from '~domain/members/roles';
-import {useConfirmSignOut} from '~hooks/useConfirmSignOut';
-import {useMember} from '~hooks/useMember';
-import {useMembers} from '~hooks/useMembers';
-import {useSyncStatus} from '~hooks/useSyncStatus';
+import {useConfirmSignOut} from '~hooks/members/useConfirmSignOut';
+import {useMember} from '~hooks/members/useMember';
+import {useMembers} from '~hooks/members/useMembers';
+import {useSyncStatus} from '~hooks/store/useSyncStatus';
 
 const AccountSection = () => {
   const {navigate} = useNavigation();

@@ -5,7 +5,7 @@ import {useBusinessForm} from '~components/business/useBusinessForm';
 import {Text} from '~components/common';
 import {TextField} from '~components/form';
 import {businessSchema} from '~domain/schemas/business';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import BusinessFormScreen from './BusinessFormScreen';
 
 const schema = billingFieldsSchema.merge(

@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useFormState} from 'react-hook-form';
 import {Button, Screen, ScreenHeader} from '~components/common';
 import {useDiscardGuard} from '~components/form';
+import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {pickFields} from '~domain/collections';
 import {getErrorMessage} from '~errors/getErrorMessage';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOperation} from '~hooks/useOperation';
-import {useRecordWriter} from '~hooks/useRecordWriter';
-import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOperation} from '~hooks/requests/useOperation';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
 import {showToast} from '~utils/toast';
 
 /**

@@ -7,7 +7,7 @@ import RegionFields, {
 import {useBusinessForm} from '~components/business/useBusinessForm';
 import {useLogoUpload} from '~components/business/useLogoUpload';
 import {Divider, Text} from '~components/common';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import BusinessFormScreen from './BusinessFormScreen';
 
 const schema = profileFieldsSchema.merge(regionFieldsSchema);

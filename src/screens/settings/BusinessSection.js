@@ -13,7 +13,7 @@ import {PROCESSOR_STATUSES} from '~components/onlinePayments/processorStatuses';
 import {describeSubscription} from '~components/subscription/describeSubscription';
 import {TEMPLATE_STYLES} from '~domain/templates/templateStyles';
 import {formatCount, joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const BusinessSection = () => {
   const {navigate} = useNavigation();

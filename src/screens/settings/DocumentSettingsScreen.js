@@ -3,7 +3,7 @@ import {useBusinessForm} from '~components/business/useBusinessForm';
 import {NumberField, TextField} from '~components/form';
 import {businessSchema} from '~domain/schemas/business';
 import {nextNumberSchema} from '~domain/schemas/nextNumber';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import BusinessFormScreen from './BusinessFormScreen';
 
 const schema = businessSchema

@@ -1,6 +1,6 @@
 import {LegalLinks, Screen, ScreenHeader} from '~components/common';
-import {useBusiness} from '~hooks/useBusiness';
-import {useIsOwner} from '~hooks/useMember';
+import {useIsOwner} from '~hooks/members/useMember';
+import {useBusiness} from '~hooks/store/useBusiness';
 import AccountSection from './AccountSection';
 import BusinessSection from './BusinessSection';
 

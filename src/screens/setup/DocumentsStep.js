@@ -6,9 +6,9 @@ import TemplateField from '~components/business/TemplateField';
 import {Button, ErrorNotice, ListRow, SectionCard} from '~components/common';
 import {TextField} from '~components/form';
 import {FIRST_DOCUMENT_NUMBER} from '~domain/schemas/business';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useOperation} from '~hooks/useOperation';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useOperation} from '~hooks/requests/useOperation';
 import SetupStep from './SetupStep';
 
 const DocumentsStep = ({navigation, form, business}) => {

@@ -12,8 +12,8 @@ import {
 } from '~components/common';
 import {useAdapters} from '~context/AdaptersContext';
 import {CODE_LENGTH} from '~domain/schemas/signIn';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useOperation} from '~hooks/useOperation';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOperation} from '~hooks/requests/useOperation';
 import {SIZES, SPACING} from '~theme';
 import {showToast} from '~utils/toast';
 import CodeInput from './CodeInput';

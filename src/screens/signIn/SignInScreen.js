@@ -18,7 +18,7 @@ import {
 import {TextField, useSchemaForm} from '~components/form';
 import {useAdapters} from '~context/AdaptersContext';
 import {codeRequestSchema} from '~domain/schemas/signIn';
-import {useAsyncAction} from '~hooks/useAsyncAction';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
 import {createThemedStyles, SIZES, SPACING} from '~theme';
 import {useRequestCode} from './useRequestCode';
 

@@ -1,6 +1,6 @@
 import {useAdapters} from '~context/AdaptersContext';
 import {CODE_REQUEST_INTERVAL_MS} from '~domain/schemas/signIn';
-import {useOperation} from '~hooks/useOperation';
+import {useOperation} from '~hooks/requests/useOperation';
 
 /** The returned function resolves to the params of the SignInCode route. */
 export function useRequestCode() {

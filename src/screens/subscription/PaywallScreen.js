@@ -3,8 +3,8 @@ import {useEffect, useEffectEvent} from 'react';
 import CrewPaywall from '~components/subscription/CrewPaywall';
 import OwnerPaywall from '~components/subscription/OwnerPaywall';
 import {useResumeInterruptedAction} from '~context/SubscriptionGuardContext';
-import {useBusiness} from '~hooks/useBusiness';
-import {useIsOwner} from '~hooks/useMember';
+import {useIsOwner} from '~hooks/members/useMember';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {showToast} from '~utils/toast';
 
 /** Closes when the server activates the plan, whichever device bought it. */

@@ -15,8 +15,8 @@ import {
   STORE_NAMES,
 } from '~components/subscription/stores';
 import SubscriptionNotice from '~components/subscription/SubscriptionNotice';
-import {useBusiness} from '~hooks/useBusiness';
-import {useSubscriptionRefresh} from '~hooks/usePurchaseSync';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useSubscriptionRefresh} from '~hooks/subscription/usePurchaseSync';
 
 const SubscriptionScreen = ({navigation}) => {
   const business = useBusiness();

@@ -8,8 +8,8 @@ import {
 } from '~components/common';
 import FailedUploadCard from '~components/photos/FailedUploadCard';
 import RejectedOpCard from '~components/sync/RejectedOpCard';
-import {useRejectedOps} from '~hooks/useRejectedOps';
-import {useFailedUploads} from '~hooks/useUploads';
+import {useFailedUploads} from '~hooks/media/useUploads';
+import {useRejectedOps} from '~hooks/store/useRejectedOps';
 
 const RejectedChangesScreen = ({navigation}) => {
   const {rejectedOps, retryOp, discardOp} = useRejectedOps();

@@ -14,10 +14,10 @@ import {useDiscardGuard, useSchemaForm} from '~components/form';
 import SignerFields from '~components/signatures/SignerFields';
 import SignOffSummary from '~components/workOrders/SignOffSummary';
 import {signOffSchema} from '~domain/schemas/workOrder';
-import {useIsOnline} from '~hooks/useIsOnline';
-import {useRecord} from '~hooks/useRecords';
-import {useRecordWriter} from '~hooks/useRecordWriter';
-import {useGetNow} from '~hooks/useTime';
+import {useIsOnline} from '~hooks/requests/useIsOnline';
+import {useRecord} from '~hooks/store/useRecords';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
+import {useGetNow} from '~hooks/store/useTime';
 import {ICON_SIZES} from '~theme';
 import {showToast} from '~utils/toast';
 

@@ -3,15 +3,15 @@ import {Button, Screen, ScreenHeader} from '~components/common';
 import {TextField, useDiscardGuard, useSchemaForm} from '~components/form';
 import BookingFields from '~components/workOrders/form/BookingFields';
 import ChecklistField from '~components/workOrders/form/ChecklistField';
-import JobFields from '~components/workOrders/form/JobFields';
+import DetailFields from '~components/workOrders/form/DetailFields';
 import {useInitialValues} from '~components/workOrders/form/useInitialValues';
 import {MISSING_CLIENT_MESSAGE} from '~domain/schemas/workOrder';
 import {createWorkOrderFormSchema} from '~domain/workOrders/form';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {useBusiness} from '~hooks/useBusiness';
-import {useOfflineReason} from '~hooks/useIsOnline';
-import {useRecord} from '~hooks/useRecords';
-import {useSaveWorkOrder} from '~hooks/useSaveWorkOrder';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord} from '~hooks/store/useRecords';
+import {useSaveWorkOrder} from '~hooks/workOrders/useSaveWorkOrder';
 
 /**
  * Edits `workOrderId`, or converts `quoteId`. A new work order starts with the
@@ -69,7 +69,7 @@ const WorkOrderFormScreen = ({navigation, route: {params = {}}}) => {
           onPress={handleSubmit(submitForm)}
         />
       }>
-      <JobFields
+      <DetailFields
         form={form}
         client={client}
         isClientFixed={Boolean(quoteId ?? workOrder?.quoteId)}

@@ -1,6 +1,6 @@
 import MissingRecordScreen from '~components/sync/MissingRecordScreen';
 import WorkOrderDetail from '~components/workOrders/detail/WorkOrderDetail';
-import {useRecord} from '~hooks/useRecords';
+import {useRecord} from '~hooks/store/useRecords';
 
 const WorkOrderScreen = ({route}) => {
   const workOrder = useRecord('workOrders', route.params.workOrderId);

@@ -5,10 +5,10 @@ import TabScreenHeader from '~components/navigation/TabScreenHeader';
 import WorkOrderCard from '~components/workOrders/WorkOrderCard';
 import {formatCount} from '~domain/text';
 import {isWorkOrderOpen} from '~domain/workOrders/listing';
-import {useIsOwner} from '~hooks/useMember';
-import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
-import {useRecords} from '~hooks/useRecords';
-import {useWorkOrderFilters} from '~hooks/useWorkOrders';
+import {useIsOwner} from '~hooks/members/useMember';
+import {useRecords} from '~hooks/store/useRecords';
+import {useOpenWorkOrderForm} from '~hooks/workOrders/useOpenWorkOrder';
+import {useWorkOrderFilters} from '~hooks/workOrders/useWorkOrders';
 
 const WorkOrdersScreen = () => {
   const isOwner = useIsOwner();

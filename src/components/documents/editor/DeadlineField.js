@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {DateField} from '~components/form';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 
 const DEADLINE_FIELDS = {
   quote: {name: 'validUntil', label: 'Valid until'},

@@ -5,8 +5,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useInPersonAction} from '~components/quotes/useInPersonAction';
 import {useManualApproval} from '~components/quotes/useManualApproval';
 import {joinDetails} from '~domain/text';
-import {useDuplicateDocument} from '~hooks/useDuplicateDocument';
-import {useOfflineReason} from '~hooks/useIsOnline';
+import {useDuplicateDocument} from '~hooks/documents/useDuplicateDocument';
+import {useOfflineReason} from '~hooks/requests/useIsOnline';
 import DocumentHeader from '../DocumentHeader';
 import {useDiscardAction} from '../useDiscardAction';
 

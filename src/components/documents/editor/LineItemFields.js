@@ -6,7 +6,7 @@ import {
   SwitchField,
   TextField,
 } from '~components/form';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {SIZES} from '~theme';
 
 const LineItemFields = ({

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 import {Icon, Pressable, Text} from '~components/common';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createThemedStyles, ICON_SIZES, SPACING} from '~theme';
 import {describeLineItem} from '../describeLineItem';
 import {ReorderHandle} from './Reorder';

@@ -16,7 +16,7 @@ import {formatMoney} from '~domain/money/format';
 import {lineItemSchema} from '~domain/schemas/document';
 import {amountSchema} from '~domain/schemas/fields';
 import {formatCount, joinDetails} from '~domain/text';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import {createId} from '~utils/createId';
 import LineItemFields from './LineItemFields';
 import LinePositionRow from './LinePositionRow';

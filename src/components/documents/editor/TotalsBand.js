@@ -5,7 +5,7 @@ import {getTaxRatePct} from '~domain/documents/pricing';
 import {getBalanceDue} from '~domain/invoices/status';
 import {formatMoney} from '~domain/money/format';
 import {calculateTotals} from '~domain/money/totals';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import TotalRows from '../TotalRows';
 
 function buildRows({lineItems, taxRatePct, amountPaid}, business) {

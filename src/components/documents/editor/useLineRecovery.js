@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useWatch} from 'react-hook-form';
-import {usePersistLineInput} from '~hooks/useLineInput';
+import {usePersistLineInput} from '~hooks/documents/useLineInput';
 
 /** Persists the unsaved input of a line's `form`, and applies `restoredValues`. */
 export function useLineRecovery({

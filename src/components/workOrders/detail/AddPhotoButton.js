@@ -5,10 +5,10 @@ import {Icon, Pressable, Text} from '~components/common';
 import PhotoSourceSheet from '~components/photos/PhotoSourceSheet';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {reportError} from '~errors/reportError';
-import {useAsyncAction} from '~hooks/useAsyncAction';
-import {usePickImages} from '~hooks/usePickImages';
-import {useGetNow} from '~hooks/useTime';
-import {useUploadActions} from '~hooks/useUploads';
+import {usePickImages} from '~hooks/media/usePickImages';
+import {useUploadActions} from '~hooks/media/useUploads';
+import {useAsyncAction} from '~hooks/requests/useAsyncAction';
+import {useGetNow} from '~hooks/store/useTime';
 import {createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SPACING} from '~theme';
 import {showErrorToast} from '~utils/toast';
 

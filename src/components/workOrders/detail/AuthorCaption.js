@@ -2,9 +2,9 @@ import {Text} from '~components/common';
 import {getLocalDate} from '~domain/dates/calendar';
 import {formatTime} from '~domain/dates/format';
 import {formatRelativeDate} from '~domain/dates/relativeFormat';
-import {useBusiness} from '~hooks/useBusiness';
-import {useGetMemberName} from '~hooks/useMembers';
-import {useToday} from '~hooks/useTime';
+import {useGetMemberName} from '~hooks/members/useMembers';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useToday} from '~hooks/store/useTime';
 
 /** Who added a note or a photo, and when. */
 const AuthorCaption = ({memberId, time}) => {

@@ -1,7 +1,7 @@
 import {Checkbox, SectionCard} from '~components/common';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {isWorkOrderOpen} from '~domain/workOrders/listing';
-import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
 
 const ChecklistCard = ({workOrder}) => {
   const {checklist} = workOrder;

@@ -14,10 +14,10 @@ import {TextEntrySheet} from '~components/form';
 import {photoSchema} from '~domain/schemas/photo';
 import {canDeletePhoto} from '~domain/workOrders/access';
 import {getErrorMessage} from '~errors/getErrorMessage';
-import {useBusiness} from '~hooks/useBusiness';
-import {useMember} from '~hooks/useMember';
-import {useRecordWriter} from '~hooks/useRecordWriter';
-import {useUpload, useUploadActions} from '~hooks/useUploads';
+import {useUpload, useUploadActions} from '~hooks/media/useUploads';
+import {useMember} from '~hooks/members/useMember';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
 import AuthorCaption from './AuthorCaption';
 
 /** The viewer's panel. Only the member who took `photo` can caption it. */

@@ -5,7 +5,7 @@ import PhotoThumbnail from '~components/photos/PhotoThumbnail';
 import PhotoViewer from '~components/photos/PhotoViewer';
 import {MAX_PHOTO_COUNT} from '~domain/limits';
 import {formatCount} from '~domain/text';
-import {useWorkOrderPhotos} from '~hooks/useWorkOrderPhotos';
+import {useWorkOrderPhotos} from '~hooks/workOrders/useWorkOrderPhotos';
 import {SPACING} from '~theme';
 import AddPhotoButton from './AddPhotoButton';
 import PhotoDetails from './PhotoDetails';

@@ -11,7 +11,7 @@ import RelatedDocument from '~components/documents/RelatedDocument';
 import ConflictNotice from '~components/schedule/ConflictNotice';
 import SignatureCard from '~components/signatures/SignatureCard';
 import ChecklistCard from './ChecklistCard';
-import JobSiteCard from './JobSiteCard';
+import SiteCard from './SiteCard';
 import NotesCard from './NotesCard';
 import PhotosCard from './PhotosCard';
 import {useWorkOrderActions} from './useWorkOrderActions';
@@ -53,7 +53,7 @@ const WorkOrderDetail = ({workOrder}) => {
           action={editWorkOrder && {label: 'Change', onPress: editWorkOrder}}
         />
       )}
-      <JobSiteCard workOrder={workOrder} onEdit={editWorkOrder} />
+      <SiteCard workOrder={workOrder} onEdit={editWorkOrder} />
       {workOrder.status === 'completed' && (
         <SignatureCard
           signerName={workOrder.signerName}

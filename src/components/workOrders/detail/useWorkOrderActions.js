@@ -9,9 +9,9 @@ import {useConfirm} from '~components/common';
 import {useInvoiceAction} from '~components/invoices/useInvoiceAction';
 import {useSubscriptionGuard} from '~context/SubscriptionGuardContext';
 import {isWorkOrderOpen} from '~domain/workOrders/listing';
-import {useIsOwner} from '~hooks/useMember';
-import {useOpenWorkOrderForm} from '~hooks/useOpenWorkOrder';
-import {useRecordWriter} from '~hooks/useRecordWriter';
+import {useIsOwner} from '~hooks/members/useMember';
+import {useRecordWriter} from '~hooks/store/useRecordWriter';
+import {useOpenWorkOrderForm} from '~hooks/workOrders/useOpenWorkOrder';
 
 /**
  * Returns what the member can do with `workOrder`: `footerActions` as Button

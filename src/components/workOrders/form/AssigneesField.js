@@ -1,8 +1,8 @@
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Chip, FieldFrame} from '~components/common';
-import {useMember} from '~hooks/useMember';
-import {useGetMemberName, useMembers} from '~hooks/useMembers';
+import {useMember} from '~hooks/members/useMember';
+import {useGetMemberName, useMembers} from '~hooks/members/useMembers';
 import {SPACING} from '~theme';
 
 const AssigneesField = ({control}) => {

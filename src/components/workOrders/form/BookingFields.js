@@ -7,7 +7,7 @@ import {
   convertFieldsToInterval,
   convertIntervalToFields,
 } from '~domain/workOrders/form';
-import {useBusiness} from '~hooks/useBusiness';
+import {useBusiness} from '~hooks/store/useBusiness';
 import AssigneesField from './AssigneesField';
 
 /** The start, end and crew, with the conflict that they would cause. */

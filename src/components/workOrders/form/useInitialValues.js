@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {buildFormValues, getQuoteJobFields} from '~domain/workOrders/form';
-import {useBusiness} from '~hooks/useBusiness';
-import {useMembers} from '~hooks/useMembers';
-import {useRecord} from '~hooks/useRecords';
-import {useGetNow} from '~hooks/useTime';
+import {buildFormValues, getFieldsFromQuote} from '~domain/workOrders/form';
+import {useMembers} from '~hooks/members/useMembers';
+import {useBusiness} from '~hooks/store/useBusiness';
+import {useRecord} from '~hooks/store/useRecords';
+import {useGetNow} from '~hooks/store/useTime';
 
 /** Returns the form's values at the time it opened, from `workOrder` or `params`. */
 export function useInitialValues(workOrder, params) {
@@ -19,7 +19,7 @@ export function useInitialValues(workOrder, params) {
       activeMembers.length === 1 ? [activeMembers[0].id] : [];
     const source = workOrder ?? {
       ...params,
-      ...(quote && getQuoteJobFields(quote)),
+      ...(quote && getFieldsFromQuote(quote)),
       address: client?.address,
       assigneeIds: params.assigneeIds ?? defaultAssigneeIds,
     };

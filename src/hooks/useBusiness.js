@@ -1,6 +1,0 @@
-import {useMember} from './useMember';
-import {useRecord} from './useRecords';
-
-export function useBusiness() {
-  return useRecord('businesses', useMember().businessId);
-}

@@ -1,7 +1,0 @@
-import {useBusiness} from './useBusiness';
-import {useMediaUri} from './useMediaUri';
-
-/** Caches the logo while online, so that a preview or a signing shows it offline. */
-export function useLogoPrefetch() {
-  useMediaUri(useBusiness().logoUrl);
-}
