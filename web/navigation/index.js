@@ -3,8 +3,8 @@ import {joinDetails} from '~domain/text';
 import {displayName} from '../../app.json';
 import {ROUTES} from './routes';
 
-// A later step needs the input of the first one, which a reload discards.
-const LATER_STEP_PATTERN = /(\/sign-in|\/setup)\/.*/;
+// A later step depends on the input or the checks of the first, so a reload returns there.
+const LATER_STEP_PATTERN = /(\/sign-in|\/setup|\/quotes\/[\w-]+)\/.*/;
 
 function mapValues(object, convertValue) {
   return Object.fromEntries(

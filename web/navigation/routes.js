@@ -53,6 +53,7 @@ export const ROUTES = {
     params: {hasInterruptedAction: TRANSIENT_PARAM},
   },
   Quote: {path: 'quotes/:quoteId', title: 'Quote', params: DOCUMENT_PARAMS},
+  QuoteApproval: {path: 'quotes/:quoteId/approve', title: 'Approve quote'},
   QuoteReport: {
     path: 'reports/quotes/:range',
     title: 'Quote report',
