@@ -48,7 +48,7 @@ test('finds a client by a misspelled name', async () => {
   await createTestClient(server, business, {name: 'Nora Castillo'});
   const app = await openClientList();
 
-  await app.enterText('Search name, phone or address', 'witaker');
+  await app.enterText('Search name, phone or street', 'witaker');
 
   await waitFor(() => expect(app.queryByText('Nora Castillo')).toBeNull());
   expect(app.getByText('Sam Whitaker')).toBeOnTheScreen();

@@ -26,6 +26,7 @@ const ClientsScreen = ({navigation}) => {
   const [filter, setFilter] = useState('active');
   const [isFormOpen, setIsFormOpen] = useState(false);
   const hasArchivedClients = archivedClients.length > 0;
+  const hasClients = hasArchivedClients || activeClients.length > 0;
   const clients = useClientSearch(
     hasArchivedClients && filter === 'archived'
       ? archivedClients
@@ -50,31 +51,33 @@ const ClientsScreen = ({navigation}) => {
       }>
       <List
         toolbar={
-          <>
-            <SearchInput
-              placeholder="Search name, phone or address"
-              value={query}
-              onChangeText={setQuery}
-            />
-            {hasArchivedClients && (
-              <FilterChips
-                options={[
-                  {
-                    value: 'active',
-                    label: 'Active',
-                    count: activeClients.length,
-                  },
-                  {
-                    value: 'archived',
-                    label: 'Archived',
-                    count: archivedClients.length,
-                  },
-                ]}
-                value={filter}
-                onChange={setFilter}
+          (hasClients || query !== '') && (
+            <>
+              <SearchInput
+                placeholder="Search name, phone or street"
+                value={query}
+                onChangeText={setQuery}
               />
-            )}
-          </>
+              {hasArchivedClients && (
+                <FilterChips
+                  options={[
+                    {
+                      value: 'active',
+                      label: 'Active',
+                      count: activeClients.length,
+                    },
+                    {
+                      value: 'archived',
+                      label: 'Archived',
+                      count: archivedClients.length,
+                    },
+                  ]}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              )}
+            </>
+          )
         }
         data={clients}
         renderItem={({item: client}) => (

@@ -43,7 +43,7 @@ const WorkOrdersScreen = () => {
           }
           action={
             isOwner && {
-              label: 'Create your first work order',
+              label: 'Book your first job',
               onPress: openForm,
             }
           }
