@@ -1,6 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
 import {useRef} from 'react';
 import {View} from 'react-native';
 import BottomSheet from './BottomSheet';
+import Icon from './Icon';
 import IconTile from './IconTile';
 import ListRow from './ListRow';
 
@@ -13,8 +15,8 @@ function getAppearance({disabledReason, isDestructive}) {
 
 /**
  * `actions` are `{label, icon, description, isDestructive, disabledReason,
- * onPress}`; falsy entries are skipped. `onPress` runs after the sheet has
- * closed, so it can open a native picker or another sheet.
+ * isCurrent, onPress}`; falsy entries are skipped. `onPress` runs after the
+ * sheet has closed, so it can open a native picker or another sheet.
  */
 const ActionSheet = ({actions, onClose, ...props}) => {
   const selectedActionRef = useRef(null);
@@ -41,6 +43,7 @@ const ActionSheet = ({actions, onClose, ...props}) => {
               title={action.label}
               titleColor={titleColor}
               subtitle={action.disabledReason || action.description}
+              trailing={action.isCurrent && <Icon icon={Check} color="link" />}
               hasChevron={false}
               disabled={Boolean(action.disabledReason)}
               onPress={() => {

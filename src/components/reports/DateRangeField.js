@@ -11,7 +11,7 @@ import {useToday} from '~hooks/store/useTime';
 import CustomRangeSheet from './CustomRangeSheet';
 
 /** `onChange` receives `{preset}` or `{customRange}`. */
-const DateRangeField = ({range, onChange}) => {
+const DateRangeField = ({range, currentPreset, onChange}) => {
   const business = useBusiness();
   const today = useToday();
   const [sheetName, setSheetName] = useState(null);
@@ -19,6 +19,7 @@ const DateRangeField = ({range, onChange}) => {
     ([preset, {label}]) => ({
       label,
       description: formatDateRange(getPresetRange(preset, today), business),
+      isCurrent: preset === currentPreset,
       onPress: () => onChange({preset}),
     }),
   );

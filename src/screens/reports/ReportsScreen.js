@@ -28,7 +28,11 @@ const ReportsScreen = () => {
   return (
     <Screen
       header={<TabScreenHeader title="Reports" subtitle={business.name} />}>
-      <DateRangeField range={range} onChange={setSelection} />
+      <DateRangeField
+        range={range}
+        currentPreset={preset}
+        onChange={setSelection}
+      />
       <RevenueCard range={range} entries={entries} />
       <Row gap="md" align="stretch" style={styles.metrics}>
         <ReceivablesCard />
