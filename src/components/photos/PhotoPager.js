@@ -63,6 +63,7 @@ const PhotoPager = ({photos, index, onChangeIndex}) => {
         ref={listRef}
         horizontal
         pagingEnabled
+        focusable
         scrollEnabled={zoomedPhotoId === null}
         showsHorizontalScrollIndicator={false}
         data={photos}
