@@ -1,6 +1,9 @@
 import {HOUR_MS} from '~domain/dates/durations';
 import {listAssigneeEvents} from '~domain/notifications/workOrderEvents';
-import {listWorkOrderReminders} from '~domain/notifications/workOrderReminders';
+import {
+  extendSigningPeriod,
+  listWorkOrderReminders,
+} from '~domain/notifications/workOrderReminders';
 
 const START = Date.parse('2027-03-15T15:00Z');
 const WORK_ORDER = {
@@ -49,12 +52,12 @@ describe('listAssigneeEvents', () => {
 });
 
 describe('listWorkOrderReminders', () => {
-  const listReminders = (workOrders, signingStartedAt) =>
+  const listReminders = (workOrders, signingPeriod) =>
     listWorkOrderReminders(workOrders, {
       memberId: 'a',
       business: {locale: 'en-GB', timeZone: 'Europe/Berlin'},
       now: START - 2 * HOUR_MS,
-      signingStartedAt,
+      signingPeriod,
     });
 
   test('schedules one hour before the start, named in the business time zone', () => {
@@ -79,13 +82,18 @@ describe('listWorkOrderReminders', () => {
   });
 
   test.each([
-    ['13:40', '14:00'],
-    ['13:55', '14:10'],
-    ['14:01', '14:00'],
-  ])('with signingStartedAt %s, showAt is %s', (signingTime, expectedTime) => {
+    [['13:40'], '14:00'],
+    [['13:55'], '14:10'],
+    [['14:01'], '14:00'],
+    [['13:55', '14:05'], '14:20'],
+    [['13:40', '14:05'], '14:00'],
+  ])('with signings at %j, showAt is %s', (signingTimes, expectedTime) => {
     const parseTime = time => Date.parse(`2027-03-15T${time}Z`);
+    const signingPeriod = signingTimes
+      .map(parseTime)
+      .reduce(extendSigningPeriod, null);
 
-    const [{showAt}] = listReminders([WORK_ORDER], parseTime(signingTime));
+    const [{showAt}] = listReminders([WORK_ORDER], signingPeriod);
 
     expect(showAt).toBe(parseTime(expectedTime));
   });

@@ -13,24 +13,35 @@ const MAX_JOB_REMINDER_COUNT = 50;
 /** How long a client is assumed to hold the phone to sign. */
 const SIGNING_DURATION_MS = 15 * MINUTE_MS;
 
-function getReminderTime(start, signingStartedAt) {
+/**
+ * Returns the `{start, end}` after a signing begins at `now`. An unfinished
+ * `period` keeps its `start`, so that the reminders it postponed are not dropped.
+ */
+export function extendSigningPeriod(period, now) {
+  return {
+    start: period && now < period.end ? period.start : now,
+    end: now + SIGNING_DURATION_MS,
+  };
+}
+
+function getReminderTime(start, signingPeriod) {
   const dueAt = start - LEAD_TIME_MS;
-  return signingStartedAt && dueAt >= signingStartedAt
-    ? Math.max(dueAt, signingStartedAt + SIGNING_DURATION_MS)
+  return signingPeriod && dueAt >= signingPeriod.start
+    ? Math.max(dueAt, signingPeriod.end)
     : dueAt;
 }
 
 /**
  * Returns the local notifications to schedule for `memberId`, earliest first.
- * One that is due within SIGNING_DURATION_MS of `signingStartedAt` is postponed.
+ * One that is due within `signingPeriod` is postponed to its `end`.
  */
 export function listWorkOrderReminders(
   workOrders,
-  {memberId, business, now, signingStartedAt},
+  {memberId, business, now, signingPeriod},
 ) {
   return workOrders
     .filter(({status, assigneeIds, start}) => {
-      const delayMs = getReminderTime(start, signingStartedAt) - now;
+      const delayMs = getReminderTime(start, signingPeriod) - now;
       return (
         status === 'scheduled' &&
         assigneeIds.includes(memberId) &&
@@ -42,7 +53,7 @@ export function listWorkOrderReminders(
     .slice(0, MAX_JOB_REMINDER_COUNT)
     .map(({id, title, address, start}) => ({
       id: `reminder-${id}`,
-      showAt: getReminderTime(start, signingStartedAt),
+      showAt: getReminderTime(start, signingPeriod),
       title: `Job at ${formatTime(start, business)}`,
       body: joinDetails(title, address),
       target: {table: 'workOrders', id},

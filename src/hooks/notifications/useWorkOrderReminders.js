@@ -6,7 +6,7 @@ import {reportError} from '~errors/reportError';
 import {useMember} from '~hooks/members/useMember';
 import {useBusiness} from '~hooks/store/useBusiness';
 import {useNow} from '~hooks/store/useTime';
-import {useSigningStartedAt} from '~hooks/ui/useClientSigning';
+import {useSigningPeriod} from '~hooks/ui/useClientSigning';
 import {selectRecords} from '~redux/selectors/records';
 import {usePermissionPrompt} from './useNotificationPermission';
 
@@ -18,7 +18,7 @@ export function useWorkOrderReminders() {
   const memberId = useMember().id;
   const business = useBusiness();
   const now = useNow();
-  const signingStartedAt = useSigningStartedAt();
+  const signingPeriod = useSigningPeriod();
 
   // A string, so that the effect runs only when a reminder changes.
   const remindersJson = useMemo(
@@ -28,10 +28,10 @@ export function useWorkOrderReminders() {
           memberId,
           business,
           now,
-          signingStartedAt,
+          signingPeriod,
         }),
       ),
-    [business, memberId, now, signingStartedAt, workOrders],
+    [business, memberId, now, signingPeriod, workOrders],
   );
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import {NavigationContainerRefContext} from '@react-navigation/native';
 import {useContext, useEffect, useState} from 'react';
+import {extendSigningPeriod} from '~domain/notifications/workOrderReminders';
 import {useGetNow} from '~hooks/store/useTime';
 
 /** On these routes a client holds the phone, and must not see others' names or amounts. */
@@ -9,21 +10,22 @@ export function isClientSigning(containerRef) {
   return CLIENT_FACING_ROUTES.includes(containerRef.getCurrentRoute()?.name);
 }
 
-/** Returns the time at which a client-facing route last opened, or null. */
-export function useSigningStartedAt() {
+/** Returns the latest `{start, end}` in which a client may hold the phone, or null. */
+export function useSigningPeriod() {
   const getNow = useGetNow();
   const containerRef = useContext(NavigationContainerRefContext);
-  const [startedAt, setStartedAt] = useState(null);
+  const [period, setPeriod] = useState(null);
 
   useEffect(
     () =>
       containerRef.addListener('state', () => {
         if (isClientSigning(containerRef)) {
-          setStartedAt(getNow());
+          const now = getNow();
+          setPeriod(current => extendSigningPeriod(current, now));
         }
       }),
     [containerRef, getNow],
   );
 
-  return startedAt;
+  return period;
 }
