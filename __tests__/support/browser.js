@@ -1,34 +1,11 @@
-import {execFileSync} from 'node:child_process';
 import axe from 'axe-core';
-import {chromium} from 'playwright-core';
+import {launchChromium} from '~dev/launchChromium';
 import {registerCleanup} from './server/cleanup';
-
-const CHROMIUM_LOOKUP =
-  'command -v chromium || command -v chromium-browser || command -v google-chrome || true';
-
-// After a dropped connection, the Firestore SDK probes an outside host.
-const LOOPBACK_ONLY_ARGS = [
-  '--no-proxy-server',
-  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-];
 
 let browserPromise;
 
-function getChromiumPath() {
-  const path =
-    process.env.CHROMIUM_PATH ??
-    execFileSync('sh', ['-c', CHROMIUM_LOOKUP], {encoding: 'utf8'}).trim();
-  if (!path) {
-    throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
-  }
-  return path;
-}
-
 async function launchBrowser() {
-  const browser = await chromium.launch({
-    executablePath: getChromiumPath(),
-    args: LOOPBACK_ONLY_ARGS,
-  });
+  const browser = await launchChromium();
   registerCleanup(() => browser.close());
   return browser;
 }

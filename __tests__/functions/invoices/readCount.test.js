@@ -1,4 +1,4 @@
-import {countDocumentReads} from '~support/countDocumentReads';
+import {countDocumentReads} from '~dev/countDocumentReads';
 import {
   createDraftInvoice,
   createInvoiceFixture,

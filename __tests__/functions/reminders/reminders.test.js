@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import {deliverDueMail} from '~server/mail/deliverDueMail';
 import {runScheduledJobs} from '~server/scheduled/runScheduledJobs';
-import {countDocumentReads} from '~support/countDocumentReads';
+import {countDocumentReads} from '~dev/countDocumentReads';
 import {
   createDraftInvoice,
   createInvoiceFixture,

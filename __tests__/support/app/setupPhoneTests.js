@@ -1,14 +1,7 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import {configure} from '@testing-library/react-native';
 import {setLogLevel} from 'firebase/firestore';
-
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+import './mockNativeLibraries';
 
 // Updates arrive from the emulators at any time, so they cannot be inside act().
 global.IS_REACT_ACT_ENVIRONMENT = false;
