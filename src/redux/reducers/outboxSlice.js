@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 import {canMergeOps} from '../sync/tables';
 
 function removeOp(syncOps, opId) {
@@ -26,8 +26,11 @@ const outboxSlice = createSlice({
         syncQueue[index].payload.updatedAt = payload.updatedAt;
       });
     },
-    opsApplied({syncQueue}, {payload: {opIds}}) {
-      opIds.forEach(opId => removeOp(syncQueue, opId));
+    opsApplied(outbox, {payload: {opIds}}) {
+      // Filtering the draft would create a proxy for every queued op.
+      outbox.syncQueue = original(outbox.syncQueue).filter(
+        syncOp => !opIds.includes(syncOp.id),
+      );
     },
     opAttemptFailed({syncQueue}, {payload: {opId}}) {
       syncQueue.find(syncOp => syncOp.id === opId).attempts += 1;

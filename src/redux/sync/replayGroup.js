@@ -1,3 +1,4 @@
+import {SHOULD_AUTOBATCH} from '@reduxjs/toolkit';
 import {groupBy} from '~domain/collections';
 import {
   capUpdatedAt,
@@ -18,6 +19,11 @@ import {isSupersededOp} from './isSupersededOp';
 import {TABLES} from './tables';
 
 const MAX_ATTEMPT_COUNT = 5;
+
+/** Defers the subscribers, whose selectors reapply the whole queue after each action. */
+function dispatchBatched(store, action) {
+  store.dispatch({...action, meta: {[SHOULD_AUTOBATCH]: true}});
+}
 
 function isDirectWrite(state, syncOp, member) {
   const {table, recordId} = syncOp;
@@ -59,7 +65,7 @@ async function writeDirectly({store, adapters}, syncOps) {
   for (const {table, recordId, changes} of writes) {
     const storedRecord = selectStoredRecord(store.getState(), table, recordId);
     const record = {...storedRecord, ...changes, id: recordId, syncedAt: null};
-    store.dispatch(recordsReceived({table, records: [record]}));
+    dispatchBatched(store, recordsReceived({table, records: [record]}));
   }
   store.dispatch(opsApplied({opIds: syncOps.map(syncOp => syncOp.id)}));
 }
@@ -71,7 +77,7 @@ async function writeThroughServer({store, adapters}, syncOps) {
   );
 
   for (const {table, record} of changes) {
-    store.dispatch(recordsReceived({table, records: [record]}));
+    dispatchBatched(store, recordsReceived({table, records: [record]}));
   }
   for (const [index, {opId, status, error}] of results.entries()) {
     const syncOp = syncOps[index];
@@ -97,7 +103,7 @@ export async function replayGroup(syncContext) {
   const group = selectNextGroup(store.getState(), member);
   const serverTime = selectServerTime(store.getState(), adapters.clock);
   const syncOps = group.syncOps.map(syncOp => capUpdatedAt(syncOp, serverTime));
-  store.dispatch(opsSent({syncOps}));
+  dispatchBatched(store, opsSent({syncOps}));
 
   if (group.isDirect) {
     try {
