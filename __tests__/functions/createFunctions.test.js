@@ -12,6 +12,7 @@ import {
   TEST_ADDRESSES,
   waitForInboxMessage,
 } from '~support/server';
+import '~support/retryEmulatorFaults';
 
 const {serverUrl} = TEST_ADDRESSES;
 const context = createTestContext({projectId: PROJECT_ID});

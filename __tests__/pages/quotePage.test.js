@@ -29,6 +29,7 @@ import {
   startHttpServer,
   TEST_ADDRESSES,
 } from '~support/server';
+import '~support/retryEmulatorFaults';
 
 async function createPublicQuote(businessOverrides) {
   const fixture = await createInvoiceFixture(businessOverrides);

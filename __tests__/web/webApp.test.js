@@ -10,6 +10,7 @@ import {
   waitForHeading,
   WEB_APP_URL,
 } from '~support/webApp';
+import '~support/retryEmulatorFaults';
 
 const BUILD_TIMEOUT_MS = 600000;
 const EXTRA_CLIENT_COUNT = 80;

@@ -5,6 +5,7 @@ import {
   recordTestPayment,
 } from '~support/invoices';
 import {createTestContext, getTestRecord, waitForValue} from '~support/server';
+import '~support/retryEmulatorFaults';
 
 test('the Firestore trigger archives a paid invoice', async () => {
   const context = createTestContext({projectId: PROJECT_ID});

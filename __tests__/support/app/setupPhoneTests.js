@@ -2,6 +2,7 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import {configure} from '@testing-library/react-native';
 import {setLogLevel} from 'firebase/firestore';
 import './mockNativeLibraries';
+import '~support/retryEmulatorFaults';
 
 // Updates arrive from the emulators at any time, so they cannot be inside act().
 global.IS_REACT_ACT_ENVIRONMENT = false;
