@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {compareMessages} from '~domain/chat/messages';
-import {groupBy, sumBy} from '~domain/collections';
+import {groupBy, sumBy, sumByKey} from '~domain/collections';
 import {listTableRecords} from '../store/shards';
 import {selectRecords} from './records';
 
@@ -29,22 +29,26 @@ export function selectMessages(state, channel) {
   return selectMessagesByChannel(state).get(channel) ?? NO_MESSAGES;
 }
 
-/** A Map of channel → the number of messages that `memberId` has not read. */
+/**
+ * A Map of channel → the number of messages that `memberId` has not read. It does
+ * not depend on the queue, which changes only the member's own messages.
+ */
 export const selectUnreadCounts = createSelector(
   [
-    selectMessagesByChannel,
+    state => state.records.messages,
     state => state.chat.readUntil,
     state => state.chat.unreadSince + state.device.clockOffsetMs,
     (_state, memberId) => memberId,
   ],
-  (messagesByChannel, readUntil, unreadSince, memberId) => {
-    const isUnread = ({channel, senderId, syncedAt}) =>
-      senderId !== memberId && syncedAt > (readUntil[channel] ?? unreadSince);
-    return new Map(
-      [...messagesByChannel].map(([channel, messages]) => [
-        channel,
-        messages.filter(isUnread).length,
-      ]),
+  (shards, readUntil, unreadSince, memberId) => {
+    const isUnread = ({channel, deletedAt, senderId, syncedAt}) =>
+      !deletedAt &&
+      senderId !== memberId &&
+      syncedAt > (readUntil[channel] ?? unreadSince);
+    return sumByKey(
+      listTableRecords(shards),
+      message => message.channel,
+      message => Number(isUnread(message)),
     );
   },
 );

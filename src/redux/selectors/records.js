@@ -12,34 +12,41 @@ export function selectStoredRecord(state, table, recordId) {
   return getTableRecord(state.records[table], recordId);
 }
 
+/**
+ * Returns undefined if `record` is missing and `syncOp` does not create it. The
+ * memoization keeps a record's identity while other ops enter or leave the queue.
+ */
+const applyQueuedOp = weakMapMemoize((syncOp, record) =>
+  record || isCreateOp(syncOp)
+    ? TABLES[syncOp.table].applyOp(record ?? {id: syncOp.recordId}, syncOp)
+    : undefined,
+);
+
 /** `{[table]: {[id]: record}}` for the records that the queue changes. */
 export const selectUnsyncedRecords = createSelector(
   [state => state.records, state => state.outbox.syncQueue],
   (records, syncQueue) => {
     const unsyncedRecords = {};
 
-    function applyChange({table, recordId, apply, newRecord}) {
-      const record =
+    function applyChange({table, recordId}, apply) {
+      const record = apply(
         unsyncedRecords[table]?.[recordId] ??
-        getTableRecord(records[table], recordId) ??
-        newRecord;
+          getTableRecord(records[table], recordId),
+      );
       if (record) {
         unsyncedRecords[table] ??= {};
-        unsyncedRecords[table][recordId] = apply(record);
+        unsyncedRecords[table][recordId] = record;
       }
     }
 
     for (const syncOp of syncQueue) {
-      const {table, recordId} = syncOp;
-      applyChange({
-        table,
-        recordId,
-        apply: record => TABLES[table].applyOp(record, syncOp),
-        newRecord: isCreateOp(syncOp) ? {id: recordId} : null,
-      });
-      const relatedChange = TABLES[table].getRelatedChange(syncOp);
+      applyChange(syncOp, record => applyQueuedOp(syncOp, record));
+      const relatedChange = TABLES[syncOp.table].getRelatedChange(syncOp);
       if (relatedChange) {
-        applyChange(relatedChange);
+        applyChange(
+          relatedChange,
+          record => record && relatedChange.apply(record),
+        );
       }
     }
     return unsyncedRecords;
