@@ -25,7 +25,6 @@ beforeEach(async () => {
 const listServerRecords = table =>
   listTestRecords(server, table, fixture.business.id);
 
-/** Queues one op for each replay route. */
 function queueClientAndPayment() {
   session.createClient('Helen Marsh');
   session.recordPayment(invoice.id, 5000);
@@ -66,17 +65,33 @@ test('replays the ops that were queued when the app was killed', async () => {
   expect(await readOutcome()).toEqual(APPLIED_ONCE);
 });
 
-test('applies a direct write once when its response is lost', async () => {
-  await completeFirstReplay();
-  session.device.network.setMode('dropping-responses');
-  queueClientAndPayment();
-  await waitFor(async () =>
-    expect(await listServerRecords('clients')).toHaveLength(2),
-  );
+describe('when the response to a direct write is lost', () => {
+  beforeEach(async () => {
+    await completeFirstReplay();
+    session.device.network.setMode('dropping-responses');
+    session.createClient('Helen Marsh');
+    await waitFor(async () =>
+      expect(await listServerRecords('clients')).toHaveLength(2),
+    );
+  });
 
-  session.device.network.setMode('online');
+  test('applies the op once if it is repeated directly', async () => {
+    session.device.network.setMode('online');
 
-  expect(await readOutcome()).toEqual(APPLIED_ONCE);
+    expect(await readOutcome()).toEqual({
+      ...APPLIED_ONCE,
+      paymentCount: 0,
+      amountPaid: 0,
+    });
+  });
+
+  test('applies the op once if it is repeated through applySyncOps', async () => {
+    session.recordPayment(invoice.id, 5000);
+
+    session.device.network.setMode('online');
+
+    expect(await readOutcome()).toEqual(APPLIED_ONCE);
+  });
 });
 
 test('applies a payment once when its response is lost', async () => {

@@ -67,6 +67,30 @@ test('applies the ops behind a rejected op', async () => {
   ]);
 });
 
+test('sends a group with one server op in one applySyncOps request', async () => {
+  const runOperation = jest.spyOn(session.adapters.backend, 'runOperation');
+  session.createClient('Ada Novak');
+  session.recordPayment('unknown-invoice', 5000);
+  session.createClient('Ben Okafor');
+
+  await session.waitForEmptyQueue();
+
+  expect(
+    runOperation.mock.calls
+      .filter(([name]) => name === 'applySyncOps')
+      .map(([, {syncOps}]) => syncOps.map(syncOp => syncOp.table)),
+  ).toEqual([['clients', 'payments', 'clients']]);
+});
+
+test("keeps an unsynced record's identity when another op is queued", () => {
+  renameClient('Maria Lind');
+  const client = session.getRecord('clients', fixture.client.id);
+
+  session.createClient('Ada Novak');
+
+  expect(session.getRecord('clients', fixture.client.id)).toBe(client);
+});
+
 test('pauses the replay until the subscription is renewed', async () => {
   const setSubscriptionActive = subscriptionActive =>
     updateTestRecord(server, 'businesses', fixture.business.id, {

@@ -8,16 +8,18 @@ function resetEditTimes(record) {
 }
 
 /**
- * True if the ops behind `syncOp`, the head of the queue, give the same record
- * without it. The server rejects such an op when its group is sent again after a
- * lost response, and a Retry would revert the later ops.
+ * True if the ops queued after `syncOp` give the same record without it. The
+ * server rejects such an op when its group is sent again after a lost response,
+ * and a Retry would revert the later ops.
  */
 export function isSupersededOp(state, syncOp) {
   const {id, table, recordId} = syncOp;
   const storedRecord = selectStoredRecord(state, table, recordId);
-  const laterOps = selectSyncQueue(state).filter(
-    other =>
-      other.id !== id && other.table === table && other.recordId === recordId,
+  const recordOps = selectSyncQueue(state).filter(
+    other => other.table === table && other.recordId === recordId,
+  );
+  const laterOps = recordOps.slice(
+    recordOps.findIndex(other => other.id === id) + 1,
   );
   if (!storedRecord || laterOps.length === 0) {
     return false;

@@ -20,7 +20,10 @@ import {TABLES} from './tables';
 
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Defers the subscribers, whose selectors reapply the whole queue after each action. */
+/**
+ * Defers the subscribers to the next frame, so that selectors and screens update
+ * once for a group, while the next group's request is in flight.
+ */
 function dispatchBatched(store, action) {
   store.dispatch({...action, meta: {[SHOULD_AUTOBATCH]: true}});
 }
@@ -32,16 +35,15 @@ function isDirectWrite(state, syncOp, member) {
   return record?.[ownerField] === member.id && isOwnerWritable(record, syncOp);
 }
 
-/** Returns the leading ops of the queue that take the same route. */
+/**
+ * One op that needs the server sends the whole group there. Splitting by route
+ * would cost a request for each change of route.
+ */
 function selectNextGroup(state, member) {
   const syncOps = selectSyncQueue(state).slice(0, MAX_GROUP_OP_COUNT);
-  const isDirect = isDirectWrite(state, syncOps[0], member);
-  const endIndex = syncOps.findIndex(
-    syncOp => isDirectWrite(state, syncOp, member) !== isDirect,
-  );
   return {
-    isDirect,
-    syncOps: endIndex === -1 ? syncOps : syncOps.slice(0, endIndex),
+    syncOps,
+    isDirect: syncOps.every(syncOp => isDirectWrite(state, syncOp, member)),
   };
 }
 
@@ -58,16 +60,32 @@ function combineOpsByRecord(syncOps) {
   }));
 }
 
+/** `changes` is a list of `{table, record}`. */
+function storeChanges(store, changes) {
+  groupBy(changes, change => change.table).forEach((tableChanges, table) => {
+    const records = tableChanges.map(change => change.record);
+    dispatchBatched(store, recordsReceived({table, records}));
+  });
+}
+
 async function writeDirectly({store, adapters}, syncOps) {
   const writes = combineOpsByRecord(syncOps);
   await adapters.backend.writeRecords(writes);
 
-  for (const {table, recordId, changes} of writes) {
-    const storedRecord = selectStoredRecord(store.getState(), table, recordId);
-    const record = {...storedRecord, ...changes, id: recordId, syncedAt: null};
-    dispatchBatched(store, recordsReceived({table, records: [record]}));
-  }
-  store.dispatch(opsApplied({opIds: syncOps.map(syncOp => syncOp.id)}));
+  const state = store.getState();
+  storeChanges(
+    store,
+    writes.map(({table, recordId, changes}) => ({
+      table,
+      record: {
+        ...selectStoredRecord(state, table, recordId),
+        ...changes,
+        id: recordId,
+        syncedAt: null,
+      },
+    })),
+  );
+  dispatchBatched(store, opsApplied({opIds: syncOps.map(syncOp => syncOp.id)}));
 }
 
 async function writeThroughServer({store, adapters}, syncOps) {
@@ -76,19 +94,24 @@ async function writeThroughServer({store, adapters}, syncOps) {
     {syncOps},
   );
 
-  for (const {table, record} of changes) {
-    dispatchBatched(store, recordsReceived({table, records: [record]}));
-  }
+  storeChanges(store, changes);
+  const appliedOpIds = results
+    .filter(
+      ({status}, index) =>
+        status === 'applied' ||
+        (status === 'rejected' &&
+          isSupersededOp(store.getState(), syncOps[index])),
+    )
+    .map(result => result.opId);
+  dispatchBatched(store, opsApplied({opIds: appliedOpIds}));
+
   for (const [index, {opId, status, error}] of results.entries()) {
-    const syncOp = syncOps[index];
-    if (
-      status === 'applied' ||
-      (status === 'rejected' && isSupersededOp(store.getState(), syncOp))
-    ) {
-      store.dispatch(opsApplied({opIds: [opId]}));
-    } else if (status === 'rejected') {
+    if (appliedOpIds.includes(opId)) {
+      continue;
+    }
+    if (status === 'rejected') {
       store.dispatch(opRejected({opId, error}));
-    } else if (syncOp.attempts + 1 >= MAX_ATTEMPT_COUNT) {
+    } else if (syncOps[index].attempts + 1 >= MAX_ATTEMPT_COUNT) {
       store.dispatch(opRejected({opId, error: {code: 'server-error'}}));
     } else {
       store.dispatch(opAttemptFailed({opId}));
