@@ -17,26 +17,28 @@ import rootReducer from '~redux/reducers';
 import {selectMessages} from '~redux/selectors/chat';
 import {createRecord} from '~server/firestore/records';
 import {createRecordService} from '~services/recordService';
+import '~support/retryEmulatorFaults';
 import {createTestContext, TEST_ADDRESSES} from '~support/server';
 
 const context = createTestContext();
-const firebaseApp = initializeApp({
-  projectId: context.auth.app.options.projectId,
-});
-const phoneDb = getFirestore(firebaseApp);
-// The `owner` token is the emulator's administrator; the rules have their own tests.
-connectFirestoreEmulator(
-  phoneDb,
-  TEST_ADDRESSES.host,
-  TEST_ADDRESSES.ports.firestore,
-  {mockUserToken: 'owner'},
-);
 
+/** Each test has its own connection, so that a retry inherits no backoff. */
+function connectPhoneDb() {
+  const {projectId} = context.auth.app.options;
+  const {host, ports} = TEST_ADDRESSES;
+  const db = getFirestore(initializeApp({projectId}, randomUUID()));
+  // The `owner` token is the emulator's administrator; the rules have their own tests.
+  connectFirestoreEmulator(db, host, ports.firestore, {mockUserToken: 'owner'});
+  return db;
+}
+
+let phoneDb;
 let syncContext;
 let store;
 let stopListeners;
 
 beforeEach(() => {
+  phoneDb = connectPhoneDb();
   const extraArgument = {
     adapters: {backend: createRecordService({db: phoneDb}), clock: Date},
     member: {id: 'reader', businessId: randomUUID(), role: 'owner'},
@@ -53,8 +55,10 @@ beforeEach(() => {
   syncContext = {...extraArgument, store};
 });
 
-afterEach(() => stopListeners());
-afterAll(() => deleteApp(firebaseApp));
+afterEach(async () => {
+  stopListeners();
+  await deleteApp(phoneDb.app);
+});
 
 const listRange = (first, last) =>
   Array.from({length: last - first + 1}, (_, index) => first + index);
