@@ -1,3 +1,5 @@
+import {TEST_BUSINESS_CONTENT} from '../businessContent';
+
 export const BUSINESS_ID = 'business';
 export const OTHER_BUSINESS_ID = 'otherBusiness';
 export const CREATED_AT = 1700000000000;
@@ -39,26 +41,8 @@ export const WORK_ORDER = {
   assigneeIds: ['assignedCrew', 'inactiveCrew', 'otherBusinessOwner'],
 };
 
-export const BUSINESS_CONTENT = {
-  name: 'Reyes Plumbing',
-  logoUrl: null,
-  address: '12 Main St',
-  phone: '555 0100',
-  email: 'office@example.com',
-  taxNumber: '',
-  taxLabel: 'Sales tax',
-  taxRatePct: 8.25,
-  currency: 'USD',
-  termsDays: 14,
-  paymentInstructions: '',
-  termsText: '',
-  template: 'A',
-  invoicePrefix: 'INV-',
-  reminderDays: [-3, 0, 7],
-  timeZone: 'America/Chicago',
-  locale: 'en-US',
-  country: 'US',
-};
+/** Rules distinguish integers from floats, so `taxRatePct` is fractional. */
+export const BUSINESS_CONTENT = {...TEST_BUSINESS_CONTENT, taxRatePct: 8.25};
 
 export const CLIENT_CONTENT = {
   name: 'Dana Whitfield',

@@ -1,27 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {INITIAL_BUSINESS_FIELDS} from '~server/businesses/initialFields';
+import {TEST_BUSINESS_CONTENT} from '../businessContent';
 import {createTestRecord} from './records';
-
-export const TEST_BUSINESS_CONTENT = {
-  name: 'Reyes Plumbing',
-  logoUrl: null,
-  address: '410 Mill Road, Austin, TX 78701',
-  phone: '(512) 555-0100',
-  email: 'office@example.com',
-  taxNumber: '',
-  taxLabel: 'Sales tax',
-  taxRatePct: 10,
-  currency: 'USD',
-  termsDays: 14,
-  paymentInstructions: '',
-  termsText: '',
-  template: 'A',
-  invoicePrefix: 'INV-',
-  reminderDays: [-3, 0, 7],
-  timeZone: 'America/Chicago',
-  locale: 'en-US',
-  country: 'US',
-};
 
 /** Test files that share a project or an inbox must not share an address. */
 export function createTestEmail(prefix = 'user') {

@@ -1,3 +1,4 @@
+export * from '../businessContent';
 export * from './context';
 export * from './factories';
 export * from './http';
